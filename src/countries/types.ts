@@ -1,0 +1,28 @@
+export const LANGUAGES = ['en', 'cs', 'de', 'es', 'fr', 'it', 'pl', 'pt', 'ja', 'ko'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const CONTINENTS = ['AF', 'AS', 'EU', 'NA', 'SA', 'OC'] as const;
+export type Continent = (typeof CONTINENTS)[number];
+
+/** The colours that the atlas filters by, as a child would name them. */
+export const COLOURS = ['red', 'orange', 'yellow', 'green', 'blue', 'white', 'black'] as const;
+export type Colour = (typeof COLOURS)[number];
+
+/** An upper-case ISO 3166-1 alpha-2 code. */
+export type Iso2 = string;
+
+export interface Country {
+  iso2: Iso2;
+  names: Record<Language, string>;
+  capital: Record<Language, string>;
+  continent: Continent;
+  colours: Colour[];
+  /** Width over height. */
+  aspect: number;
+  flagAsset: string;
+  /** Nearest first. */
+  lookAlikes: Iso2[];
+  tilePos: { x: number; y: number };
+  /** Rank: 0 is the flag that people are likeliest to know, 194 the least. */
+  familiarity: number;
+}

@@ -1,0 +1,92 @@
+import type { Continent, Iso2 } from '@/countries/types';
+
+/** "Is this flag (`iso2`) the flag of `claimed`?" */
+export interface SwipeQuestion {
+  kind: 'swipe';
+  iso2: Iso2;
+  claimed: Iso2;
+}
+
+/** `pickName`: a flag over names. `pickFlag`: a name over flags. `pair`: a name over two flags side by side. */
+export interface ChoiceQuestion {
+  kind: 'pickName' | 'pickFlag' | 'pair';
+  iso2: Iso2;
+  options: Iso2[];
+}
+
+export interface TypingQuestion {
+  kind: 'typing';
+  iso2: Iso2;
+}
+
+/** MindScan only: "Where is the country with this flag?" */
+export interface ContinentQuestion {
+  kind: 'continent';
+  iso2: Iso2;
+  options: Continent[];
+}
+
+export type Question = SwipeQuestion | ChoiceQuestion | TypingQuestion | ContinentQuestion;
+
+/** A flag with its name. In MindScan it is the flag to keep in mind. */
+export interface Introduction {
+  kind: 'introduction';
+  iso2: Iso2;
+  /** A similar flag that the learner has met, to tell it from. */
+  lookAlike: Iso2 | null;
+}
+
+export type ScanTask = 'memorise' | 'recognition' | 'lookAlike' | 'continent' | 'speed' | 'recall';
+
+/** One screen. Events name the step that they answer, so a second tap on the same step does nothing. */
+export type Step = (Question | Introduction) & {
+  id: number;
+  scanTask?: ScanTask;
+  /** MindScan's recall task stays hidden until this time. */
+  notBefore?: number;
+};
+
+/** `chosen` is null for "I don't know", and for typed text that names no country. */
+export type Reply = { matches: boolean } | { chosen: Iso2 | null } | { continent: Continent };
+
+export interface Feedback {
+  reply: Reply;
+  correct: boolean;
+  /** The flag to show beside the right one: after a miss, or after typing a flag that differs only in shade. */
+  contrast: { iso2: Iso2; why: 'chosen' | 'lookAlike' } | null;
+}
+
+export interface Adjustment {
+  param: 'newPerDay' | 'lessonLength' | 'similarity';
+  from: number;
+  to: number;
+}
+
+export interface Summary {
+  answered: number;
+  correct: number;
+  /** Answered right for the first time. */
+  learned: Iso2[];
+  mastered: Iso2[];
+  /** Every flag that was asked, in order of first appearance. */
+  asked: Iso2[];
+  awardIds: string[];
+  adjustments: Adjustment[];
+  /** The lesson length from before auto-adjust shortened it, once accuracy has recovered. */
+  offeredLength: number | null;
+}
+
+/** What screens read of a lesson, a Nemesis Fix or a MindScan. It is never stored. */
+export interface SessionView {
+  mode: 'lesson' | 'fix' | 'scan';
+  /** Null once the session is over. */
+  step: Step | null;
+  /** Set from an answer until `next`. */
+  feedback: Feedback | null;
+  /** The step after this one, known from the answer on, so that its pictures can be decoded early. */
+  upcoming: Step | null;
+  /** Questions in all; null in a Fix, which ends on time. */
+  length: number | null;
+  /** Kept up to date with each answer. */
+  summary: Summary;
+}
