@@ -1,0 +1,27 @@
+import type { AnswerLog } from './records';
+import type { CourseRecords, CourseState } from './state';
+
+function changedValues<T>(before: Record<string, T>, after: Record<string, T>): T[] {
+  const changed: T[] = [];
+  if (before === after) return changed;
+  for (const key in after) {
+    if (after[key] !== before[key]) changed.push(after[key] as T);
+  }
+  return changed;
+}
+
+/** Rules never edit in place, so whatever is a new object is what must be stored. */
+export function changedRecords(before: CourseState, after: CourseState, log?: AnswerLog): CourseRecords {
+  return {
+    cards: changedValues(before.cards, after.cards),
+    answers: log ? [log] : [],
+    confusions: changedValues(before.confusions, after.confusions),
+    awards:
+      before.awards === after.awards
+        ? []
+        : after.awards.filter((award, index) => award !== before.awards[index]),
+    ...(after.params !== before.params && { params: after.params }),
+    ...(after.profile !== before.profile && after.profile && { profile: after.profile }),
+    ...(after.progress !== before.progress && { progress: after.progress }),
+  };
+}

@@ -1,0 +1,83 @@
+import { COUNTRIES } from '@/countries/catalog';
+import { localDay, type Moment } from '@/features/time/calendar';
+
+import { isDue } from './card';
+import { courseTime, todayOf } from './day';
+import type { CardState } from './records';
+import type { CourseState } from './state';
+
+export { masteryProgress } from './card';
+export { currentStreak } from './streak';
+
+const FORECAST_DAYS = 7;
+
+export interface Workload {
+  /** Reviews due today, within the cap. */
+  due: number;
+  /** All that are due, whatever the cap. */
+  overdue: number;
+  newLeft: number;
+  /** More is due than the cap allows, so new flags wait. */
+  newPaused: boolean;
+}
+
+export interface DayPlan extends Workload {
+  /** About how many lessons the plan takes. */
+  lessons: number;
+  done: boolean;
+  /** The next flags to return once today's plan is done. `inDays` is 0 for later today. */
+  nextReturn: { inDays: number; count: number } | null;
+  /** Days since the last answer; 0 before the first. */
+  daysAway: number;
+  allMastered: boolean;
+}
+
+export function workload(state: CourseState, now: Moment, cards: CardState[], overdue: number): Workload {
+  const today = todayOf(state, now);
+  const due = Math.min(overdue, Math.max(0, state.params.reviewCap - today.reviews));
+  const unmet = COUNTRIES.length - cards.length;
+  const isBehind = overdue > due;
+  const allowance = today.extraNew + (isBehind ? 0 : Math.max(0, today.newPerDay - today.taught));
+  return { due, overdue, newLeft: Math.min(unmet, allowance), newPaused: isBehind && unmet > 0 };
+}
+
+/** 0 for a flag that is due today, or overdue. */
+export function daysUntilDue(card: CardState, now: Moment): number {
+  return Math.max(0, localDay({ at: card.dueAt, utcOffset: now.utcOffset }) - localDay(now));
+}
+
+export function dayPlan(state: CourseState, now: Moment): DayPlan {
+  const time = courseTime(state, now);
+  const cards = Object.values(state.cards);
+  const waiting = cards.filter((card) => !isDue(card, time));
+  const load = workload(state, now, cards, cards.length - waiting.length);
+  const heldOver = Array<number>(load.overdue - load.due).fill(1);
+  const returns = [...waiting.map((card) => daysUntilDue(card, now)), ...heldOver];
+  const inDays = Math.min(...returns);
+  const count = Math.min(state.params.reviewCap, returns.filter((days) => days === inDays).length);
+  const questions = load.due + load.newLeft;
+  return {
+    ...load,
+    lessons: Math.ceil(questions / state.params.lessonLength),
+    done: questions === 0,
+    nextReturn: count > 0 ? { inDays, count } : null,
+    daysAway: Math.max(0, time.day - (state.progress.run?.lastActiveDate ?? time.day)),
+    allMastered: cards.filter(({ stage }) => stage === 'mastered').length === COUNTRIES.length,
+  };
+}
+
+/** Reviews on each of the next seven days, tomorrow first. What the cap holds back moves to the day after. */
+export function forecast(state: CourseState, now: Moment): number[] {
+  const time = courseTime(state, now);
+  const { due, overdue } = dayPlan(state, now);
+  const returns = Object.values(state.cards)
+    .filter((card) => !isDue(card, time))
+    .map((card) => Math.max(1, daysUntilDue(card, now)));
+  let heldOver = overdue - due;
+  return Array.from({ length: FORECAST_DAYS }, (_, index) => {
+    const waiting = heldOver + returns.filter((days) => days === index + 1).length;
+    const reviews = Math.min(waiting, state.params.reviewCap);
+    heldOver = waiting - reviews;
+    return reviews;
+  });
+}

@@ -1,0 +1,42 @@
+import { localDay, type Moment } from '@/features/time/calendar';
+
+import { MAX_DAYS_WEST } from './day';
+import { maxBy } from './numbers';
+import type { Progress, Run } from './records';
+import type { CourseState } from './state';
+
+/** Days since the last answer, by the kinder time zone: a flight east can swallow a whole date. */
+function daysIdle({ lastActiveDate, lastActive }: Run, now: Moment): number {
+  return Math.min(
+    localDay(now) - lastActiveDate,
+    localDay({ at: now.at, utcOffset: lastActive.utcOffset }) - lastActiveDate,
+    localDay(now) - localDay({ at: lastActive.at, utcOffset: now.utcOffset }),
+  );
+}
+
+/** The run that an answer would carry on. One that ends in the future was made on a wrong clock, and counts. */
+function standingRun({ run, runBefore }: Progress, now: Moment): Run | undefined {
+  const standing = [run, runBefore].flatMap((each) => (each && daysIdle(each, now) <= 1 ? [each] : []));
+  return maxBy(standing, ({ streak }) => streak);
+}
+
+/** Days running with at least one answer. Today's may still be to come. */
+export function currentStreak(state: CourseState, now: Moment): number {
+  return standingRun(state.progress, now)?.streak ?? 0;
+}
+
+export function runsAfterAnswer(progress: Progress, now: Moment): Pick<Progress, 'run' | 'runBefore'> {
+  const today = localDay(now);
+  const lastActive = { at: now.at, utcOffset: now.utcOffset };
+  const standing = standingRun(progress, now);
+  if (!standing) return { run: { streak: 1, lastActiveDate: today, lastActive }, runBefore: progress.run };
+  if (standing.lastActiveDate > today + MAX_DAYS_WEST) {
+    return { run: { streak: standing.streak, lastActiveDate: today, lastActive }, runBefore: standing };
+  }
+  const run = {
+    streak: standing.streak + (today > standing.lastActiveDate ? 1 : 0),
+    lastActiveDate: Math.max(today, standing.lastActiveDate),
+    lastActive,
+  };
+  return { run, runBefore: null };
+}

@@ -1,0 +1,91 @@
+import { COUNTRIES } from '@/countries/catalog';
+import { CONTINENTS } from '@/countries/types';
+import { chanceKnown } from '@/features/course/knowledge';
+import { clamp, maxBy } from '@/features/course/numbers';
+import type { AnswerLog, ProfileScores, ProfileType, Tallies } from '@/features/course/records';
+import type { CourseState } from '@/features/course/state';
+
+/** In the order that breaks ties. */
+export const SCORES = ['detail', 'geography', 'story', 'speed', 'breadth'] as const;
+export type ScoreName = (typeof SCORES)[number];
+
+const TYPE_OF_SCORE: Record<ScoreName, ProfileType> = {
+  detail: 'detailDetective',
+  geography: 'cartographer',
+  story: 'storyteller',
+  speed: 'sprinter',
+  breadth: 'collector',
+};
+
+const STORY_COUNT = 23;
+const FASTEST_MS = 1000;
+const SLOWEST_MS = 8000;
+/** The weight of each new time in the moving average. */
+const SPEED_WEIGHT = 0.1;
+/** MindScan's one task is worth this share of the Geography and Story scores. */
+const SCAN_SHARE = 0.3;
+
+export function tallyAnswer(
+  tallies: Tallies,
+  { shownAs, correct, ms }: Pick<AnswerLog, 'shownAs' | 'correct' | 'ms'>,
+): Tallies {
+  const isDetail = shownAs === 'choice6' || shownAs === 'pair';
+  const time = Math.min(ms, SLOWEST_MS);
+  const average = tallies.rightMs ?? time;
+  return {
+    ...tallies,
+    answers: tallies.answers + 1,
+    detailAsked: tallies.detailAsked + Number(isDetail),
+    detailRight: tallies.detailRight + Number(isDetail && correct),
+    // Typing takes as long as the name is, so it says nothing of speed.
+    rightMs: correct && shownAs !== 'typing' ? average + SPEED_WEIGHT * (time - average) : tallies.rightMs,
+  };
+}
+
+export function profileType(scores: Record<ScoreName, number>): ProfileType {
+  return TYPE_OF_SCORE[maxBy(SCORES, (name) => scores[name]) ?? SCORES[0]];
+}
+
+/** Flags known: those last answered right and, once there is evidence, the likely share of those not yet met. */
+function knownShares({ cards, progress }: CourseState): { world: number; continents: number } {
+  const known = { AF: 0, AS: 0, EU: 0, NA: 0, SA: 0, OC: 0 };
+  const total = { ...known };
+  let world = 0;
+  for (const country of COUNTRIES) {
+    const card = cards[country.iso2];
+    const isKnown = card !== undefined && card.lastCorrectStreak > 0;
+    total[country.continent] += 1;
+    known[country.continent] += Number(isKnown);
+    world += card || !progress.mindScanDone ? Number(isKnown) : chanceKnown(progress.knowledge, country);
+  }
+  const spread = CONTINENTS.reduce(
+    (sum, continent) => sum + Math.sqrt(known[continent] / total[continent]),
+    0,
+  );
+  return { world: world / COUNTRIES.length, continents: spread / CONTINENTS.length };
+}
+
+function withScanTask(share: number, passed: boolean | null): number {
+  return passed ? SCAN_SHARE + (1 - SCAN_SHARE) * share : share;
+}
+
+const percent = (share: number): number => Math.round(100 * clamp(share, 0, 1));
+
+function profileOf(state: CourseState): ProfileScores {
+  const { tallies, storiesRead } = state.progress;
+  const known = knownShares(state);
+  const scores = {
+    // Two more questions in the divisor keep one lucky answer from scoring 100.
+    detail: percent(tallies.detailRight / (tallies.detailAsked + 2)),
+    geography: percent(withScanTask(known.continents, tallies.scanContinent)),
+    story: percent(withScanTask(storiesRead.length / STORY_COUNT, tallies.scanRecall)),
+    speed: percent((SLOWEST_MS - (tallies.rightMs ?? SLOWEST_MS)) / (SLOWEST_MS - FASTEST_MS)),
+    breadth: percent(known.world),
+  };
+  return { ...scores, type: profileType(scores) };
+}
+
+export function withProfile<S extends CourseState>(state: S): S {
+  const profile = profileOf(state);
+  return SCORES.every((name) => profile[name] === state.profile?.[name]) ? state : { ...state, profile };
+}
