@@ -1,0 +1,75 @@
+import * as v from 'valibot';
+
+import { isIso2 } from '@/countries/catalog';
+import type { Iso2 } from '@/countries/types';
+import { isoDate, MINUTE_MS, utcDay } from '@/features/time/calendar';
+
+import { dailyFlag } from './schedule';
+
+export const MAX_GUESSES = 6;
+
+/** How long after midnight UTC a game under way still comes before the new flag. */
+const OVERTIME_MS = 60 * MINUTE_MS;
+
+const CountrySchema = v.pipe(
+  v.string(),
+  v.check((code) => isIso2(code), 'Not one of the 195 countries'),
+);
+
+function isCalendarDate(date: string): boolean {
+  const at = Date.parse(date);
+  return !Number.isNaN(at) && isoDate(utcDay(at)) === date;
+}
+
+export const DailyAttemptSchema = v.pipe(
+  v.object({
+    date: v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate, 'No such date')),
+    iso2: CountrySchema,
+    guesses: v.pipe(
+      v.array(CountrySchema),
+      v.maxLength(MAX_GUESSES),
+      v.check((guesses) => new Set(guesses).size === guesses.length, 'A country is guessed twice'),
+    ),
+    solved: v.boolean(),
+  }),
+  v.check(
+    ({ iso2, guesses, solved }) => (solved ? guesses.at(-1) === iso2 : !guesses.includes(iso2)),
+    'An attempt is solved by its last guess, and by no other',
+  ),
+);
+export type DailyAttempt = v.InferOutput<typeof DailyAttemptSchema>;
+
+export function isFinished({ solved, guesses }: DailyAttempt): boolean {
+  return solved || guesses.length >= MAX_GUESSES;
+}
+
+/**
+ * The attempt to open at this instant, given those stored: today's, begun or not, unless midnight UTC has
+ * just interrupted yesterday's. An open screen keeps to the attempt it opened, so its result can be seen.
+ */
+export function attemptFor(attempts: readonly DailyAttempt[], at: number): DailyAttempt {
+  const day = utcDay(at);
+  const date = isoDate(day);
+  const overtimeDate = isoDate(utcDay(at - OVERTIME_MS));
+  const underWay = (attempt: DailyAttempt): boolean => attempt.guesses.length > 0 && !isFinished(attempt);
+  return (
+    attempts.find((attempt) => attempt.date === date) ??
+    attempts.find((attempt) => attempt.date === overtimeDate && underWay(attempt)) ?? {
+      date,
+      iso2: dailyFlag(day),
+      guesses: [],
+      solved: false,
+    }
+  );
+}
+
+/** Returns the very same attempt when the guess is a repeat or comes after the end. */
+export function guess(attempt: DailyAttempt, iso2: Iso2): DailyAttempt {
+  if (!isIso2(iso2)) throw new Error(`Cannot guess "${iso2}": not one of the 195 countries`);
+  if (isFinished(attempt) || attempt.guesses.includes(iso2)) return attempt;
+  return { ...attempt, guesses: [...attempt.guesses, iso2], solved: iso2 === attempt.iso2 };
+}
+
+export function shareGrid({ guesses, solved }: DailyAttempt): string {
+  return solved ? `${'🟥'.repeat(guesses.length - 1)}🟩` : `${'🟥'.repeat(guesses.length)}⬛`;
+}
