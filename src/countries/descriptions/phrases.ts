@@ -1,0 +1,53 @@
+import type { TFunction } from 'i18next';
+
+import type { Design, Part } from './vocabulary';
+
+function colourList({ colours }: Design, t: TFunction): string {
+  const names = colours.map((colour) => t(`flag.colour.${colour}.name`));
+  return t('flag.list', { first: names.slice(0, -1).join(t('flag.comma')), last: names.at(-1) });
+}
+
+/** The background's colours, in order: "red, white and green from the top". */
+export function colourPhrase(design: Design, t: TFunction): string {
+  const [first, second] = design.colours;
+  if (design.stripes) return t('flag.order.inTurn', { colours: colourList(design, t) });
+  switch (design.layout) {
+    case 'plain':
+    case 'pennants':
+      return t(`flag.layout.${design.layout}`, { colour: first });
+    case 'diagonal':
+    case 'triangles':
+      return t(`flag.order.${design.layout}`, { first, second });
+    default:
+      return t(`flag.order.${design.layout}`, { colours: colourList(design, t) });
+  }
+}
+
+/** The background in full: "3 flat stripes: red, white and green from the top". */
+export function backgroundPhrase(design: Design, t: TFunction): string {
+  const { layout, stripes, colours } = design;
+  if (colours.length === 1) return colourPhrase(design, t);
+  const striped = layout === 'flat' || layout === 'upright';
+  return t('flag.background', {
+    layout: striped
+      ? t(`flag.stripes.${layout}`, { count: stripes ?? colours.length })
+      : t(`flag.layout.${layout}`),
+    colours: colourPhrase(design, t),
+  });
+}
+
+/** "A blue triangle on the left". Each noun's translation picks the form of the colour that agrees with it. */
+export function partPhrase({ kind, colour, count, edge, place }: Part, t: TFunction): string {
+  const bare = colour ? t(`flag.shape.${kind}`, { colour, count }) : t(`flag.picture.${kind}`);
+  const part = edge ? t(`flag.edge.${edge}`, { part: bare }) : bare;
+  return place ? t(`flag.place.${place}`, { part }) : part;
+}
+
+/** What one sees first: "upright stripes", or "a red circle on white". */
+export function glancePhrase({ layout, colours: [colour], parts: [lead] }: Design, t: TFunction): string {
+  if (layout !== 'plain' || !lead) return t(`flag.layout.${layout}`, { colour });
+  return t('flag.onBackground', {
+    part: partPhrase({ ...lead, edge: undefined, place: undefined }, t),
+    colour,
+  });
+}

@@ -1,0 +1,77 @@
+import type { Colour } from '../types';
+
+export type Shade = Colour | 'darkRed' | 'lightBlue' | 'darkBlue' | 'turquoise';
+
+/** The plain colour that a shade belongs to. Shades of one colour are too alike to tell flags apart by. */
+export function colourOf(shade: Shade): Colour {
+  if (shade === 'darkRed') return 'red';
+  return shade === 'lightBlue' || shade === 'darkBlue' || shade === 'turquoise' ? 'blue' : shade;
+}
+
+/** How the background is divided, and so in which order its colours are listed. */
+export type Layout =
+  | 'plain'
+  | 'flat' // from the top
+  | 'upright' // from the left
+  | 'diagonal' // left, then right
+  | 'triangles' // top and bottom, then the sides
+  | 'quarters' // clockwise from the top left
+  | 'fan' // clockwise
+  | 'pennants';
+
+/** Shapes that come in any colour. */
+// prettier-ignore
+export type Shape =
+  | 'triangle' | 'longTriangle' | 'box' | 'band' | 'patternBand' | 'stripe' | 'risingBand' | 'fallingBand'
+  | 'border' | 'lines' | 'cross' | 'offsetCross' | 'shortCross' | 'saltire' | 'fork' | 'disc' | 'diamond'
+  | 'rectangle' | 'star' | 'stars' | 'outlineStar' | 'spikyStar' | 'crescent' | 'crescentStar' | 'sun'
+  | 'risingSun' | 'eagle' | 'doubleEagle' | 'bird' | 'writing' | 'crown';
+
+/** Pictures with a whole phrase of their own, colours included. */
+// prettier-ignore
+export type Picture =
+  | 'armsBird' | 'armsBook' | 'armsChequers' | 'armsCondor' | 'armsCows' | 'armsDoubleCross'
+  | 'armsDoubleEagle' | 'armsEagle' | 'armsLion' | 'armsMountain' | 'armsPalm' | 'armsPillars' | 'armsRainbow'
+  | 'armsShips' | 'armsSphere' | 'armsStar' | 'armsTowers' | 'armsTree' | 'armsWoodcutters' | 'armsWreath'
+  | 'barGroups' | 'cedar' | 'cogwheel' | 'crane' | 'crossesFlag' | 'dagger' | 'diamonds' | 'dragon'
+  | 'eagleSnake' | 'flameSymbol' | 'globe' | 'hands' | 'hat' | 'island' | 'keys' | 'lattice' | 'lion'
+  | 'mapleLeaf' | 'medal' | 'mosque' | 'nutmeg' | 'parrot' | 'peaks' | 'rifle' | 'sixPointStar'
+  | 'smallCrosses' | 'spears' | 'starArc' | 'starRing' | 'starRow' | 'sunRays' | 'swirl' | 'sword' | 'temple'
+  | 'threeBars' | 'trident' | 'tripleCross' | 'tulip' | 'tusk' | 'twinBands' | 'twinRays' | 'twoBars'
+  | 'redPattern' | 'trapezoid' | 'waves' | 'wedge' | 'wheel' | 'wreath';
+
+/** Places that only make sense right after the part before. */
+export const RELATIVE_PLACES = ['inside', 'beside', 'below'] as const;
+
+// prettier-ignore
+export type Place =
+  | 'centre' | 'leftOfCentre' | 'left' | 'right' | 'top' | 'bottom'
+  | 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight'
+  | (typeof RELATIVE_PLACES)[number];
+
+export type Edge = 'white' | 'yellow' | 'black';
+
+/** What else there is to say of stripe widths, shade or proportions. */
+// prettier-ignore
+export type Remark =
+  | 'wideMiddle' | 'thinMiddle' | 'wideTop' | 'wideRight' | 'fiveTeeth' | 'nineTeeth' | 'brightRed'
+  | 'square' | 'nearlySquare' | 'veryLong';
+
+/** Something drawn on the background. */
+export interface Part {
+  kind: Shape | Picture;
+  colour?: Shade;
+  count?: number;
+  edge?: Edge;
+  place?: Place;
+}
+
+export interface Design {
+  layout: Layout;
+  colours: readonly [Shade, ...Shade[]];
+  /** The number of stripes, where `colours` repeat in turn. */
+  stripes?: number;
+  /** The most noticeable first. */
+  parts: readonly Part[];
+  remarks: readonly Remark[];
+}
