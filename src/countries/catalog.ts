@@ -14,7 +14,7 @@ export const BY_FAMILIARITY: Country[] = [...COUNTRIES].sort((a, b) => a.familia
 export const NEPAL_OUTLINE: [number, number][] = [
   [0, 0],
   [1, 0.5137],
-  [0.3353, 0.5137],
+  [0.3687, 0.5137],
   [0.9615, 1],
   [0, 1],
 ];

@@ -1,4 +1,4 @@
-// Written by `npm run data`.
+// Written by `npm run data`: change tools/data, not this file.
 import type { Iso2 } from '@/countries/types';
 
 export const FLAG_IMAGES: Record<Iso2, number> = {
@@ -199,7 +199,12 @@ export const FLAG_IMAGES: Record<Iso2, number> = {
   ZW: require('../../../assets/flags/zw.webp'),
 };
 
+/** Shown while a flag is asked: the country's name, where the flag prints it, is blurred. */
 export const NAMELESS_FLAG_IMAGES: Partial<Record<Iso2, number>> = {
+  AF: require('../../../assets/flags-nameless/af.webp'),
+  BN: require('../../../assets/flags-nameless/bn.webp'),
+  DO: require('../../../assets/flags-nameless/do.webp'),
+  EG: require('../../../assets/flags-nameless/eg.webp'),
   NI: require('../../../assets/flags-nameless/ni.webp'),
   PY: require('../../../assets/flags-nameless/py.webp'),
   SV: require('../../../assets/flags-nameless/sv.webp'),

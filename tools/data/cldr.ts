@@ -1,0 +1,53 @@
+import { readFileSync } from 'node:fs';
+import { CONTINENTS, type Continent, type Iso2, type Language } from '@/countries/types';
+import { PLAIN_NAMES } from './tables/plainNames';
+
+function read<Content>(file: string): Content {
+  return JSON.parse(readFileSync(require.resolve(file), 'utf8'));
+}
+
+function supplemental<Entry>(name: string): Record<string, Entry> {
+  type File = { supplemental: Record<string, Record<string, Entry>> };
+  return read<File>(`cldr-core/supplemental/${name}.json`).supplemental[name] ?? {};
+}
+
+const CONTAINMENT = supplemental<{ _contains: string[] }>('territoryContainment');
+const FIGURES = supplemental<{ _gdp: string; _population: string }>('territoryInfo');
+
+/** UN M49 regions. 003 is North America with Central America and the Caribbean. */
+const REGIONS: Record<Continent, string> = {
+  AF: '002',
+  AS: '142',
+  EU: '150',
+  NA: '003',
+  SA: '005',
+  OC: '009',
+};
+
+function territoriesIn(region: string): Iso2[] {
+  return CONTAINMENT[region]?._contains.flatMap(territoriesIn) ?? [region];
+}
+
+/** The members of the United Nations and its two observer states. */
+export const CODES: Iso2[] = [...territoriesIn('UN'), 'PS', 'VA'].sort();
+
+export function continentOf(iso2: Iso2): Continent {
+  const continent = CONTINENTS.find((candidate) => territoriesIn(REGIONS[candidate]).includes(iso2));
+  if (!continent) throw new Error(`${iso2}: CLDR puts it on no continent`);
+  return continent;
+}
+
+export function figuresOf(iso2: Iso2): { gdp: number; population: number } {
+  const figures = FIGURES[iso2];
+  if (!figures) throw new Error(`${iso2}: CLDR has no GDP or population for it`);
+  return { gdp: Number(figures._gdp), population: Number(figures._population) };
+}
+
+export function nameOf(iso2: Iso2, language: Language): string {
+  type File = { main: Record<string, { localeDisplayNames: { territories: Record<Iso2, string> } }> };
+  const { main } = read<File>(`cldr-localenames-full/main/${language}/territories.json`);
+  const name = PLAIN_NAMES[iso2]?.[language] ?? main[language]?.localeDisplayNames.territories[iso2];
+  if (!name) throw new Error(`${iso2}: CLDR has no name for it in ${language}`);
+  const withoutAside = name.replace(/\s*\(.*\)$/, '');
+  return language === 'en' ? withoutAside.replace(' & ', ' and ').replace(/^St\. /, 'Saint ') : withoutAside;
+}
