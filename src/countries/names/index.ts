@@ -33,9 +33,10 @@ export function countriesByName(language: Language): Country[] {
 interface Query {
   /** Folded ways to read the input, the most literal first. */
   texts: string[];
-  keys: string[];
   /** The countries that it names in full. */
   exact: Spelling[];
+  /** The country after "Republic of", which is no typo for another: Iceland, though one letter from Ireland. */
+  titled: Spelling[];
 }
 
 function readQuery(input: string, language: Language, index: NameIndex): Query {
@@ -43,14 +44,15 @@ function readQuery(input: string, language: Language, index: NameIndex): Query {
   const keys = words.length > 1 ? keyWords(words) : words;
   const literal = words.join('');
   const asTyped = index.exact.get(literal);
-  if (asTyped) return { texts: [literal], keys, exact: asTyped };
+  if (asTyped) return { texts: [literal], exact: asTyped, titled: [] };
 
   const readings = [literal, keys.join('')];
   const kana = language === 'ja' && /[a-z]/.test(literal) ? foldWords(toKatakana(literal)).join('') : '';
   const exact = [...readings, kana, anyOrder(keys)].map((key) => index.exact.get(key)).find(Boolean);
   // Romaji may end in consonants that still wait for their vowel.
   const texts = [...new Set([...readings, kana.replace(/[a-z]{1,2}$/, '')])].filter(Boolean);
-  return { texts, keys, exact: exact ?? [] };
+  const titled = keys[0] === REPUBLIC ? index.exact.get(keys.slice(1).join('')) : undefined;
+  return { texts, exact: exact ?? [], titled: titled ?? [] };
 }
 
 const TIER = { exact: 0, prefix: 100, wordStart: 200, substring: 300, misspelt: 400 };
@@ -68,7 +70,7 @@ export function searchCountries(query: string, language: Language): Country[] {
   const countries = countriesByName(language);
   if (query.trim() === '') return countries;
   const index = nameIndex(language);
-  const { texts, exact } = readQuery(query, language, index);
+  const { texts, exact, titled } = readQuery(query, language, index);
 
   const ranks = new Map<Iso2, number>();
   const offer = ({ iso2, source }: Spelling, rank: number): void => {
@@ -81,6 +83,7 @@ export function searchCountries(query: string, language: Language): Country[] {
   };
 
   for (const spelling of exact) offer(spelling, TIER.exact);
+  for (const spelling of titled) offer(spelling, TIER.misspelt);
   texts.forEach((text, reading) => {
     for (const spelling of index.spellings) {
       const tier = literalTier(spelling, text);
@@ -109,12 +112,10 @@ function verdict(kind: 'exact' | 'misspelt', spellings: Spelling[], language: La
 /** The country that a typed answer means. Blind to the right answer, so one country is never a typo for another. */
 export function matchTypedName(text: string, language: Language): TypedName {
   const index = nameIndex(language);
-  const { texts, keys, exact } = readQuery(text, language, index);
+  const { texts, exact, titled } = readQuery(text, language, index);
   if (exact.length > 0) return verdict('exact', exact, language);
   const misses = texts.flatMap((typed) => nearMisses(typed, index.spellings, 'whole'));
   const least = Math.min(...misses.map(({ cost }) => cost));
   const nearest = misses.filter(({ cost }) => cost === least).map(({ spelling }) => spelling);
-  // "Republic of Iceland" is one letter from "Republic of Ireland", yet names another country.
-  const titled = keys[0] === REPUBLIC ? index.exact.get(keys.slice(1).join('')) : undefined;
-  return verdict('misspelt', [...nearest, ...(titled ?? [])], language);
+  return verdict('misspelt', [...nearest, ...titled], language);
 }

@@ -39,6 +39,8 @@ export function nearMisses(typed: string, spellings: Spelling[], part: 'whole' |
   const sound = soundOf(text);
   const whole = part === 'whole';
   const misses: NearMiss[] = [];
+  // One or two sounds begin too many names to mean any.
+  if (!whole && sound.length < 3) return misses;
   for (const spelling of spellings) {
     if (spelling.sound === null) continue;
     const name = whole ? spelling.text : spelling.text.slice(0, text.length);
