@@ -1,7 +1,7 @@
 import { NEAR_IDENTICAL_PAIRS, SHADE_ONLY_PAIRS } from '@/countries/twins';
 import type { Iso2 } from '@/countries/types';
 import { likeness, type Appearance } from './likeness';
-import { CONFUSED_PAIRS, FAMILIES } from './tables/confusions';
+import { CONFUSED_PAIRS, FAMILIES, RECOLOURINGS } from './tables/confusions';
 
 const LOOK_ALIKES_KEPT = 24;
 
@@ -10,6 +10,7 @@ const BONUSES: [groups: Iso2[][], bonus: number][] = [
   [SHADE_ONLY_PAIRS, 0.3],
   [NEAR_IDENTICAL_PAIRS, 0.4],
   [CONFUSED_PAIRS, 0.25],
+  [RECOLOURINGS, 0.2],
   [FAMILIES, 0.17],
 ];
 

@@ -203,6 +203,8 @@ export const FLAG_IMAGES: Record<Iso2, number> = {
 export const NAMELESS_FLAG_IMAGES: Partial<Record<Iso2, number>> = {
   AF: require('../../../assets/flags-nameless/af.webp'),
   BN: require('../../../assets/flags-nameless/bn.webp'),
+  BO: require('../../../assets/flags-nameless/bo.webp'),
+  CR: require('../../../assets/flags-nameless/cr.webp'),
   DO: require('../../../assets/flags-nameless/do.webp'),
   EG: require('../../../assets/flags-nameless/eg.webp'),
   NI: require('../../../assets/flags-nameless/ni.webp'),
