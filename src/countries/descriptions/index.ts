@@ -12,8 +12,8 @@ export function describeFlag(iso2: Iso2, t: TFunction): string {
   const design = designOf(iso2);
   return [
     backgroundPhrase(design, t),
-    ...design.parts.map((part) => partPhrase(part, t)),
     ...design.remarks.map((remark) => t(`flag.remark.${remark}`)),
+    ...design.parts.map((part) => partPhrase(part, t)),
   ]
     .map((phrase) => t('flag.sentence', { phrase: phrase.charAt(0).toUpperCase() + phrase.slice(1) }))
     .join(' ');

@@ -36,18 +36,9 @@ export function backgroundPhrase(design: Design, t: TFunction): string {
   });
 }
 
-/** "A blue triangle on the left". Each noun's translation picks the form of the colour that agrees with it. */
+/** "a blue triangle on the left". Each noun's translation picks the form of the colour that agrees with it. */
 export function partPhrase({ kind, colour, count, edge, place }: Part, t: TFunction): string {
   const bare = colour ? t(`flag.shape.${kind}`, { colour, count }) : t(`flag.picture.${kind}`);
-  const part = edge ? t(`flag.edge.${edge}`, { part: bare }) : bare;
-  return place ? t(`flag.place.${place}`, { part }) : part;
-}
-
-/** What one sees first: "upright stripes", or "a red circle on white". */
-export function glancePhrase({ layout, colours: [colour], parts: [lead] }: Design, t: TFunction): string {
-  if (layout !== 'plain' || !lead) return t(`flag.layout.${layout}`, { colour });
-  return t('flag.onBackground', {
-    part: partPhrase({ ...lead, edge: undefined, place: undefined }, t),
-    colour,
-  });
+  const part = place ? t(`flag.place.${place}`, { part: bare }) : bare;
+  return edge ? t(`flag.edge.${edge}`, { part }) : part;
 }

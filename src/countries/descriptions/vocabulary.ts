@@ -31,31 +31,30 @@ export type Shape =
 // prettier-ignore
 export type Picture =
   | 'armsBird' | 'armsBook' | 'armsChequers' | 'armsCondor' | 'armsCows' | 'armsDoubleCross'
-  | 'armsDoubleEagle' | 'armsEagle' | 'armsLion' | 'armsMountain' | 'armsPalm' | 'armsPillars' | 'armsRainbow'
-  | 'armsShips' | 'armsSphere' | 'armsStar' | 'armsTowers' | 'armsTree' | 'armsWoodcutters' | 'armsWreath'
-  | 'barGroups' | 'cedar' | 'cogwheel' | 'crane' | 'crossesFlag' | 'dagger' | 'diamonds' | 'dragon'
-  | 'eagleSnake' | 'flameSymbol' | 'globe' | 'hands' | 'hat' | 'island' | 'keys' | 'lattice' | 'lion'
-  | 'mapleLeaf' | 'medal' | 'mosque' | 'nutmeg' | 'parrot' | 'peaks' | 'rifle' | 'sixPointStar'
-  | 'smallCrosses' | 'spears' | 'starArc' | 'starRing' | 'starRow' | 'sunRays' | 'swirl' | 'sword' | 'temple'
-  | 'threeBars' | 'trident' | 'tripleCross' | 'tulip' | 'tusk' | 'twinBands' | 'twinRays' | 'twoBars'
-  | 'redPattern' | 'trapezoid' | 'waves' | 'wedge' | 'wheel' | 'wreath';
+  | 'armsDoubleEagle' | 'armsEagle' | 'armsLion' | 'armsMountain' | 'armsPalm' | 'armsPillars'
+  | 'armsRainbow' | 'armsShips' | 'armsSphere' | 'armsStar' | 'armsTowers' | 'armsTree' | 'armsWoodcutters'
+  | 'armsWreath' | 'barGroups' | 'cedar' | 'cogwheel' | 'crane' | 'crossesFlag' | 'dagger' | 'diamonds'
+  | 'dragon' | 'eagleSnake' | 'fiveTeeth' | 'flameSymbol' | 'globe' | 'hands' | 'hat' | 'island' | 'keys'
+  | 'lattice' | 'lion' | 'mapleLeaf' | 'medal' | 'mosque' | 'nineTeeth' | 'nutmeg' | 'parrot' | 'peaks'
+  | 'redPattern' | 'rifle' | 'sixPointStar' | 'smallCrosses' | 'spears' | 'starArc' | 'starRing' | 'starRow'
+  | 'stoneBird' | 'sunRays' | 'swirl' | 'sword' | 'temple' | 'threeBars' | 'trapezoid' | 'trident'
+  | 'tripleCross' | 'tulip' | 'tusk' | 'twinBands' | 'twinRays' | 'twoBars' | 'waves' | 'wedge' | 'wheel'
+  | 'wreath';
 
-/** Places that only make sense right after the part before. */
-export const RELATIVE_PLACES = ['inside', 'beside', 'below'] as const;
-
+/** The last three are relative to the part listed before. */
 // prettier-ignore
 export type Place =
   | 'centre' | 'leftOfCentre' | 'left' | 'right' | 'top' | 'bottom'
   | 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight'
-  | (typeof RELATIVE_PLACES)[number];
+  | 'inside' | 'beside' | 'below';
 
 export type Edge = 'white' | 'yellow' | 'black';
 
 /** What else there is to say of stripe widths, shade or proportions. */
 // prettier-ignore
 export type Remark =
-  | 'wideMiddle' | 'thinMiddle' | 'wideTop' | 'wideRight' | 'fiveTeeth' | 'nineTeeth' | 'brightRed'
-  | 'square' | 'nearlySquare' | 'veryLong';
+  | 'wideMiddle' | 'thinMiddle' | 'wideTop' | 'wideRight'
+  | 'brightRed' | 'square' | 'nearlySquare' | 'veryLong';
 
 /** Something drawn on the background. */
 export interface Part {

@@ -101,7 +101,6 @@ export const AFRICA: Record<string, Design> = {
   ZW: flat(
     ['green', 'yellow', 'red', 'black', 'red', 'yellow', 'green'],
     shape('white', 'triangle', 'left'),
-    shape('red', 'star', 'inside'),
-    shape('yellow', 'bird', 'inside'),
+    picture('stoneBird', 'inside'),
   ),
 };
