@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-export const SIZE = 180;
+const SIZE = 180;
 
 /** What a child would call a pixel; null for greys, browns and see-through. */
 function nameOf([red, green, blue, alpha]) {
@@ -24,9 +24,15 @@ export async function readFlag(iso2) {
     const start = (y * SIZE + x) * 4;
     return [data[start], data[start + 1], data[start + 2], data[start + 3]];
   };
-  const rows = Array.from({ length: SIZE }, (_, y) =>
-    Array.from({ length: SIZE }, (_, x) => nameOf(rgba(x, y))),
-  );
+  // Naming is the slow step, and a flag has few different pixels.
+  const names = new Map();
+  const nameAt = (x, y) => {
+    const pixel = data.readInt32LE((y * SIZE + x) * 4);
+    if (!names.has(pixel)) names.set(pixel, nameOf(rgba(x, y)));
+    return names.get(pixel);
+  };
+  const steps = [...Array(SIZE).keys()];
+  const rows = steps.map((y) => steps.map((x) => nameAt(x, y)));
   const cell = (fraction) => Math.floor(fraction * SIZE);
   return {
     rows,
