@@ -49,8 +49,8 @@ export const AMERICAS: Record<string, Design> = {
   NI: flat(['blue', 'white', 'blue'], picture('armsRainbow', 'centre')),
   PA: divided(
     'quarters',
-    ['white', 'red', 'white', 'darkBlue'],
-    shape('darkBlue', 'star', 'topLeft'),
+    ['white', 'red', 'white', 'blue'],
+    shape('blue', 'star', 'topLeft'),
     shape('red', 'star', 'bottomRight'),
   ),
   PE: upright(['red', 'white', 'red']),
