@@ -16,7 +16,10 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/app/adaptive-icon.png', backgroundColor: palettes.light.heading },
+    adaptiveIcon: {
+      foregroundImage: './assets/app/adaptive-icon.png',
+      backgroundColor: palettes.light.heading,
+    },
   },
   web: { output: 'single', favicon: './assets/app/favicon.png' },
   experiments: { reactCompiler: true },

@@ -1,0 +1,147 @@
+import { expect } from '@playwright/test';
+
+import { COUNTRIES, countryOf } from '@/countries/catalog';
+
+export const START = new Date('2027-03-01T16:00:00+01:00');
+
+/** Reads a step as a learner would: the pictures and the names on screen. */
+function readStep() {
+  const root = [...document.querySelectorAll('[data-testid^="step-"]')].find((el) => el.checkVisibility());
+  if (!root) return null;
+  const flagIn = (el) =>
+    el
+      ?.querySelector('img')
+      ?.src.match(/\/([a-z]{2})\.[^/]*webp/)?.[1]
+      .toUpperCase();
+  return {
+    kind: root.dataset.testid.slice('step-'.length),
+    flag: flagIn(root),
+    name: root.querySelector('[data-testid="named-country"]')?.textContent,
+    options: [...root.querySelectorAll('[data-testid="answer"]')].map((el) => flagIn(el) ?? el.textContent),
+  };
+}
+
+/** The app as a learner uses it, on a clock that runs but can be moved. */
+export class App {
+  language = 'en';
+
+  constructor(page) {
+    this.page = page;
+  }
+
+  /** The visible element with this test id. */
+  id(testId) {
+    return this.page.getByTestId(testId).filter({ visible: true });
+  }
+
+  async tap(...testIds) {
+    for (const testId of testIds) await this.id(testId).click();
+  }
+
+  async open({ time = START, url = '/' } = {}) {
+    await this.page.clock.install({ time });
+    await this.page.goto(url);
+  }
+
+  /** A fresh install, past onboarding. */
+  async openHome(options) {
+    await this.open(options);
+    await this.tap('skip-mindscan');
+    await expect(this.id('tab-home')).toBeVisible();
+  }
+
+  /** Closes the app and opens it again, at another time if one is given. */
+  async restart(time) {
+    if (time) await this.page.clock.setSystemTime(time);
+    await this.page.reload();
+    await expect(this.id('tab-home')).toBeVisible();
+  }
+
+  async setHidden(hidden) {
+    await this.page.evaluate(
+      (state) => {
+        Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      },
+      hidden ? 'hidden' : 'visible',
+    );
+  }
+
+  nameOf(iso2) {
+    return countryOf(iso2).names[this.language];
+  }
+
+  /** The step on screen, with its flag as `iso2` and the place of its right option. Null once there is none. */
+  async step() {
+    const ended = ['lesson-summary', 'fix-result', 'tab-home'].map((id) => `[data-testid="${id}"]`);
+    await this.page
+      .locator(['[data-testid^="step-"]', ...ended].join())
+      .filter({ visible: true })
+      .first()
+      .waitFor();
+    const seen = await this.page.evaluate(readStep);
+    if (!seen) return null;
+    const { kind, flag, name, options } = seen;
+    const named = COUNTRIES.find(({ names }) => names[this.language] === name)?.iso2;
+    if (kind === 'pickFlag' || kind === 'pair')
+      return { ...seen, iso2: named, right: options.indexOf(named) };
+    const right = kind === 'swipe' ? Number(named === flag) : options.indexOf(this.nameOf(flag));
+    return { ...seen, iso2: flag, right };
+  }
+
+  /** Taps without waiting out the guard against double taps in real time. */
+  async hurry(control) {
+    await this.page.clock.fastForward(300);
+    await control.click();
+  }
+
+  /** Runs `leave`, and waits until the step it left is gone. */
+  async leaving(leave) {
+    const step = await this.page.locator('[data-testid^="step-"]').elementHandle();
+    await leave();
+    await step.waitForElementState('hidden');
+  }
+
+  async startLesson() {
+    await this.tap('start-lesson');
+    await this.id('counter').waitFor();
+  }
+
+  /** Passes any introductions. */
+  async nextQuestion() {
+    for (;;) {
+      const step = await this.step();
+      if (step?.kind !== 'introduction') return step;
+      await this.leaving(() => this.hurry(this.id('introduction-next')));
+    }
+  }
+
+  /** Answers, and stops at the feedback. */
+  async reply(step, correct) {
+    if (step.kind === 'typing') {
+      await this.id('typed-answer').fill(correct ? this.nameOf(step.iso2) : '');
+      await this.tap('check-typed');
+    } else {
+      await this.hurry(this.id('answer').nth(correct ? step.right : (step.right + 1) % step.options.length));
+    }
+    await this.id(correct ? 'right' : 'continue').waitFor();
+  }
+
+  /** Answers, and moves on. */
+  async answer(step, correct = true) {
+    await this.leaving(async () => {
+      await this.reply(step, correct);
+      if (correct) await this.page.clock.fastForward(700);
+    });
+    if (!correct) await this.leaving(() => this.hurry(this.id('continue')));
+  }
+
+  /** Plays to the summary, and returns the questions. `knows(step, index)` decides each answer. */
+  async finishLesson(knows = () => true) {
+    const questions = [];
+    for (let step; (step = await this.nextQuestion()); questions.push(step)) {
+      await this.answer(step, knows(step, questions.length));
+    }
+    return questions;
+  }
+}

@@ -1,0 +1,56 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useAtomValue } from 'jotai';
+import { type ReactNode, useEffect } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Toast } from '@/components/feedback/Toast';
+import { i18n } from '@/i18n/translator';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { Faults } from '@/screens/faults/Faults';
+import { TipSheet } from '@/screens/tip/TipSheet';
+import { tipSheetOpenAtom } from '@/state/overlays';
+import { startApp, startupAtom } from '@/state/startup';
+import { FONT_FILES } from '@/theme/fonts';
+import { themedStyles, useTheme } from '@/theme/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+const useStyles = themedStyles(() => ({ fill: { flex: 1 } }));
+
+export function App(): ReactNode {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const { status } = useAtomValue(startupAtom);
+  const tipSheetOpen = useAtomValue(tipSheetOpenAtom);
+  const settled = status !== 'opening' && (fontsLoaded || fontError !== null);
+
+  useEffect(startApp, []);
+  useEffect(() => {
+    if (settled) SplashScreen.hide();
+  }, [settled]);
+
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <I18nextProvider i18n={i18n}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          {settled && (
+            <Faults>
+              <View style={styles.fill} aria-hidden={tipSheetOpen}>
+                <RootNavigator />
+              </View>
+              {tipSheetOpen && <TipSheet />}
+            </Faults>
+          )}
+          <Toast />
+        </I18nextProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

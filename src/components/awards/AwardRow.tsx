@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { FlagRow } from '@/components/flag/FlagRow';
+import { Text } from '@/components/text/Text';
+import type { Award } from '@/features/course/records';
+
+import { useStyles } from './awards.styles';
+import { Badge } from './Badge';
+
+interface AwardRowProps {
+  award: Omit<Award, 'earnedAt'>;
+  /** Not earned yet. */
+  locked?: boolean;
+}
+
+/** A medal, an achievement or a stamp, with what it is for. */
+export function AwardRow({ award: { id, tier, continent, iso2 }, locked }: AwardRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (iso2) {
+    return (
+      <FlagRow iso2={iso2}>
+        <Text variant="caption">{t('awards.stamp')}</Text>
+      </FlagRow>
+    );
+  }
+  const title = tier ? t(`awards.tiers.${tier}`) : t(`awards.achievements.${id}.title`);
+  const reason = continent ? t(`continents.${continent}`) : t(`awards.achievements.${id}.description`);
+  return (
+    <View accessible style={styles.row}>
+      <Badge icon={tier ? 'medal' : 'trophy'} colour={tier ?? 'mint'} locked={locked} />
+      <View style={styles.words}>
+        <Text variant="row">{title}</Text>
+        <Text variant="caption">{locked ? t('awards.notYet', { reason }) : reason}</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { type ComponentProps, type ReactNode, useId } from 'react';
+import { Platform, Pressable, type StyleProp, Text, type ViewStyle } from 'react-native';
+
+import { useStyles } from './Button.styles';
+
+export interface TappableProps extends Omit<ComponentProps<typeof Pressable>, 'style' | 'children'> {
+  label: string;
+  /** Spoken after the label. */
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The base of every control: a role, a label, a thumb's size and a pressed state. */
+export function Tappable({ label, hint, style, children, ...rest }: TappableProps): ReactNode {
+  const styles = useStyles();
+  const hintId = useId();
+  // Browsers have no hints, only descriptions that point at an element.
+  const described = Platform.OS === 'web' && hint !== undefined;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityHint={hint}
+      {...(described && { 'aria-describedby': hintId })}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...rest}
+    >
+      {children}
+      {described && (
+        <Text id={hintId} style={styles.unseen}>
+          {hint}
+        </Text>
+      )}
+    </Pressable>
+  );
+}

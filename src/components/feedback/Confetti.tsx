@@ -1,0 +1,52 @@
+import { type ReactNode, useEffect } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import Animated, {
+  Easing,
+  type SharedValue,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { useTheme } from '@/theme/theme';
+
+import { useStyles } from './feedback.styles';
+
+const PIECES = Array.from({ length: 21 }, (_, index) => index);
+const FALL_MS = 2200;
+const GOLDEN_RATIO = 0.618;
+
+function Piece({ index, fall }: { index: number; fall: SharedValue<number> }): ReactNode {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const { height } = useWindowDimensions();
+  // Multiples of an irrational number scatter evenly, with no random source.
+  const across = (index * GOLDEN_RATIO) % 1;
+  const speed = 0.5 + ((index * Math.SQRT2) % 1) / 2;
+  const moving = useAnimatedStyle(() => ({
+    opacity: Math.min(1, 4 * (1 - fall.get())),
+    transform: [
+      { translateY: fall.get() * speed * height },
+      { rotate: `${fall.get() * (across - 0.5) * 1400}deg` },
+    ],
+  }));
+  const backgroundColor = [colours.mint, colours.coral, colours.yellow][index % 3];
+  return <Animated.View style={[styles.piece, { left: `${across * 96}%`, backgroundColor }, moving]} />;
+}
+
+/** Falls once, over whatever holds it. */
+export function Confetti(): ReactNode {
+  const styles = useStyles();
+  const reducedMotion = useReducedMotion();
+  const fall = useSharedValue(0);
+  useEffect(() => fall.set(withTiming(1, { duration: FALL_MS, easing: Easing.in(Easing.sin) })), [fall]);
+  if (reducedMotion) return null;
+  return (
+    <View aria-hidden style={styles.confetti}>
+      {PIECES.map((index) => (
+        <Piece key={index} index={index} fall={fall} />
+      ))}
+    </View>
+  );
+}

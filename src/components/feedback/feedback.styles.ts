@@ -1,0 +1,38 @@
+import { themedStyles } from '@/theme/theme';
+import { line, radius, size, space } from '@/theme/tokens';
+
+export const useStyles = themedStyles(({ colours }) => ({
+  scrim: { backgroundColor: colours.scrim },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  dialog: {
+    width: '100%',
+    maxWidth: size.dialog,
+    padding: space.xl,
+    gap: space.md,
+    borderRadius: radius.dialog,
+    backgroundColor: colours.card,
+  },
+  toastLayer: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  bubble: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    width: '100%',
+    maxWidth: size.dialog,
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: radius.card,
+    borderWidth: line.thick,
+    borderColor: colours.heading,
+    backgroundColor: colours.card,
+  },
+  confetti: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  piece: { position: 'absolute', top: -space.lg, width: space.md, height: space.sm, borderRadius: space.xxs },
+  headline: { alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  stretch: { alignSelf: 'stretch' },
+}));

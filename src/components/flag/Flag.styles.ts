@@ -1,0 +1,17 @@
+import { themedStyles } from '@/theme/theme';
+import { line, size, space } from '@/theme/tokens';
+
+export const useStyles = themedStyles(({ colours, largeText }) => ({
+  box: { alignItems: 'center', justifyContent: 'center' },
+  outline: { borderWidth: line.thin, borderColor: colours.outline },
+  overlay: { position: 'absolute' },
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    flexWrap: largeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  rowText: { flexGrow: 1, flexShrink: 1, flexBasis: largeText ? '60%' : 0, gap: space.xs },
+}));

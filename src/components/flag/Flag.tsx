@@ -1,0 +1,66 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { Polygon } from 'react-native-svg';
+
+import { countryOf, NEPAL_OUTLINE } from '@/countries/catalog';
+import type { Iso2 } from '@/countries/types';
+import { useTheme } from '@/theme/theme';
+import { line } from '@/theme/tokens';
+
+import { useStyles } from './Flag.styles';
+import { FLAG_IMAGES, NAMELESS_FLAG_IMAGES } from './flagImages';
+
+export interface FlagBox {
+  width: number;
+  height: number;
+}
+
+interface FlagProps {
+  iso2: Iso2;
+  /** The flag is centred in this box, as large as its true proportions allow. */
+  box: FlagBox;
+  /** The flag is being asked, so a name printed on it is blurred. */
+  asked?: boolean;
+  /** Leave it out where a control or a name beside the flag speaks for it. */
+  label?: string;
+}
+
+export function Flag({ iso2, box, asked, label }: FlagProps): ReactNode {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const { aspect } = countryOf(iso2);
+  const width = Math.min(box.width - 2 * line.thin, (box.height - 2 * line.thin) * aspect);
+  const height = width / aspect;
+  const speech = label
+    ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
+    : { 'aria-hidden': true };
+  return (
+    <View style={[styles.box, box]} {...speech}>
+      <View style={iso2 !== 'NP' && styles.outline}>
+        <Image
+          source={(asked && NAMELESS_FLAG_IMAGES[iso2]) || FLAG_IMAGES[iso2]}
+          style={{ width, height }}
+          contentFit="fill"
+          cachePolicy="memory"
+          recyclingKey={iso2}
+          loading="eager"
+          draggable={false}
+          accessible={false}
+          accessibilityLabel=""
+          accessibilityIgnoresInvertColors
+        />
+        {iso2 === 'NP' && (
+          <Svg width={width} height={height} style={styles.overlay}>
+            <Polygon
+              points={NEPAL_OUTLINE.map(([x, y]) => `${x * width},${y * height}`).join(' ')}
+              fill="none"
+              stroke={colours.outline}
+              strokeWidth={line.thin}
+            />
+          </Svg>
+        )}
+      </View>
+    </View>
+  );
+}

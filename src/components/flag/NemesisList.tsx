@@ -1,0 +1,32 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/card/Card';
+import { Pill } from '@/components/stats/Pill';
+import { ProgressBar } from '@/components/stats/ProgressBar';
+import { nemesisAtom } from '@/state/course';
+
+import { FlagRow } from './FlagRow';
+
+/** The most-missed flags: thumbnail, name, coral bar and miss count. */
+export function NemesisList(): ReactNode {
+  const { t } = useTranslation();
+  const nemeses = useAtomValue(nemesisAtom);
+  const most = Math.max(...nemeses.map(({ misses }) => misses));
+  return (
+    <Card title={t('nemesis.listTitle')}>
+      {nemeses.map(({ iso2, misses }) => (
+        <View key={iso2} accessible testID="nemesis-row">
+          <FlagRow
+            iso2={iso2}
+            trailing={<Pill tone="coral" label={t('nemesis.misses', { count: misses })} />}
+          >
+            <ProgressBar share={misses / most} colour="coral" />
+          </FlagRow>
+        </View>
+      ))}
+    </Card>
+  );
+}

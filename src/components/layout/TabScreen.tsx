@@ -1,0 +1,62 @@
+import { useAtomValue, useSetAtom } from 'jotai';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/button/IconButton';
+import { Mascot } from '@/components/mascot/Mascot';
+import { Icon } from '@/components/text/Icon';
+import { Text } from '@/components/text/Text';
+import { streakAtom } from '@/state/course';
+import { tipSheetOpenAtom } from '@/state/overlays';
+import { useTheme } from '@/theme/theme';
+import { size } from '@/theme/tokens';
+
+import { Bar } from './Bar';
+import { useStyles } from './layout.styles';
+import { Screen } from './Screen';
+
+interface TabScreenProps {
+  title: string;
+  list?: boolean;
+  widest?: number;
+  children: ReactNode;
+}
+
+/** One of the five tabs, under the top bar: mascot, title, streak and cup. */
+export function TabScreen({ title, ...screen }: TabScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { largeText } = useTheme();
+  const streak = useAtomValue(streakAtom);
+  const setTipSheetOpen = useSetAtom(tipSheetOpenAtom);
+  const bar = (
+    <Bar>
+      {!largeText && (
+        <View style={styles.mascot}>
+          <Mascot size={size.mascotSmall} />
+        </View>
+      )}
+      <Text variant={largeText ? 'row' : 'title'} role="heading" style={styles.barTitle}>
+        {title}
+      </Text>
+      <View
+        accessible
+        role="img"
+        aria-label={t('bar.streak', { count: streak })}
+        style={styles.streak}
+        testID="streak"
+      >
+        <Icon name={streak > 0 ? 'flame' : 'flame-outline'} colour={streak > 0 ? 'coralText' : 'body'} />
+        <Text variant="row">{t('common.number', { value: streak })}</Text>
+      </View>
+      <IconButton
+        icon="cafe-outline"
+        label={t('bar.tip')}
+        testID="tip-cup"
+        onPress={() => setTipSheetOpen(true)}
+      />
+    </Bar>
+  );
+  return <Screen bar={bar} inTab {...screen} />;
+}

@@ -1,0 +1,28 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LANGUAGES } from '@/countries/types';
+import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { changeSettings, languageAtom } from '@/state/settings';
+
+import { Group } from './Group';
+import { ChoiceRow } from './rows';
+
+export function LanguageChoice(): ReactNode {
+  const { t } = useTranslation();
+  const language = useAtomValue(languageAtom);
+  return (
+    <Group choiceLabel={t('more.language')}>
+      {LANGUAGES.map((lang) => (
+        <ChoiceRow
+          key={lang}
+          title={LANGUAGE_NAMES[lang]}
+          chosen={lang === language}
+          testID={`language-${lang}`}
+          onPress={() => changeSettings({ lang })}
+        />
+      ))}
+    </Group>
+  );
+}

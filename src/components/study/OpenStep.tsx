@@ -1,0 +1,94 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button/Button';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import type { Feedback, Reply, Step } from '@/features/course/session';
+import { send } from '@/state/course';
+import { size } from '@/theme/tokens';
+
+import { Options } from './Options';
+import { StudyCard } from './StudyCard';
+import { Swipeable } from './Swipeable';
+import { TypedAnswer } from './TypedAnswer';
+import { useTapGuard } from './useTapGuard';
+
+interface OpenStepProps {
+  step: Step;
+  /** Set while a right answer flashes. */
+  feedback: Feedback | null;
+  bar: ReactNode;
+  spokenFirst: (string | false | undefined)[];
+}
+
+/** An introduction, or a question up to the end of its flash. */
+export function OpenStep({ step, feedback, bar, spokenFirst }: OpenStepProps): ReactNode {
+  const { t } = useTranslation();
+  const locked = useTapGuard();
+  const shownAt = useRef(0);
+  useEffect(() => {
+    shownAt.current = performance.now();
+  }, []);
+  const onReply = (reply: Reply): void =>
+    void send({ type: 'answer', stepId: step.id, reply, ms: performance.now() - shownAt.current });
+
+  let dock: ReactNode = null;
+  if (step.kind === 'introduction') {
+    dock = (
+      <Button
+        tone="yellow"
+        label={t('study.gotIt')}
+        testID="introduction-next"
+        disabled={locked}
+        onPress={() => send({ type: 'next', stepId: step.id })}
+      />
+    );
+  } else if (step.kind === 'swipe') {
+    const shared = { testID: 'answer', disabled: locked };
+    dock = (
+      <Row>
+        <Button
+          {...shared}
+          tone="coral"
+          icon="close"
+          label={t('study.no')}
+          onPress={() => onReply({ matches: false })}
+        />
+        <Button
+          {...shared}
+          icon="checkmark"
+          label={t('study.yes')}
+          onPress={() => onReply({ matches: true })}
+        />
+      </Row>
+    );
+  } else if (step.scanTask || step.kind === 'typing') {
+    dock = (
+      <Button
+        tone="plain"
+        label={t('study.dontKnow')}
+        testID="dont-know"
+        disabled={locked}
+        onPress={() => onReply({ chosen: null })}
+      />
+    );
+  }
+
+  const card = <StudyCard step={step} right={feedback !== null} spokenFirst={spokenFirst} />;
+  return (
+    <Screen bar={bar} dock={dock} widest={size.studyColumn} testID={`step-${step.kind}`}>
+      {step.kind === 'swipe' ? (
+        <Swipeable enabled={!locked && !feedback} onSwipe={(matches) => onReply({ matches })}>
+          {card}
+        </Swipeable>
+      ) : (
+        card
+      )}
+      {'options' in step && (
+        <Options step={step} right={feedback !== null} locked={locked} onReply={onReply} />
+      )}
+      {step.kind === 'typing' && <TypedAnswer asked={step.iso2} onReply={onReply} />}
+    </Screen>
+  );
+}

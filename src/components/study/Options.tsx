@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Tappable, type TappableProps } from '@/components/button/Tappable';
+import { Flag } from '@/components/flag/Flag';
+import { Icon } from '@/components/text/Icon';
+import { Text } from '@/components/text/Text';
+import { useCountryName } from '@/components/text/useCountryName';
+import { countryOf } from '@/countries/catalog';
+import { describeFlag } from '@/countries/descriptions';
+import type { ChoiceQuestion, ContinentQuestion, Reply, Step } from '@/features/course/session';
+import { size } from '@/theme/tokens';
+
+import { useStyles } from './study.styles';
+import { useFlagBoxes } from './useFlagBoxes';
+import { showsFlagOptions } from './wording';
+
+interface OptionsProps {
+  step: Step & (ChoiceQuestion | ContinentQuestion);
+  right: boolean;
+  locked: boolean;
+  onReply: (reply: Reply) => void;
+}
+
+function Option({
+  ticked,
+  wide,
+  children,
+  ...control
+}: TappableProps & { ticked: boolean; wide: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable
+      testID="answer"
+      style={[styles.option, wide && styles.wordOption, ticked && styles.ticked]}
+      {...control}
+    >
+      {children}
+      {ticked && (
+        <View style={styles.tick}>
+          <Icon name="checkmark" size={size.iconSmall} colour="mint" />
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+/** Flags, names or continents, two to a row. */
+export function Options({ step, right, locked, onReply }: OptionsProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const nameOf = useCountryName();
+  const box = useFlagBoxes().forStep(step);
+  const flags = showsFlagOptions(step);
+  const total = step.options.length;
+  const options =
+    step.kind === 'continent'
+      ? step.options.map((continent) => ({
+          code: continent,
+          name: t(`continents.${continent}`),
+          reply: { continent },
+          correct: continent === countryOf(step.iso2).continent,
+        }))
+      : step.options.map((chosen) => ({
+          code: chosen,
+          name: flags ? t('study.flagOption') : nameOf(chosen),
+          reply: { chosen },
+          correct: chosen === step.iso2,
+        }));
+  return (
+    <View style={styles.options}>
+      {options.map(({ code, name, reply, correct }, index) => (
+        <Option
+          key={code}
+          label={t('study.option', { name, position: index + 1, total })}
+          hint={flags ? describeFlag(code, t) : undefined}
+          ticked={right && correct}
+          wide={!flags}
+          disabled={locked}
+          onPress={() => onReply(reply)}
+        >
+          {flags ? (
+            <Flag iso2={code} box={box} asked />
+          ) : (
+            <Text variant="row" colour={right && correct ? 'onAccent' : 'heading'} centred>
+              {name}
+            </Text>
+          )}
+        </Option>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { useAtomValue } from 'jotai';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+
+import { Button } from '@/components/button/Button';
+import { Text } from '@/components/text/Text';
+import { TextField } from '@/components/text/TextField';
+import { useCountryName } from '@/components/text/useCountryName';
+import { matchTypedName } from '@/countries/names';
+import type { Iso2 } from '@/countries/types';
+import type { Reply } from '@/features/course/session';
+import { showToast } from '@/state/overlays';
+import { languageAtom } from '@/state/settings';
+
+/** Text that names no country, or several, spends no answer. */
+export function TypedAnswer({ asked, onReply }: { asked: Iso2; onReply: (reply: Reply) => void }): ReactNode {
+  const { t } = useTranslation();
+  const language = useAtomValue(languageAtom);
+  const nameOf = useCountryName();
+  const [text, setText] = useState('');
+  const [doubt, setDoubt] = useState<{ message: string; candidates: Iso2[] } | null>(null);
+
+  const raiseDoubt = (message: string, candidates: Iso2[]): void => {
+    AccessibilityInfo.announceForAccessibility(message);
+    setDoubt({ message, candidates });
+  };
+  const check = (): void => {
+    if (text.trim() === '') return onReply({ chosen: null });
+    const match = matchTypedName(text, language);
+    if (match.kind === 'unknown') return raiseDoubt(t('study.typing.unknown'), []);
+    if (match.kind === 'ambiguous') return raiseDoubt(t('study.typing.ambiguous'), match.candidates);
+    if (match.kind === 'misspelt' && match.iso2 === asked) {
+      showToast(t('study.typing.spelling', { name: nameOf(asked) }));
+    }
+    onReply({ chosen: match.iso2 });
+  };
+
+  return (
+    <>
+      <TextField
+        label={t('study.typing.field')}
+        value={text}
+        autoFocus
+        returnKeyType="done"
+        submitBehavior="submit"
+        testID="typed-answer"
+        onChangeText={(typed) => {
+          setText(typed);
+          setDoubt(null);
+        }}
+        onSubmitEditing={() => text.trim() !== '' && check()}
+      />
+      {doubt && (
+        <Text variant="row" colour="coralText" role="alert">
+          {doubt.message}
+        </Text>
+      )}
+      {doubt?.candidates.map((chosen) => (
+        <Button
+          key={chosen}
+          tone="plain"
+          label={nameOf(chosen)}
+          testID="answer"
+          onPress={() => onReply({ chosen })}
+        />
+      ))}
+      <Button label={t('study.typing.check')} testID="check-typed" onPress={check} />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { useAtomValue } from 'jotai';
+import { useEffect } from 'react';
+
+import type { SessionView } from '@/features/course/session';
+import { send, sessionAtom } from '@/state/course';
+
+/** Opens a session for as long as the screen is mounted. Null until its first step is ready. */
+export function useSession(
+  start: 'startLesson' | 'learnMore' | 'startFix' | 'startScan',
+): SessionView | null {
+  useEffect(() => {
+    void send({ type: start });
+    return () => void send({ type: 'leave' });
+  }, [start]);
+  return useAtomValue(sessionAtom);
+}
+
+/** Whether the feedback stays until Continue. */
+export function awaitsContinue({ feedback }: SessionView): boolean {
+  return feedback !== null && (!feedback.correct || feedback.contrast !== null);
+}

@@ -1,0 +1,19 @@
+import { themedStyles } from '@/theme/theme';
+import { line, radius, size, space } from '@/theme/tokens';
+
+export const useStyles = themedStyles(({ colours, type }) => ({
+  wrapping: { flexShrink: 1, maxWidth: '100%' },
+  centred: { textAlign: 'center' },
+  capitals: { textTransform: 'uppercase' },
+  field: {
+    ...type.lead,
+    minHeight: size.button,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    color: colours.heading,
+    backgroundColor: colours.card,
+    borderWidth: line.thin,
+    borderColor: colours.outline,
+    borderRadius: radius.button,
+  },
+}));

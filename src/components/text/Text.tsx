@@ -1,0 +1,36 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
+
+import type { Palette } from '@/theme/palette';
+import { useTheme } from '@/theme/theme';
+import type { TextVariant } from '@/theme/tokens';
+
+import { useStyles } from './Text.styles';
+
+interface TextProps extends ComponentProps<typeof NativeText> {
+  variant?: TextVariant;
+  colour?: keyof Palette;
+  centred?: boolean;
+}
+
+const QUIET: TextVariant[] = ['lead', 'body', 'caption'];
+const CAPITALS: TextVariant[] = ['button', 'group'];
+
+export function Text({ variant = 'body', colour, centred, style, ...rest }: TextProps): ReactNode {
+  const { type, colours } = useTheme();
+  const styles = useStyles();
+  const color = colours[colour ?? (QUIET.includes(variant) ? 'body' : 'heading')];
+  return (
+    <NativeText
+      style={[
+        styles.wrapping,
+        type[variant],
+        { color },
+        centred && styles.centred,
+        CAPITALS.includes(variant) && styles.capitals,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

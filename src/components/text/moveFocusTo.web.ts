@@ -1,0 +1,4 @@
+export function moveFocusTo(element: HTMLElement): void {
+  element.tabIndex = -1;
+  element.focus({ preventScroll: true });
+}

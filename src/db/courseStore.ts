@@ -1,0 +1,35 @@
+import { type CourseRecords, type CourseState, emptyCourse } from '@/features/course/state';
+
+import type { Database } from './database';
+import { appendAnswers } from './repositories/answers';
+import { readAwards, saveAwards } from './repositories/awards';
+import { readCards, saveCards } from './repositories/cards';
+import { readConfusions, saveConfusions } from './repositories/confusions';
+import { readDocuments, saveDocuments } from './repositories/documents';
+
+/** Call it inside a transaction. */
+export async function saveCourseRecords(db: Database, records: CourseRecords): Promise<void> {
+  const { answers, cards, confusions, awards, ...documents } = records;
+  await appendAnswers(db, answers);
+  await saveCards(db, cards);
+  await saveConfusions(db, confusions);
+  await saveAwards(db, awards);
+  await saveDocuments(db, documents);
+}
+
+/** Everything the course needs, which leaves out the answer log. */
+export async function readCourse(db: Database): Promise<CourseState> {
+  const [cards, confusions, awards, { settings, ...documents }] = await Promise.all([
+    readCards(db),
+    readConfusions(db),
+    readAwards(db),
+    readDocuments(db),
+  ]);
+  return {
+    ...emptyCourse(),
+    ...documents,
+    cards: Object.fromEntries(cards.map((card) => [card.iso2, card])),
+    confusions: Object.fromEntries(confusions.map((confusion) => [confusion.pairKey, confusion])),
+    awards,
+  };
+}

@@ -1,0 +1,11 @@
+import { themedStyles } from '@/theme/theme';
+import { radius, size, space } from '@/theme/tokens';
+
+export const useStyles = themedStyles(({ colours }) => ({
+  ground: { backgroundColor: colours.card, alignItems: 'center' },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: size.studyColumn },
+  tab: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.sm },
+  icon: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.button },
+  selected: { backgroundColor: colours.mint },
+  due: { position: 'absolute', top: -space.xs, left: '58%' },
+}));

@@ -1,0 +1,68 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Tappable } from '@/components/button/Tappable';
+import { Pill } from '@/components/stats/Pill';
+import { Icon } from '@/components/text/Icon';
+import { Text } from '@/components/text/Text';
+import { planAtom } from '@/state/course';
+import { useTheme } from '@/theme/theme';
+
+import type { TabRoutes } from './routes';
+import { useStyles } from './TabBar.styles';
+
+const TABS = [
+  { route: 'Home', key: 'home', icon: 'home' },
+  { route: 'Atlas', key: 'atlas', icon: 'book' },
+  { route: 'Map', key: 'map', icon: 'map' },
+  { route: 'Medals', key: 'medals', icon: 'medal' },
+  { route: 'More', key: 'more', icon: 'ellipsis-horizontal-circle' },
+] as const satisfies { route: keyof TabRoutes; key: string; icon: string }[];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { largeText, tablet } = useTheme();
+  const { due } = useAtomValue(planAtom);
+  // Five large labels can't share a phone's width; the top bar names the chosen tab in full size.
+  const labelled = tablet || !largeText;
+  return (
+    <View role="navigation" style={[styles.ground, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ route, key, icon }, index) => {
+          const selected = state.index === index;
+          const showsDue = route === 'Home' && due > 0;
+          return (
+            <Tappable
+              key={key}
+              role="tab"
+              aria-selected={selected}
+              label={t(`tabs.${key}`)}
+              hint={showsDue ? t('tabs.due', { count: due }) : undefined}
+              testID={`tab-${key}`}
+              style={styles.tab}
+              onPress={() => navigation.navigate(route)}
+            >
+              <View style={[styles.icon, selected && styles.selected]}>
+                <Icon name={selected ? icon : `${icon}-outline`} colour={selected ? 'onAccent' : 'body'} />
+              </View>
+              {labelled && (
+                <Text variant="tab" colour={selected ? 'heading' : 'body'} centred>
+                  {t(`tabs.${key}`)}
+                </Text>
+              )}
+              {showsDue && (
+                <View style={styles.due}>
+                  <Pill label={t('common.number', { value: due })} tone="coral" />
+                </View>
+              )}
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { AtlasScreen } from '@/screens/atlas/AtlasScreen';
+import { HomeScreen } from '@/screens/home/HomeScreen';
+import { MapScreen } from '@/screens/map/MapScreen';
+import { MedalsScreen } from '@/screens/medals/MedalsScreen';
+import { MoreScreen } from '@/screens/more/MoreScreen';
+
+import type { TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Atlas" getComponent={() => AtlasScreen} />
+      <Tab.Screen name="Map" getComponent={() => MapScreen} />
+      <Tab.Screen name="Medals" getComponent={() => MedalsScreen} />
+      <Tab.Screen name="More" getComponent={() => MoreScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,10 @@
+import { themedStyles } from '@/theme/theme';
+import { size, space } from '@/theme/tokens';
+
+export const useStyles = themedStyles(() => ({
+  fill: { flex: 1 },
+  param: { padding: space.md, gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  value: { flexShrink: 0 },
+  slider: { flex: 1, height: size.touch },
+}));

@@ -1,0 +1,77 @@
+import { useAtomValue } from 'jotai';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/button/Button';
+import { Dialog } from '@/components/feedback/Dialog';
+import { PageBar } from '@/components/layout/PageBar';
+import { Screen } from '@/components/layout/Screen';
+import { Group } from '@/components/settings/Group';
+import { ChoiceRow, ToggleRow } from '@/components/settings/rows';
+import { CONTINENTS } from '@/countries/types';
+import { PARAM_RANGES, type ParamName } from '@/features/course/records';
+import { courseAtom, send } from '@/state/course';
+import { resetProgress } from '@/state/startup';
+
+import { ParamSlider } from './ParamSlider';
+
+function ResetProgress(): ReactNode {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const dismiss = (): void => setAsking(false);
+  const reset = (): void => {
+    dismiss();
+    void resetProgress();
+  };
+  return (
+    <>
+      <Button
+        tone="coral"
+        label={t('course.reset')}
+        testID="reset-progress"
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <Dialog title={t('course.resetTitle')} message={t('course.resetMessage')} onDismiss={dismiss}>
+          <Button tone="plain" label={t('common.cancel')} testID="cancel-reset" onPress={dismiss} />
+          <Button tone="coral" label={t('course.resetConfirm')} testID="confirm-reset" onPress={reset} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export function CourseSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { params, progress } = useAtomValue(courseAtom);
+  return (
+    <Screen bar={<PageBar title={t('more.courseSettings')} />}>
+      <Group>
+        <ToggleRow
+          title={t('course.autoAdjust')}
+          description={t('course.autoAdjustHelp')}
+          testID="auto-adjust"
+          on={params.autoAdjust}
+          onChange={(on) => send({ type: 'setAutoAdjust', on })}
+        />
+      </Group>
+      <Group title={t('course.numbers')}>
+        {(Object.keys(PARAM_RANGES) as ParamName[]).map((param) => (
+          <ParamSlider key={param} param={param} stored={params[param]} />
+        ))}
+      </Group>
+      <Group title={t('course.startWith')} choiceLabel={t('course.startWith')}>
+        {[null, ...CONTINENTS].map((continent) => (
+          <ChoiceRow
+            key={continent}
+            title={t(`continents.${continent ?? 'world'}`)}
+            chosen={continent === progress.startContinent}
+            testID={`start-with-${continent ?? 'world'}`}
+            onPress={() => send({ type: 'setStartContinent', continent })}
+          />
+        ))}
+      </Group>
+      <ResetProgress />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EarnedAwards } from '@/components/awards/EarnedAwards';
+import { Button } from '@/components/button/Button';
+import { Headline } from '@/components/feedback/Headline';
+import { NemesisList } from '@/components/flag/NemesisList';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { Figure } from '@/components/stats/Figure';
+import { useTapGuard } from '@/components/study/useTapGuard';
+import type { Summary } from '@/features/course/session';
+
+export function FixResult({ summary: { answered, correct, awardIds } }: { summary: Summary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const locked = useTapGuard();
+  const dock = (
+    <Button
+      label={t('common.done')}
+      testID="fix-done"
+      disabled={locked}
+      onPress={() => navigation.goBack()}
+    />
+  );
+  return (
+    <Screen dock={dock} testID="fix-result">
+      <Headline mood={2 * correct > answered ? 'happy' : 'calm'} title={t('fix.over')} />
+      <Row>
+        <Figure value={t('common.number', { value: correct })} label={t('fix.score')} testID="fix-score" />
+        <Figure value={t('common.number', { value: answered - correct })} label={t('fix.missed')} />
+      </Row>
+      <EarnedAwards ids={awardIds} />
+      <NemesisList />
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Tile } from '@/components/card/Tile';
+import { Flag } from '@/components/flag/Flag';
+import { Icon } from '@/components/text/Icon';
+import { nemesisAtom } from '@/state/course';
+import { flagBox } from '@/theme/tokens';
+
+export function NemesisTile(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nemeses = useAtomValue(nemesisAtom);
+  const [worst] = nemeses;
+  return (
+    <Tile
+      title={t('nemesis.title')}
+      caption={worst ? t('nemesis.tile', { count: nemeses.length }) : t('nemesis.none')}
+      picture={
+        worst ? (
+          <Flag iso2={worst.iso2} box={flagBox.medium} />
+        ) : (
+          <Icon name="shield-checkmark" size={flagBox.medium.height} colour="mint" />
+        )
+      }
+      testID="open-nemesis"
+      onPress={() => navigation.navigate('Nemesis')}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { StudyBar } from '@/components/study/StudyBar';
+import { StudySession } from '@/components/study/StudySession';
+import { useSession } from '@/components/study/useSession';
+import type { StackRoutes } from '@/navigation/routes';
+
+import { LessonSummary } from './LessonSummary';
+
+export function LessonScreen({ route }: NativeStackScreenProps<StackRoutes, 'Lesson'>): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession(route.params.start);
+  if (!session) return null;
+  const { step, feedback, summary } = session;
+  if (!step) return <LessonSummary summary={summary} />;
+  const total = session.length ?? 0;
+  const counter = t('lesson.position', {
+    position: Math.min(total, summary.answered + (feedback ? 0 : 1)),
+    total,
+  });
+  return (
+    <StudySession
+      session={session}
+      step={step}
+      position={counter}
+      bar={<StudyBar share={summary.answered / total} counter={counter} />}
+    />
+  );
+}

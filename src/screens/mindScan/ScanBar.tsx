@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Tappable } from '@/components/button/Tappable';
+import { Bar } from '@/components/layout/Bar';
+import { Text } from '@/components/text/Text';
+import { send } from '@/state/course';
+
+import { useStyles } from './MindScanScreen.styles';
+
+export function ScanBar({ done, total, label }: { done: number; total: number; label: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Bar>
+      <View accessible role="img" aria-label={label} style={styles.dots} testID="scan-dots">
+        {Array.from({ length: total }, (_, index) => (
+          <View key={index} style={[styles.dot, index < done && styles.filled]} />
+        ))}
+      </View>
+      <Tappable
+        label={t('onboarding.skip')}
+        style={styles.skip}
+        testID="skip-scan"
+        onPress={() => send({ type: 'skipScan' })}
+      >
+        <Text variant="row">{t('onboarding.skip')}</Text>
+      </Tappable>
+    </Bar>
+  );
+}

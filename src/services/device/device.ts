@@ -1,0 +1,17 @@
+import * as Haptics from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+
+import type { Moment } from '@/features/time/calendar';
+
+export function readClock(): Moment {
+  const date = new Date();
+  return { at: date.getTime(), utcOffset: -date.getTimezoneOffset() };
+}
+
+export function deviceLanguageTags(): string[] {
+  return getLocales().map(({ languageTag }) => languageTag);
+}
+
+export function tickHaptics(correct: boolean): void {
+  void Haptics.impactAsync(correct ? Haptics.ImpactFeedbackStyle.Light : Haptics.ImpactFeedbackStyle.Medium);
+}

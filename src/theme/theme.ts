@@ -1,0 +1,59 @@
+import { atom, useAtomValue } from 'jotai';
+import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+
+import { schemeAtom, tabletAtom, textScaleAtom } from '@/state/appearance';
+import { languageAtom } from '@/state/settings';
+
+import { fontFace } from './fonts';
+import { type Palette, palettes, type Scheme } from './palette';
+import { type TextVariant, typeScale } from './tokens';
+
+export interface Theme {
+  scheme: Scheme;
+  colours: Palette;
+  type: Record<TextVariant, TextStyle>;
+  tablet: boolean;
+  textScale: number;
+  /** Text is so large that things side by side should stack. */
+  largeText: boolean;
+}
+
+const LARGE_TEXT_FROM = 1.3;
+
+const latinAtom = atom((get) => !['ja', 'ko'].includes(get(languageAtom)));
+
+const themeAtom = atom((get): Theme => {
+  const scheme = get(schemeAtom);
+  const textScale = get(textScaleAtom);
+  // Phones scale text themselves; a browser leaves pixel sizes alone.
+  const scale = Platform.OS === 'web' ? textScale : 1;
+  const type = Object.entries(typeScale).map(([variant, [fontSize, lineHeight, weight]]) => [
+    variant,
+    { fontSize: fontSize * scale, lineHeight: lineHeight * scale, ...fontFace(weight, get(latinAtom)) },
+  ]);
+  return {
+    scheme,
+    colours: palettes[scheme],
+    type: Object.fromEntries(type),
+    tablet: get(tabletAtom),
+    textScale,
+    largeText: textScale >= LARGE_TEXT_FROM,
+  };
+});
+
+export function useTheme(): Theme {
+  return useAtomValue(themeAtom);
+}
+
+/** Makes a hook whose style sheet is built once per theme and shared by every instance. */
+export function themedStyles<T extends Record<string, ViewStyle | TextStyle>>(build: (theme: Theme) => T): () => T {
+  const sheets = new WeakMap<Theme, T>();
+  const sheetFor = (theme: Theme): T => {
+    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
+    sheets.set(theme, sheet);
+    return sheet;
+  };
+  return function useThemedStyles() {
+    return sheetFor(useTheme());
+  };
+}
