@@ -2,7 +2,7 @@ const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   roots: ['<rootDir>/src', '<rootDir>/tools'],
 };
-const esModules = 'jotai|uuid|any-ascii';
+const esModules = 'jotai|uuid|fast-check|pure-rand';
 
 module.exports = {
   projects: [
