@@ -33,13 +33,13 @@ export type Picture =
   | 'armsBird' | 'armsBook' | 'armsChequers' | 'armsCondor' | 'armsCows' | 'armsDoubleCross'
   | 'armsDoubleEagle' | 'armsEagle' | 'armsLion' | 'armsMountain' | 'armsPalm' | 'armsPillars'
   | 'armsRainbow' | 'armsShips' | 'armsSphere' | 'armsStar' | 'armsTowers' | 'armsTree' | 'armsWoodcutters'
-  | 'armsWreath' | 'barGroups' | 'cedar' | 'cogwheel' | 'crane' | 'crossesFlag' | 'dagger' | 'diamonds'
-  | 'dragon' | 'eagleSnake' | 'fiveTeeth' | 'flameSymbol' | 'globe' | 'hands' | 'hat' | 'island' | 'keys'
-  | 'lattice' | 'lion' | 'mapleLeaf' | 'medal' | 'mosque' | 'nineTeeth' | 'nutmeg' | 'parrot' | 'peaks'
-  | 'redPattern' | 'rifle' | 'sixPointStar' | 'smallCrosses' | 'spears' | 'starArc' | 'starRing' | 'starRow'
-  | 'stoneBird' | 'sunRays' | 'swirl' | 'sword' | 'temple' | 'threeBars' | 'trapezoid' | 'trident'
-  | 'tripleCross' | 'tulip' | 'tusk' | 'twinBands' | 'twinRays' | 'twoBars' | 'waves' | 'wedge' | 'wheel'
-  | 'wreath';
+  | 'armsWreath' | 'barGroups' | 'bigCrosses' | 'cedar' | 'cogwheel' | 'crane' | 'crossesFlag' | 'dagger'
+  | 'diamonds' | 'dragon' | 'eagleSnake' | 'fiveTeeth' | 'flameSymbol' | 'globe' | 'hands' | 'hat'
+  | 'island' | 'keys' | 'latticeSun' | 'lion' | 'mapleLeaf' | 'medal' | 'mosque' | 'nineTeeth' | 'nutmeg'
+  | 'parrot' | 'peaks' | 'redPattern' | 'rifle' | 'sixPointStar' | 'smallCrosses' | 'spears' | 'starArc'
+  | 'starRing' | 'starRow' | 'stoneBird' | 'sunRays' | 'swirl' | 'sword' | 'temple' | 'threeBars'
+  | 'trapezoid' | 'trident' | 'tripleCross' | 'tulip' | 'tusk' | 'twinBands' | 'twinRays' | 'twoBars'
+  | 'waves' | 'wedge' | 'wheel' | 'wreath';
 
 /** The last three are relative to the part listed before. */
 // prettier-ignore

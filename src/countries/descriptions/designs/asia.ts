@@ -20,7 +20,7 @@ export const ASIA: Record<string, Design> = {
   IR: flat(['green', 'white', 'red'], picture('tulip', 'centre')),
   JO: flat(['black', 'white', 'green'], shape('red', 'triangle', 'left'), shape('white', 'star', 'inside')),
   JP: plain('white', shape('red', 'disc', 'centre')),
-  KG: plain('red', shape('yellow', 'sun', 'centre'), picture('lattice', 'inside')),
+  KG: plain('red', picture('latticeSun', 'centre')),
   KH: flat(['blue', 'red', 'blue'], picture('temple', 'centre'), 'wideMiddle'),
   KP: flat(
     ['blue', 'red', 'blue'],

@@ -17,7 +17,7 @@ export const EUROPE: Record<string, Design> = {
   ES: flat(['red', 'yellow', 'red'], picture('armsPillars', 'leftOfCentre'), 'wideMiddle'),
   FI: plain('white', shape('blue', 'offsetCross')),
   FR: upright(['darkBlue', 'white', 'red']),
-  GB: plain('darkBlue', edged('white', shape('red', 'cross')), edged('white', shape('red', 'saltire'))),
+  GB: plain('darkBlue', picture('bigCrosses')),
   GR: inTurn(9, ['blue', 'white'], shape('blue', 'box', 'topLeft'), shape('white', 'cross', 'inside')),
   HR: flat(['red', 'white', 'blue'], picture('armsChequers', 'centre')),
   HU: flat(['red', 'white', 'green']),
