@@ -1,14 +1,20 @@
+// Lets this file and the plugins import the app's own TypeScript.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
-import { palettes } from './src/theme/palette.ts';
+import { LINK_SCHEME } from './src/features/links';
+import { NOTIFICATION_ICON } from './src/services/reminders/icon';
+import { palettes } from './src/theme/palette';
 
 const APP_ID = 'app.flaglearning';
+const APP_GROUP = `group.${APP_ID}`;
 
 const config: ExpoConfig = {
   name: 'Flag Learning',
   slug: 'flag-learning',
-  scheme: 'flaglearning',
+  scheme: LINK_SCHEME,
   version,
   orientation: 'default',
   userInterfaceStyle: 'automatic',
@@ -24,7 +30,10 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/app/favicon.png' },
   experiments: { reactCompiler: true },
   plugins: [
+    ['./plugins/withPrivacy.ts', APP_GROUP],
+    ['./plugins/withWidgets.ts', APP_GROUP],
     'expo-font',
+    'expo-iap',
     'expo-localization',
     'expo-sqlite',
     [
@@ -35,6 +44,10 @@ const config: ExpoConfig = {
         backgroundColor: palettes.light.page,
         dark: { image: './assets/app/splash-dark.png', backgroundColor: palettes.dark.page },
       },
+    ],
+    [
+      'react-native-notify-kit',
+      { android: { icons: [{ name: NOTIFICATION_ICON, path: './assets/app/splash.png', type: 'small' }] } },
     ],
   ],
 };

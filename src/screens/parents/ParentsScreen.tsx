@@ -1,5 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { Button } from '@/components/button/Button';
+import { Card } from '@/components/card/Card';
+import { PageBar } from '@/components/layout/PageBar';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/text/Text';
+import { tipSheetOpenAtom } from '@/state/overlays';
+
+const SOURCES = ['flags', 'countries', 'stories', 'font', 'icons', 'texts'] as const;
 
 export function ParentsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const setTipSheetOpen = useSetAtom(tipSheetOpenAtom);
+  // The statement says exactly what holds, and that differs in a browser.
+  const build = Platform.OS === 'web' ? 'web' : 'phone';
+  return (
+    <Screen bar={<PageBar title={t('more.parents')} />}>
+      <Card title={t('parents.privacy.title')}>
+        <Text>{t('parents.privacy.collected')}</Text>
+        <Text>{t(`parents.privacy.${build}`)}</Text>
+      </Card>
+      <Card title={t('parents.moving.title')}>
+        <Text>{t(`parents.moving.${build}`)}</Text>
+        <Button tone="plain" label={t('more.backup')} onPress={() => navigation.navigate('Backup')} />
+      </Card>
+      <Card title={t('parents.support.title')}>
+        <Text>{t('parents.support.text')}</Text>
+        <Button icon="cafe-outline" label={t('bar.tip')} onPress={() => setTipSheetOpen(true)} />
+      </Card>
+      <Card title={t('parents.sources.title')}>
+        {SOURCES.map((source) => (
+          <Text key={source}>{t(`parents.sources.${source}`)}</Text>
+        ))}
+      </Card>
+      <Text variant="caption" centred>
+        {t('parents.version', { version: Constants.expoConfig?.version })}
+      </Text>
+    </Screen>
+  );
 }
