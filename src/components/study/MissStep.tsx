@@ -7,6 +7,7 @@ import { Button } from '@/components/button/Button';
 import { Flag } from '@/components/flag/Flag';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
+import { Mascot } from '@/components/mascot/Mascot';
 import { FocusedHeading } from '@/components/text/FocusedHeading';
 import { Icon, type IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
@@ -91,6 +92,9 @@ export function MissStep({
   return (
     <Screen bar={bar} dock={dock} widest={size.studyColumn} testID="step-miss">
       <View style={[styles.card, styles.missCard, gentle ? styles.gentle : styles.wrong]}>
+        <View style={styles.mascot}>
+          <Mascot mood={gentle ? 'calm' : 'oops'} size={size.picture} />
+        </View>
         <FocusedHeading
           label={[verdict, t('study.spokenAnswer', { name: nameOf(step.iso2) }), lesson].join('\n')}
           style={styles.prompt}

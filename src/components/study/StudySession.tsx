@@ -29,7 +29,7 @@ function Preload({ step }: { step: Step }): ReactNode {
   const styles = useStyles();
   const box = useFlagBoxes().forStep(step);
   return (
-    <View style={styles.preload}>
+    <View style={styles.preload} testID="preload">
       {(showsFlagOptions(step) ? step.options : [step.iso2]).map((iso2) => (
         <Flag key={iso2} iso2={iso2} box={box} asked={step.kind !== 'introduction'} />
       ))}

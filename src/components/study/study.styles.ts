@@ -26,6 +26,7 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
   wrong: { backgroundColor: colours.coral },
   gentle: { backgroundColor: colours.yellow },
   missCard: { alignItems: 'stretch', gap: space.sm, paddingHorizontal: space.sm },
+  mascot: { alignSelf: 'center' },
   prompt: {
     minHeight: size.thumb,
     alignSelf: 'stretch',
