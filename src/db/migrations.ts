@@ -1,7 +1,7 @@
-import type { Database } from './database';
+import { type Database, readNumber } from './database';
 
 /** Migration n takes the format from version n - 1 to n. A released one is never edited. */
-const MIGRATIONS = [
+export const MIGRATIONS = [
   `
   CREATE TABLE cards (
     iso2 TEXT PRIMARY KEY,
@@ -43,11 +43,21 @@ const MIGRATIONS = [
   `,
 ];
 
-export async function migrate(db: Database): Promise<void> {
-  const [row] = await db.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
-  const stored = row?.user_version ?? 0;
-  for (const [index, sql] of MIGRATIONS.entries()) {
-    if (index >= stored)
-      await db.withTransactionAsync(() => db.execAsync(`${sql} PRAGMA user_version = ${index + 1};`));
+export class NewerDatabaseError extends Error {}
+
+/** Brings the database up to date, a transaction per migration. One from a newer release is only read. */
+export async function migrate(db: Database, migrations: string[] = MIGRATIONS): Promise<void> {
+  const stored = await readNumber(db, 'PRAGMA user_version');
+  if (stored > migrations.length) {
+    throw new NewerDatabaseError(
+      `The database has format ${stored}; this release knows ${migrations.length}.`,
+    );
+  }
+  for (const [index, sql] of migrations.entries()) {
+    if (index < stored) continue;
+    await db.withTransactionAsync(async () => {
+      await db.execAsync(sql);
+      await db.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
   }
 }

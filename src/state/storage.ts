@@ -1,19 +1,27 @@
 import { atom } from 'jotai';
 
-import type { Database } from '@/db/database';
+import { type Database, isDamage } from '@/db/database';
 
 import { store } from './store';
 
 const RETRY_MS = 5000;
 
 /** Set while a write is failing. The write is kept, and later actions wait behind it. */
-export const saveFaultAtom = atom<{ cause: string; retry: () => void } | null>(null);
+export const saveFaultAtom = atom<{ cause: string; damaged: boolean; retry: () => void } | null>(null);
 
 let database: Database | null = null;
 let lastAction: Promise<unknown> = Promise.resolve();
 
 export function attachDatabase(opened: Database): void {
   database = opened;
+}
+
+/** From here on nothing can be written, least of all a state that was never read. */
+export async function detachDatabase(): Promise<void> {
+  const closing = database;
+  database = null;
+  // It is let go because it is failing already, and that first fault is the one to show.
+  await closing?.closeAsync().catch(() => undefined);
 }
 
 export function currentDatabase(): Database {
@@ -28,6 +36,13 @@ export function enqueue<T>(action: () => Promise<T>): Promise<T> {
   return result;
 }
 
+/** Gives up a write that a damaged file keeps refusing, and the actions that wait behind it. */
+export function dropDamagedWrite(): void {
+  if (!store.get(saveFaultAtom)?.damaged) return;
+  lastAction = Promise.resolve();
+  store.set(saveFaultAtom, null);
+}
+
 /** Writes in one transaction, and tries again until it succeeds. Call it inside `enqueue`. */
 export async function persist(write: (db: Database) => Promise<void>): Promise<void> {
   const db = currentDatabase();
@@ -37,10 +52,14 @@ export async function persist(write: (db: Database) => Promise<void>): Promise<v
       store.set(saveFaultAtom, null);
       return;
     } catch (error) {
+      const damaged = isDamage(error);
+      let timer: ReturnType<typeof setTimeout> | undefined;
       await new Promise<void>((retry) => {
-        setTimeout(retry, RETRY_MS);
-        store.set(saveFaultAtom, { cause: String(error), retry });
+        // Space may be freed at any moment, but waiting mends no damage.
+        if (!damaged) timer = setTimeout(retry, RETRY_MS);
+        store.set(saveFaultAtom, { cause: String(error), damaged, retry });
       });
+      clearTimeout(timer);
     }
   }
 }

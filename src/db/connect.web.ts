@@ -1,0 +1,42 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import type { Database } from './database';
+
+const LOCK = 'flag-learning-storage';
+/** A page that is being reloaded lets go of the lock well within this time. */
+const OTHER_TAB_AFTER_MS = 1000;
+/** Its worker can hold the files for some seconds longer, if it was busy. */
+const ATTEMPTS = 50;
+const ATTEMPT_GAP_MS = 100;
+
+let claim: Promise<void> | undefined;
+
+/** Resolves once no other tab uses the files, and keeps them until this one closes. */
+export function claimStorage(onWaiting: () => void): Promise<void> {
+  claim ??= new Promise((claimed, refused) => {
+    const granted = navigator.locks.request(LOCK, () => {
+      clearTimeout(timer);
+      claimed();
+      // Without this, a browser that is short of space may clear the site's files.
+      void navigator.storage.persist();
+      return new Promise(() => {});
+    });
+    const timer = setTimeout(onWaiting, OTHER_TAB_AFTER_MS);
+    granted.catch((error: unknown) => {
+      clearTimeout(timer);
+      refused(error);
+    });
+  });
+  return claim;
+}
+
+export async function connect(name: string): Promise<Database> {
+  for (let attempt = 1; ; attempt++) {
+    try {
+      return await openDatabaseAsync(name);
+    } catch (error) {
+      if (attempt === ATTEMPTS) throw error;
+      await new Promise((resume) => setTimeout(resume, ATTEMPT_GAP_MS));
+    }
+  }
+}

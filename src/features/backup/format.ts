@@ -1,0 +1,48 @@
+import * as v from 'valibot';
+
+import {
+  type AnswerLog,
+  AwardSchema,
+  CardSchema,
+  ConfusionSchema,
+  ParamsSchema,
+  ProfileSchema,
+  ProgressSchema,
+} from '@/features/course/records';
+import { DailyAttemptSchema } from '@/features/daily/attempt';
+import { SettingsSchema } from '@/features/settings/settings';
+
+export const BACKUP_APP = 'flag-learning';
+export const BACKUP_VERSION = 1;
+export const MAX_BACKUP_MB = 64;
+
+/** A second record with the same key would silently replace the first. */
+function listKeyedBy<Item extends v.GenericSchema>(key: keyof v.InferOutput<Item> & string, item: Item) {
+  return v.pipe(
+    v.array(item),
+    v.check(
+      (items) => new Set(items.map((each) => each[key])).size === items.length,
+      `Two records have the same ${key}`,
+    ),
+  );
+}
+
+/** The answers are checked apart, in batches. */
+export const BackupSchema = v.object({
+  exportedAt: v.pipe(
+    v.string(),
+    v.isoTimestamp(),
+    v.check((text) => !Number.isNaN(Date.parse(text)), 'No such time'),
+  ),
+  settings: SettingsSchema,
+  params: ParamsSchema,
+  profile: v.nullable(ProfileSchema),
+  progress: ProgressSchema,
+  cards: listKeyedBy('iso2', CardSchema),
+  confusions: listKeyedBy('pairKey', ConfusionSchema),
+  awards: listKeyedBy('id', AwardSchema),
+  dailyAttempts: listKeyedBy('date', DailyAttemptSchema),
+  answers: v.custom<unknown[]>(Array.isArray, 'Not a list'),
+});
+
+export type Backup = Omit<v.InferOutput<typeof BackupSchema>, 'answers'> & { answers: AnswerLog[] };

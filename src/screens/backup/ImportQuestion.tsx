@@ -1,0 +1,73 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button/Button';
+import { Dialog } from '@/components/feedback/Dialog';
+import { Text } from '@/components/text/Text';
+import type { Backup } from '@/features/backup/format';
+import type { CardState } from '@/features/course/records';
+import { courseAtom } from '@/state/course';
+import { unreadableAtom } from '@/state/startup';
+
+import { useStyles } from './backup.styles';
+
+function Holdings(props: { title: string; cards: CardState[]; answers: number; testID: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const mastered = props.cards.filter(({ stage }) => stage === 'mastered');
+  return (
+    <View accessible style={styles.holdings} testID={props.testID}>
+      <Text variant="row">{props.title}</Text>
+      <Text>{t('backup.confirm.flags', { value: props.cards.length })}</Text>
+      <Text>{t('backup.confirm.mastered', { value: mastered.length })}</Text>
+      <Text>{t('backup.confirm.answers', { value: props.answers })}</Text>
+    </View>
+  );
+}
+
+interface ImportQuestionProps {
+  backup: Backup;
+  onConfirm: () => void;
+  onDismiss: () => void;
+}
+
+/** Shows what the backup holds beside what it would replace, and asks. */
+export function ImportQuestion({ backup, onConfirm, onDismiss }: ImportQuestionProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { cards, progress } = useAtomValue(courseAtom);
+  const unreadable = useAtomValue(unreadableAtom) !== null;
+  const effect = unreadable ? 'setAside' : progress.onboarded ? 'replace' : 'fresh';
+  const date = new Intl.DateTimeFormat(i18n.language, { year: 'numeric', month: 'long', day: 'numeric' });
+  return (
+    <Dialog
+      title={t('backup.confirm.title')}
+      message={t(`backup.confirm.${effect}`)}
+      testID="import-question"
+      onDismiss={onDismiss}
+    >
+      <Holdings
+        title={t('backup.confirm.inBackup', { date: date.format(new Date(backup.exportedAt)) })}
+        cards={backup.cards}
+        answers={backup.progress.tallies.answers}
+        testID="in-backup"
+      />
+      {effect === 'replace' && (
+        <Holdings
+          title={t('backup.confirm.onDevice')}
+          cards={Object.values(cards)}
+          answers={progress.tallies.answers}
+          testID="on-device"
+        />
+      )}
+      <Button tone="plain" label={t('common.cancel')} testID="cancel-import" onPress={onDismiss} />
+      <Button
+        tone={effect === 'replace' ? 'coral' : 'mint'}
+        label={t('backup.confirm.yes')}
+        testID="confirm-import"
+        onPress={onConfirm}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Headline } from '@/components/feedback/Headline';
+import { Screen } from '@/components/layout/Screen';
+
+import { Detail } from './Detail';
+
+interface FaultPageProps {
+  fault: 'open' | 'newer' | 'otherTab' | 'screen';
+  detail?: string;
+  /** Its buttons. */
+  children?: ReactNode;
+}
+
+/** Stands in for the whole app. */
+export function FaultPage({ fault, detail, children }: FaultPageProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen testID={`fault-${fault}`}>
+      <Headline
+        mood={fault === 'open' || fault === 'screen' ? 'oops' : 'sleepy'}
+        title={t(`faults.${fault}.title`)}
+        message={t(`faults.${fault}.message`)}
+      />
+      {children}
+      <Detail text={detail} />
+    </Screen>
+  );
+}
