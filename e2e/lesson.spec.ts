@@ -6,10 +6,13 @@ async function firstQuestion(app) {
   return app.nextQuestion();
 }
 
-test('check 2: after a right answer the next item appears within a second, with no tap', async ({ app, page }) => {
+test('check 2: after a right answer the next item appears within a second, with no tap', async ({
+  app,
+  page,
+}) => {
   const step = await firstQuestion(app);
   await expect(app.id('answer').first()).toBeEnabled();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await app.stopClock();
   await app.id('answer').nth(step.right).click();
   await expect(app.id('right')).toContainText(app.nameOf(step.iso2));
   await page.clock.runFor(690);
@@ -59,7 +62,7 @@ test('double taps and taps during the flash log one answer and skip no question'
   const tapTwice = async (control, other = control) => {
     await expect(control).toBeEnabled();
     const [first, second] = [await control.boundingBox(), await other.boundingBox()];
-    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+    await app.stopClock();
     await page.mouse.click(first.x + 20, first.y + 20);
     await page.clock.runFor(80);
     await page.mouse.click(second.x + 20, second.y + 20);
@@ -94,14 +97,20 @@ test('the next question’s pictures are loaded while the answer still flashes',
   let preloaded = [];
   for (let step = await app.nextQuestion(); step.kind !== 'pickFlag'; step = await app.nextQuestion()) {
     await app.leaving(async () => {
-      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+      await app.stopClock();
       await app.reply(step, true);
       await page.clock.runFor(100);
       await expect(page.getByTestId('preload').locator('img').first()).toHaveJSProperty('complete', true);
-      preloaded = await page.getByTestId('preload').locator('img').evaluateAll((all) => all.map(({ src }) => src));
+      preloaded = await page
+        .getByTestId('preload')
+        .locator('img')
+        .evaluateAll((all) => all.map(({ src }) => src));
       await page.clock.resume();
     });
   }
-  const shown = await app.id('answer').locator('img').evaluateAll((all) => all.map(({ src }) => src));
+  const shown = await app
+    .id('answer')
+    .locator('img')
+    .evaluateAll((all) => all.map(({ src }) => src));
   expect(shown).toEqual(preloaded);
 });

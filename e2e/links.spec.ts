@@ -8,7 +8,10 @@ test('a link waits for onboarding, then opens its screen on top of Home', async 
   await expect(app.id('start-lesson')).toBeVisible();
 });
 
-test('links open the atlas detail and Daily Flag from a cold start, and an unknown one opens Home', async ({ app, page }) => {
+test('links open the atlas detail and Daily Flag from a cold start, and an unknown one opens Home', async ({
+  app,
+  page,
+}) => {
   await app.openHome();
   await page.goto('/atlas/np');
   await expect(page.getByText('Kathmandu')).toBeVisible();

@@ -18,7 +18,8 @@ async function takeScan(app, expert) {
     await expect(app.id('scan-dots')).toHaveAccessibleName(`${task} of 8`);
     await expect(app.id('skip-scan')).toBeVisible();
     if (task === 8) expect(step.iso2).toBe(memorised);
-    if (step.kind === 'continent') step.right = step.options.indexOf(en.continents[countryOf(step.iso2).continent]);
+    if (step.kind === 'continent')
+      step.right = step.options.indexOf(en.continents[countryOf(step.iso2).continent]);
     await app.answer(step, expert);
   }
   await app.tap('tab-more', 'open-CourseSettings');

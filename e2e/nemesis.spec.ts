@@ -25,7 +25,7 @@ test('with no misses there is no nemesis', async ({ app }) => {
 test('check 8: two missed flags are listed, and their Fix runs for 60 seconds', async ({ app, page }) => {
   const missed = await missTwoFlags(app);
   await expect(app.id('nemesis-row')).toHaveCount(2);
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+  await app.stopClock();
   await app.tap('start-fix');
   await expect(app.id('counter')).toHaveText('60 s');
 

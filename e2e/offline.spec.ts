@@ -3,7 +3,11 @@ import { expect, test } from './support/test';
 
 test.use({ serviceWorkers: 'allow' });
 
-test('check 9: the released build runs a lesson and the Atlas with the network off', async ({ app, page, context }) => {
+test('check 9: the released build runs a lesson and the Atlas with the network off', async ({
+  app,
+  page,
+  context,
+}) => {
   const { url, server } = await serve('dist');
   await app.openHome({ url });
   await page.evaluate(() => navigator.serviceWorker.ready);

@@ -1,6 +1,9 @@
 import { expect, test } from './support/test';
 
-test('check 12: each option is announced with its position, and nothing needs a swipe', async ({ app, page }) => {
+test('check 12: each option is announced with its position, and nothing needs a swipe', async ({
+  app,
+  page,
+}) => {
   await app.openHome();
   await app.startLesson();
   let step = await app.nextQuestion();
@@ -10,7 +13,9 @@ test('check 12: each option is announced with its position, and nothing needs a 
     await app.answer(step);
     [previous, step] = [step, await app.step()];
     await expect(app.id('prompt')).toBeFocused();
-    await expect(app.id('prompt')).toHaveAccessibleName(new RegExp(`^Right! It was: ${app.nameOf(previous.iso2)}`));
+    await expect(app.id('prompt')).toHaveAccessibleName(
+      new RegExp(`^Right! It was: ${app.nameOf(previous.iso2)}`),
+    );
     step = await app.nextQuestion();
   }
 
@@ -22,7 +27,9 @@ test('check 12: each option is announced with its position, and nothing needs a 
   }
   await app.reply(step, false);
   await expect(app.id('prompt')).toBeFocused();
-  await expect(app.id('prompt')).toHaveAccessibleName(new RegExp(`^Not quite The answer is: ${app.nameOf(step.iso2)}`));
+  await expect(app.id('prompt')).toHaveAccessibleName(
+    new RegExp(`^Not quite The answer is: ${app.nameOf(step.iso2)}`),
+  );
 });
 
 test('a lesson can be finished by keyboard alone', async ({ app, page }) => {
@@ -39,7 +46,7 @@ test('a lesson can be finished by keyboard alone', async ({ app, page }) => {
   await press(app.id('start-lesson'));
   await app.id('counter').waitFor();
   let asked = 0;
-  for (let step; (step = await app.step()); ) {
+  for (let step; (step = await app.step());) {
     let control = app.id(step.kind === 'miss' ? 'continue' : 'introduction-next');
     if (step.options.length > 0) {
       control = app.id('answer').nth((step.right + Number(++asked === 2)) % step.options.length);

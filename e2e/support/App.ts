@@ -21,6 +21,13 @@ function readStep() {
   };
 }
 
+/** The same questions on every run, and other ones after each reload. */
+function seedRandom() {
+  sessionStorage.loads = Number(sessionStorage.loads ?? 0) + 1;
+  let state = Math.imul(Number(sessionStorage.loads), 0x9e3779b1) >>> 0;
+  Math.random = () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
+}
+
 /** The app as a learner uses it, on a clock that runs but can be moved. */
 export class App {
   language = 'en';
@@ -39,6 +46,7 @@ export class App {
   }
 
   async open({ time = START, url = '/' } = {}) {
+    await this.page.addInitScript(seedRandom);
     await this.page.clock.install({ time });
     await this.page.goto(url);
   }
@@ -55,6 +63,11 @@ export class App {
     if (time) await this.page.clock.setSystemTime(time);
     await this.page.reload();
     await expect(this.id('tab-home')).toBeVisible();
+  }
+
+  /** From here on, time moves only when the test moves it. */
+  async stopClock() {
+    await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 60_000);
   }
 
   async setHidden(hidden) {

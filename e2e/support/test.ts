@@ -4,6 +4,7 @@ import { serve } from '../../tools/web/serve';
 import { App } from './App';
 
 const served = (folder) => [
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads which fixtures are needed from this pattern
   async ({}, provide) => {
     const { url, server } = await serve(folder);
     await provide(url);

@@ -48,6 +48,7 @@ export function Swipeable({ enabled, onSwipe, children }: SwipeableProps): React
   const offset = useSharedValue(0);
   const pan = usePanGesture({
     enabled,
+    touchAction: 'pan-y',
     activeOffsetX: [-START_DISTANCE, START_DISTANCE],
     onUpdate: ({ translationX }) => {
       'worklet';
@@ -58,14 +59,15 @@ export function Swipeable({ enabled, onSwipe, children }: SwipeableProps): React
       offset.set(withTiming(0, { duration: motion.fadeMs }));
       // Dragging back towards the middle is a change of mind, never the other answer.
       const reach = Math.sign(translationX) * (translationX + velocityX * FLICK_SECONDS);
-      if (!canceled && reach >= COMMIT_DISTANCE) scheduleOnRN(onSwipe, translationX > 0);
+      const thrown = Math.abs(translationX) >= COMMIT_DISTANCE / 2 && reach >= COMMIT_DISTANCE;
+      if (!canceled && thrown) scheduleOnRN(onSwipe, translationX > 0);
     },
   });
   const following = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }, { rotate: `${offset.get() * DEGREES_PER_POINT}deg` }],
   }));
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={pan}>
       <Animated.View style={[styles.grow, following]} testID="swipe-card">
         {children}
         <Stamp matches offset={offset} />

@@ -12,23 +12,27 @@ import type { PlainRoute } from '@/navigation/routes';
 import { courseAtom, send } from '@/state/course';
 import { settingsAtom } from '@/state/settings';
 
+interface PageRowProps {
+  route: PlainRoute;
+  icon: IconName;
+  title: string;
+  description?: string;
+}
+
+function PageRow({ route, ...row }: PageRowProps): ReactNode {
+  const navigation = useNavigation();
+  return <LinkRow {...row} testID={`open-${route}`} onPress={() => navigation.navigate(route)} />;
+}
+
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { lang, theme } = useAtomValue(settingsAtom);
   const { typingEnabled } = useAtomValue(courseAtom).progress;
-  const link = (route: PlainRoute, icon: IconName, title: string, description?: string): ReactNode => (
-    <LinkRow
-      {...{ icon, title, description }}
-      testID={`open-${route}`}
-      onPress={() => navigation.navigate(route)}
-    />
-  );
   return (
     <TabScreen title={t('tabs.more')}>
       <Group title={t('more.learning')}>
-        {link('CourseSettings', 'options-outline', t('more.courseSettings'))}
-        {link('MindCard', 'sparkles-outline', t('more.mindCard'))}
+        <PageRow route="CourseSettings" icon="options-outline" title={t('more.courseSettings')} />
+        <PageRow route="MindCard" icon="sparkles-outline" title={t('more.mindCard')} />
         <ToggleRow
           icon="text-outline"
           title={t('more.typing')}
@@ -39,11 +43,21 @@ export function MoreScreen(): ReactNode {
         />
       </Group>
       <Group title={t('more.app')}>
-        {link('Notifications', 'notifications-outline', t('more.notifications'))}
-        {link('Language', 'language-outline', t('more.language'), LANGUAGE_NAMES[lang])}
-        {link('Theme', 'contrast-outline', t('more.theme'), t(`themes.${theme}`))}
-        {link('Backup', 'swap-vertical-outline', t('more.backup'))}
-        {link('Parents', 'heart-outline', t('more.parents'))}
+        <PageRow route="Notifications" icon="notifications-outline" title={t('more.notifications')} />
+        <PageRow
+          route="Language"
+          icon="language-outline"
+          title={t('more.language')}
+          description={LANGUAGE_NAMES[lang]}
+        />
+        <PageRow
+          route="Theme"
+          icon="contrast-outline"
+          title={t('more.theme')}
+          description={t(`themes.${theme}`)}
+        />
+        <PageRow route="Backup" icon="swap-vertical-outline" title={t('more.backup')} />
+        <PageRow route="Parents" icon="heart-outline" title={t('more.parents')} />
       </Group>
     </TabScreen>
   );
