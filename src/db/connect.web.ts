@@ -1,6 +1,6 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
-import type { Database } from './database';
+import type { Database, SqlValue } from './database';
 
 const LOCK = 'flag-learning-storage';
 /** A page that is being reloaded lets go of the lock well within this time. */
@@ -30,10 +30,30 @@ export function claimStorage(onWaiting: () => void): Promise<void> {
   return claim;
 }
 
+/** expo-sqlite's own shorthands report every failed statement here as "Error finalizing statement". */
+function keepingCauses(db: SQLiteDatabase): Database {
+  async function withStatement<T>(sql: string, task: (statement: SQLiteStatement) => Promise<T>): Promise<T> {
+    const statement = await db.prepareAsync(sql);
+    try {
+      return await task(statement);
+    } finally {
+      await statement.finalizeAsync().catch(() => undefined);
+    }
+  }
+  return {
+    execAsync: (sql) => db.execAsync(sql),
+    runAsync: (sql, params) => withStatement(sql, (statement) => statement.executeAsync(params)),
+    getAllAsync: <Row>(sql: string, params: SqlValue[]) =>
+      withStatement(sql, async (statement) => (await statement.executeAsync<Row>(params)).getAllAsync()),
+    withTransactionAsync: (task) => db.withTransactionAsync(task),
+    closeAsync: () => db.closeAsync(),
+  };
+}
+
 export async function connect(name: string): Promise<Database> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await openDatabaseAsync(name);
+      return keepingCauses(await openDatabaseAsync(name));
     } catch (error) {
       if (attempt === ATTEMPTS) throw error;
       await new Promise((resume) => setTimeout(resume, ATTEMPT_GAP_MS));

@@ -14,10 +14,10 @@ function fileAfter(switches: number): string {
   return switches % 2 === 0 ? 'flag-learning.db' : 'flag-learning-2.db';
 }
 
-async function withFile<T>(name: string, use: (db: Database) => Promise<T>): Promise<T> {
+async function withFile<T>(name: string, task: (db: Database) => Promise<T>): Promise<T> {
   const db = await connect(name);
   try {
-    return await use(db);
+    return await task(db);
   } finally {
     await db.closeAsync();
   }
