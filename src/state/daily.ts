@@ -1,21 +1,58 @@
 import { atom } from 'jotai';
 
-import { readDailyAttempts } from '@/db/repositories/dailyAttempts';
-import type { DailyAttempt } from '@/features/daily/attempt';
-import { isoDate, utcDay } from '@/features/time/calendar';
-import { readClock } from '@/services/device/device';
+import type { Iso2 } from '@/countries/types';
+import { readDailyAttempts, saveDailyAttempts } from '@/db/repositories/dailyAttempts';
+import { attemptFor, type DailyAttempt, guess } from '@/features/daily/attempt';
+import { msUntilNextFlag } from '@/features/daily/schedule';
+import { isoDate, MINUTE_MS, utcDay } from '@/features/time/calendar';
+import { readClock, tickHaptics } from '@/services/device/device';
 
-import { currentDatabase } from './storage';
+import { currentDatabase, enqueue, persist } from './storage';
 import { store } from './store';
 
 /** Yesterday's and today's, where they were begun. */
 export const recentAttemptsAtom = atom<DailyAttempt[]>([]);
 
+const CHECK_MS = 5000;
+
+const thisMinute = (): number => Math.floor(readClock().at / MINUTE_MS) * MINUTE_MS;
+
+/** The start of this minute. It ticks only while something shows it. */
+const minuteAtom = atom(thisMinute());
+minuteAtom.onMount = (setMinute) => {
+  setMinute(thisMinute());
+  const timer = setInterval(() => setMinute(thisMinute()), CHECK_MS);
+  return () => clearInterval(timer);
+};
+
+/** The attempt that Daily Flag would open now. */
+export const currentAttemptAtom = atom((get) => attemptFor(get(recentAttemptsAtom), get(minuteAtom)));
+
+export const nextFlagInAtom = atom((get) => {
+  const minutes = msUntilNextFlag(get(minuteAtom)) / MINUTE_MS;
+  return { hours: Math.floor(minutes / 60), minutes: minutes % 60 };
+});
+
 /** Call it inside `enqueue`. */
 export async function showDaily(): Promise<void> {
   const today = utcDay(readClock().at);
+  store.set(minuteAtom, thisMinute());
   store.set(
     recentAttemptsAtom,
     await readDailyAttempts(currentDatabase(), isoDate(today - 1), isoDate(today)),
   );
+}
+
+/** Resolves with the attempt as stored. The guess goes to the date of `opened`, whatever the clock says by now. */
+export function guessDaily(opened: DailyAttempt, iso2: Iso2): Promise<DailyAttempt> {
+  return enqueue(async () => {
+    const [before = opened] = await readDailyAttempts(currentDatabase(), opened.date, opened.date);
+    const after = guess(before, iso2);
+    if (after !== before) {
+      await persist((db) => saveDailyAttempts(db, [after]));
+      tickHaptics(after.solved);
+      await showDaily();
+    }
+    return after;
+  });
 }

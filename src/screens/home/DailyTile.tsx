@@ -1,5 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Tile } from '@/components/card/Tile';
+import { isFinished, MAX_GUESSES } from '@/features/daily/attempt';
+import { Board } from '@/screens/daily/Board';
+import { currentAttemptAtom, nextFlagInAtom } from '@/state/daily';
+import { flagBox } from '@/theme/tokens';
 
 export function DailyTile(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const attempt = useAtomValue(currentAttemptAtom);
+  const nextFlagIn = useAtomValue(nextFlagInAtom);
+  const used = attempt.guesses.length;
+  const toPlay = used === 0 ? t('daily.invite') : t('daily.left', { count: MAX_GUESSES - used });
+  return (
+    <Tile
+      title={t('daily.title')}
+      caption={isFinished(attempt) ? t('daily.next', nextFlagIn) : toPlay}
+      picture={<Board attempt={attempt} width={flagBox.medium.width} />}
+      testID="open-daily"
+      onPress={() => navigation.navigate('Daily')}
+    />
+  );
 }

@@ -1,5 +1,33 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chips } from '@/components/chips/Chips';
+import { TabScreen } from '@/components/layout/TabScreen';
+import { useColumnWidth } from '@/components/layout/useColumnWidth';
+import { CONTINENTS } from '@/countries/types';
+import type { Area } from '@/features/map/tiles';
+import { size } from '@/theme/tokens';
+
+import { MapCounts } from './MapCounts';
+import { TileMap } from './TileMap';
+
+const AREAS: Area[] = ['world', ...CONTINENTS];
 
 export function MapScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const [area, setArea] = useState<Area>('world');
+  const width = useColumnWidth(size.studyColumn);
+  return (
+    <TabScreen title={t('tabs.map')} widest={size.studyColumn}>
+      <MapCounts area={area} />
+      <Chips
+        label={t('map.area')}
+        options={AREAS.map((value) => ({ value, label: t(`continents.${value}`) }))}
+        chosen={area}
+        testID="map-area"
+        onPress={setArea}
+      />
+      <TileMap key={area} area={area} width={width} />
+    </TabScreen>
+  );
 }

@@ -1,5 +1,66 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { type ComponentRef, type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/button/Button';
+import { Card } from '@/components/card/Card';
+import { Headline } from '@/components/feedback/Headline';
+import { PageBar } from '@/components/layout/PageBar';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/text/Text';
+import { SCORES } from '@/features/profile/profile';
+import { courseAtom, planAtom } from '@/state/course';
+import { shareMindCard } from '@/state/sharing';
+
+import { useStyles } from './MindCardScreen.styles';
+import { ProfileCard } from './ProfileCard';
 
 export function MindCardScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const picture = useRef<ComponentRef<typeof View>>(null);
+  const { profile } = useAtomValue(courseAtom);
+  const { done } = useAtomValue(planAtom);
+  const bar = <PageBar title={t('more.mindCard')} />;
+  if (!profile) {
+    const start = (
+      <Button
+        icon="play"
+        label={t('home.start')}
+        testID="earn-mind-card"
+        onPress={() => navigation.navigate('Lesson', { start: done ? 'learnMore' : 'startLesson' })}
+      />
+    );
+    return (
+      <Screen bar={bar} dock={start}>
+        <Headline mood="calm" title={t('mindCard.none')} message={t('mindCard.noneHelp')} />
+      </Screen>
+    );
+  }
+  const share = (
+    <Button
+      icon="share-social"
+      label={t('common.share')}
+      testID="share-mind-card"
+      onPress={() => picture.current && shareMindCard(picture.current)}
+    />
+  );
+  return (
+    <Screen bar={bar} dock={share}>
+      <View ref={picture} collapsable={false} style={styles.picture} testID="mind-card">
+        <ProfileCard profile={profile} />
+      </View>
+      <Card title={t('mindCard.helpTitle')}>
+        {SCORES.map((name) => (
+          <View key={name} accessible>
+            <Text variant="group">{t(`mindCard.scores.${name}.title`)}</Text>
+            <Text>{t(`mindCard.scores.${name}.help`)}</Text>
+          </View>
+        ))}
+      </Card>
+    </Screen>
+  );
 }

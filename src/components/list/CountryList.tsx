@@ -1,0 +1,43 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ComponentRef, type ReactNode, type Ref, useRef } from 'react';
+import { View } from 'react-native';
+
+import { Tappable, type TappableProps } from '@/components/button/Tappable';
+import type { Country } from '@/countries/types';
+
+import { useStyles } from './list.styles';
+import { useTabOrder } from './useTabOrder';
+
+export type CountryListRef = FlashListRef<Country>;
+
+/** About two screens of rows, drawn ahead so that a fling meets no blank ones. */
+const DRAW_AHEAD = 1000;
+
+/** New results start at the top; they don't follow a row that was on screen before. */
+const NO_ANCHOR = { disabled: true };
+
+/** The rows of a search, for a `Screen` with `list`. A row answers the first tap with the keyboard open. */
+export function CountryList({
+  onLayout,
+  ...list
+}: FlashListProps<Country> & { ref: Ref<CountryListRef> }): ReactNode {
+  const styles = useStyles();
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  useTabOrder(frame);
+  return (
+    <View ref={frame} style={styles.frame} onLayout={onLayout}>
+      <FlashList
+        drawDistance={DRAW_AHEAD}
+        maintainVisibleContentPosition={NO_ANCHOR}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        {...list}
+      />
+    </View>
+  );
+}
+
+export function CountryListRow(props: TappableProps): ReactNode {
+  const styles = useStyles();
+  return <Tappable style={styles.row} {...props} />;
+}

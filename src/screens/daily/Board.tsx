@@ -1,0 +1,52 @@
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { Flag } from '@/components/flag/Flag';
+import { Icon } from '@/components/text/Icon';
+import { type DailyAttempt, isFinished } from '@/features/daily/attempt';
+import { revealedTiles } from '@/features/daily/tiles';
+import { line, motion } from '@/theme/tokens';
+
+import { useStyles } from './DailyScreen.styles';
+
+const COLUMNS = 3;
+const ROWS = 2;
+const REVEAL_MS = 2 * motion.fadeMs;
+
+function Cover({ index, side, open }: { index: number; side: number; open: boolean }): ReactNode {
+  const styles = useStyles();
+  const shut = useSharedValue(1);
+  useEffect(() => shut.set(withTiming(open ? 0 : 1, { duration: REVEAL_MS })), [open, shut]);
+  const flipping = useAnimatedStyle(() => ({ opacity: shut.get(), transform: [{ scaleX: shut.get() }] }));
+  // Neighbours share a border, so no seam lets the flag through.
+  const place = {
+    left: (index % COLUMNS) * side,
+    top: Math.floor(index / COLUMNS) * side,
+    width: side + line.thin,
+    height: side + line.thin,
+  };
+  return (
+    <Animated.View style={[styles.cover, place, flipping]} testID={open ? 'tile-open' : 'tile-shut'}>
+      <Icon name="help" size={side / 2} colour="onAccent" />
+    </Animated.View>
+  );
+}
+
+/** The flag under six tiles. The board is one shape for every flag, so it gives none away. */
+export function Board({ attempt, width }: { attempt: DailyAttempt; width: number }): ReactNode {
+  const styles = useStyles();
+  const side = Math.floor((width - line.thin) / COLUMNS);
+  const box = { width: COLUMNS * side + line.thin, height: ROWS * side + line.thin };
+  return (
+    // The key brings a new day's flag in under tiles that are already shut.
+    <View key={attempt.date} aria-hidden style={[styles.board, box]} testID="board">
+      <View style={attempt.guesses.length === 0 && styles.unseen}>
+        <Flag iso2={attempt.iso2} box={box} asked={!isFinished(attempt)} />
+      </View>
+      {revealedTiles(attempt).map((open, index) => (
+        <Cover key={index} index={index} side={side} open={open} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/card/Card';
+import { FocusedHeading } from '@/components/text/FocusedHeading';
+import { Text } from '@/components/text/Text';
+import { useCountryName } from '@/components/text/useCountryName';
+import { type DailyAttempt, MAX_GUESSES } from '@/features/daily/attempt';
+import { spokenClue } from '@/features/daily/clue';
+
+import { Board } from './Board';
+import { useStyles } from './DailyScreen.styles';
+import { GuessMarks } from './GuessMarks';
+import { useBoardWidth } from './useBoardWidth';
+
+/** After each guess the heading takes the focus, and tells a screen reader what the tiles now show. */
+export function PuzzleCard({ attempt }: { attempt: DailyAttempt }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const nameOf = useCountryName();
+  const width = useBoardWidth();
+  const last = attempt.guesses.at(-1);
+  const title = last ? t('daily.wrong', { name: nameOf(last) }) : t('daily.prompt');
+  const caption = last ? t('daily.left', { count: MAX_GUESSES - attempt.guesses.length }) : t('daily.help');
+  return (
+    <Card style={styles.card}>
+      <FocusedHeading
+        key={last}
+        label={[title, caption, spokenClue(attempt, t)].join('\n')}
+        style={styles.words}
+        testID="daily-status"
+      >
+        <Text variant="row" centred>
+          {title}
+        </Text>
+        <Text variant="caption" centred>
+          {caption}
+        </Text>
+      </FocusedHeading>
+      <Board attempt={attempt} width={width} />
+      <GuessMarks attempt={attempt} />
+    </Card>
+  );
+}

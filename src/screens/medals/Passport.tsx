@@ -1,0 +1,80 @@
+import { useAtomValue } from 'jotai';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/button/IconButton';
+import { Card } from '@/components/card/Card';
+import { Headline } from '@/components/feedback/Headline';
+import { Flag } from '@/components/flag/Flag';
+import { Text } from '@/components/text/Text';
+import { useCountryName } from '@/components/text/useCountryName';
+import { COUNTRIES } from '@/countries/catalog';
+import { dateFormat } from '@/i18n/dates';
+import { courseAtom } from '@/state/course';
+import { languageAtom } from '@/state/settings';
+import { flagBox, motion } from '@/theme/tokens';
+
+import { useStyles } from './MedalsScreen.styles';
+
+const STAMPS_PER_PAGE = 8;
+const TILTS = [`-${motion.tilt}`, motion.tilt, motion.tilt, `-${motion.tilt}`] as const;
+
+/** Newest stamps first. The pages go round, so the oldest are one tap away too. */
+export function Passport(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const nameOf = useCountryName();
+  const dates = dateFormat(useAtomValue(languageAtom));
+  const [turns, setTurns] = useState(0);
+  const stamps = useAtomValue(courseAtom)
+    .awards.flatMap(({ kind, iso2, earnedAt }) => (kind === 'stamp' && iso2 ? [{ iso2, earnedAt }] : []))
+    .sort((a, b) => b.earnedAt - a.earnedAt);
+  if (stamps.length === 0) {
+    return <Headline mood="calm" title={t('medals.noStamps')} message={t('medals.noStampsHelp')} />;
+  }
+  const pages = Math.ceil(stamps.length / STAMPS_PER_PAGE);
+  const page = ((turns % pages) + pages) % pages;
+  return (
+    <Card title={t('medals.stamps', { earned: stamps.length, total: COUNTRIES.length })} testID="passport">
+      {pages > 1 && (
+        <View style={styles.pager}>
+          <IconButton
+            outlined
+            icon="chevron-back"
+            label={t('medals.previousPage')}
+            testID="previous-page"
+            onPress={() => setTurns(page - 1)}
+          />
+          <Text aria-live="polite" centred style={styles.fill}>
+            {t('medals.page', { page: page + 1, total: pages })}
+          </Text>
+          <IconButton
+            outlined
+            icon="chevron-forward"
+            label={t('medals.nextPage')}
+            testID="next-page"
+            onPress={() => setTurns(page + 1)}
+          />
+        </View>
+      )}
+      <View style={styles.stamps}>
+        {stamps
+          .slice(page * STAMPS_PER_PAGE, (page + 1) * STAMPS_PER_PAGE)
+          .map(({ iso2, earnedAt }, index) => (
+            <View key={iso2} accessible style={styles.stamp} testID={`stamp-${iso2}`}>
+              <View style={[styles.picture, { transform: [{ rotate: TILTS[index % TILTS.length]! }] }]}>
+                <Flag iso2={iso2} box={flagBox.thumbnail} />
+              </View>
+              <Text variant="tab" centred>
+                {nameOf(iso2)}
+              </Text>
+              <Text variant="caption" colour="mintText" centred>
+                {dates.format(earnedAt)}
+              </Text>
+            </View>
+          ))}
+      </View>
+    </Card>
+  );
+}
