@@ -14,6 +14,15 @@ const LANDMARKS = {
   web: 'src/services/tips/index.web.ts',
 };
 
+interface SourceMap {
+  sources?: string[];
+  sections?: { map: SourceMap }[];
+}
+
+function sourcesOf({ sources = [], sections = [] }: SourceMap): string[] {
+  return [...sources, ...sections.flatMap(({ map }) => sourcesOf(map))];
+}
+
 /** Exports the three released bundles. The phones' also catch imports that only the web accepts. */
 export function checkBundles(): void {
   const output = join(SCRATCH, 'bundles');
@@ -21,7 +30,7 @@ export function checkBundles(): void {
 
   for (const [platform, landmark] of Object.entries(LANDMARKS)) {
     const files = (pattern: string): string[] => globSync(join(output, '_expo/static/js', platform, pattern));
-    const sources = files('*.map').flatMap((map): string[] => JSON.parse(readFileSync(map, 'utf8')).sources);
+    const sources = files('*.map').flatMap((map) => sourcesOf(JSON.parse(readFileSync(map, 'utf8'))));
     assert.ok(
       sources.some((source) => source.endsWith(landmark)),
       `The ${platform} bundle lacks ${landmark}`,

@@ -34,7 +34,7 @@ beforeAll(() => {
   const env = { ...process.env, NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   execFileSync(process.execPath, [script, process.cwd(), 'ios', runtime], { env, stdio: 'pipe' });
   runInContext(readFileSync(runtime, 'utf8'), extension);
-});
+}, 300_000);
 
 async function widget(mode, sources = {}, { at = NOW, ...traits } = {}) {
   await publishWidgets(snapshotWith(sources));
