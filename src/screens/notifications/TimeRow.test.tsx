@@ -1,0 +1,24 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+
+import { i18n } from '@/i18n/translator';
+
+import { TimeRow } from './TimeRow';
+
+jest.mock('expo-localization', () => ({
+  getLocales: () => [],
+  useCalendars: () => [{ uses24hourClock: false }],
+}));
+
+test('the row shows the time on the phone’s clock, and the native picker’s choice comes back as HH:mm', async () => {
+  const onChange = jest.fn();
+  await render(
+    <I18nextProvider i18n={i18n}>
+      <TimeRow title="Time" time="18:00" onChange={onChange} />
+    </I18nextProvider>,
+  );
+  await fireEvent.press(screen.getByText(/^6:00\sPM$/));
+  const [picker] = screen.container.queryAll(({ props }) => 'onDateChange' in props);
+  await fireEvent(picker, 'dateChange', { nativeEvent: { date: new Date(2025, 0, 15, 7, 5).toISOString() } });
+  expect(onChange).toHaveBeenCalledWith('07:05');
+});
