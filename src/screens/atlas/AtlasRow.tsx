@@ -24,8 +24,7 @@ export function AtlasRow({ country: { iso2, continent } }: { country: Country })
   const caption = hasStory ? `${place} · ${t('atlas.hasStory')}` : place;
   return (
     <CountryListRow
-      label={nameOf(iso2)}
-      hint={caption}
+      label={`${nameOf(iso2)}\n${caption}`}
       testID={`atlas-row-${iso2}`}
       onPress={() => navigation.navigate('FlagDetail', { iso2 })}
     >

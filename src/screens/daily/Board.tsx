@@ -36,13 +36,14 @@ function Cover({ index, side, open }: { index: number; side: number; open: boole
 /** The flag under six tiles. The board is one shape for every flag, so it gives none away. */
 export function Board({ attempt, width }: { attempt: DailyAttempt; width: number }): ReactNode {
   const styles = useStyles();
+  const playing = !isFinished(attempt);
   const side = Math.floor((width - line.thin) / COLUMNS);
   const box = { width: COLUMNS * side + line.thin, height: ROWS * side + line.thin };
   return (
     // The key brings a new day's flag in under tiles that are already shut.
-    <View key={attempt.date} aria-hidden style={[styles.board, box]} testID="board">
+    <View key={attempt.date} aria-hidden style={[box, playing && styles.ground]} testID="board">
       <View style={attempt.guesses.length === 0 && styles.unseen}>
-        <Flag iso2={attempt.iso2} box={box} asked={!isFinished(attempt)} />
+        <Flag iso2={attempt.iso2} box={box} asked={playing} />
       </View>
       {revealedTiles(attempt).map((open, index) => (
         <Cover key={index} index={index} side={side} open={open} />

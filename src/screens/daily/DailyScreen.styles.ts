@@ -2,7 +2,8 @@ import { themedStyles } from '@/theme/theme';
 import { line, radius, size, space } from '@/theme/tokens';
 
 export const useStyles = themedStyles(({ colours }) => ({
-  board: { backgroundColor: colours.card, borderRadius: radius.small, overflow: 'hidden' },
+  // Grey, since the page's white or navy beside a narrow flag would pass for one of its stripes.
+  ground: { backgroundColor: colours.track },
   unseen: { opacity: 0 },
   cover: {
     position: 'absolute',

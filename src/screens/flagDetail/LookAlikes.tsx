@@ -32,8 +32,7 @@ export function LookAlikes({ country: { iso2, lookAlikes } }: { country: Country
         return (
           <Tappable
             key={other}
-            label={nameOf(other)}
-            hint={difference}
+            label={`${nameOf(other)}\n${difference}`}
             style={styles.lookAlike}
             testID={`look-alike-${other}`}
             onPress={() => navigation.dispatch(StackActions.push('FlagDetail', { iso2: other }))}

@@ -13,7 +13,7 @@ export const useStyles = themedStyles(({ colours }) => ({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: space.xxs, overflow: 'hidden' },
   bigTile: { justifyContent: 'flex-start', paddingTop: space.xs, borderRadius: radius.small },
   unmet: { backgroundColor: colours.track },
-  learning: { backgroundColor: colours.card, borderWidth: line.thin, borderColor: colours.mintText },
+  learning: { backgroundColor: colours.card, borderWidth: line.thin, borderColor: colours.outline },
   mastered: { backgroundColor: colours.mint },
   // Mint is pale in greyscale, so a dark line marks how high it stands.
   level: {

@@ -6,6 +6,7 @@ import { TabScreen } from '@/components/layout/TabScreen';
 import { useColumnWidth } from '@/components/layout/useColumnWidth';
 import { CONTINENTS } from '@/countries/types';
 import type { Area } from '@/features/map/tiles';
+import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';
 
 import { MapCounts } from './MapCounts';
@@ -15,14 +16,19 @@ const AREAS: Area[] = ['world', ...CONTINENTS];
 
 export function MapScreen(): ReactNode {
   const { t } = useTranslation();
+  const { largeText } = useTheme();
   const [area, setArea] = useState<Area>('world');
   const width = useColumnWidth(size.studyColumn);
   return (
     <TabScreen title={t('tabs.map')} widest={size.studyColumn}>
       <MapCounts area={area} />
       <Chips
+        few={!largeText}
         label={t('map.area')}
-        options={AREAS.map((value) => ({ value, label: t(`continents.${value}`) }))}
+        options={AREAS.map((value) => ({
+          value,
+          label: t(value === 'world' ? 'map.world' : `continents.${value}`),
+        }))}
         chosen={area}
         testID="map-area"
         onPress={setArea}

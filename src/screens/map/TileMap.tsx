@@ -21,6 +21,12 @@ import { TileMark } from './TileMark';
 const FLAG_SHARE = { width: 0.75, height: 0.5 };
 const TICK_SHARE = 0.42;
 
+/** At least a thumb's size, and such that the edge cuts a tile in half, which shows that there are more. */
+function slidingSide(width: number, gap: number): number {
+  const inView = Math.floor(width / (size.touch + gap) - 0.5) + 0.5;
+  return Math.floor(width / inView) - gap;
+}
+
 /** The world fits `width`. A continent's tiles are big enough for a thumb, and slide if they must. */
 export function TileMap({ area, width }: { area: Area; width: number }): ReactNode {
   const { t } = useTranslation();
@@ -32,10 +38,11 @@ export function TileMap({ area, width }: { area: Area; width: number }): ReactNo
   const big = area !== 'world';
   const gap = big ? space.xxs : line.thin;
   const fitting = Math.floor((width - 2 * space.sm + gap) / columns) - gap;
-  const side = big ? Math.max(size.touch, Math.min(size.row, fitting)) : fitting;
+  const slides = big && fitting < size.touch;
+  const side = slides ? slidingSide(width - space.sm, gap) : Math.min(size.row, fitting);
   const pitch = side + gap;
   const flagBox = { width: FLAG_SHARE.width * side, height: FLAG_SHARE.height * side };
-  const closeUpHelp = side > fitting ? 'map.slideHelp' : 'map.tapHelp';
+  const closeUpHelp = slides ? 'map.slideHelp' : 'map.tapHelp';
   return (
     <>
       <Card style={styles.sea}>

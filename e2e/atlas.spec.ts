@@ -1,0 +1,117 @@
+import { countryOf } from '@/countries/catalog';
+import { countriesByName } from '@/countries/names';
+import { emptyCourse } from '@/features/course/state';
+
+import { restore } from './support/restore';
+import { expect, test } from './support/test';
+
+/** The codes of the rows that are drawn, from the top. */
+const rows = (page) =>
+  page
+    .getByTestId(/^atlas-row-/)
+    .evaluateAll((all) =>
+      all
+        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+        .map((row) => row.dataset.testid.slice(-2)),
+    );
+
+async function openAtlas(app) {
+  await app.openHome();
+  await app.tap('tab-atlas');
+}
+
+test('scrolling passes all 195 in order, at their true proportions', async ({ app, page }) => {
+  await openAtlas(app);
+  await app.id('atlas-row-AF').hover();
+  const seen = new Set();
+  await expect(async () => {
+    for (const iso2 of await rows(page)) seen.add(iso2);
+    await page.mouse.wheel(0, 700);
+    expect(seen.size).toBe(195);
+  }).toPass({ intervals: [50] });
+  expect([...seen]).toEqual(countriesByName('en').map(({ iso2 }) => iso2));
+
+  for (const iso2 of ['QA', 'CH', 'NP']) {
+    await app.id('atlas-search').fill(app.nameOf(iso2));
+    await expect(app.id(`atlas-row-${iso2}`)).toBeInViewport();
+    const { width, height } = await app.id(`atlas-row-${iso2}`).locator('img').boundingBox();
+    expect(width / height).toBeCloseTo(countryOf(iso2).aspect, 1);
+  }
+});
+
+test('search knows other names, and puts the exact match first', async ({ app, page }) => {
+  await openAtlas(app);
+  for (const [typed, first] of [
+    ['Ivory Coast', 'CI'],
+    ['usa', 'US'],
+    ['niger', 'NE'],
+    ['Guinea', 'GN'],
+  ]) {
+    await app.id('atlas-search').fill(typed);
+    await expect.poll(async () => (await rows(page))[0]).toBe(first);
+  }
+  await app.id('atlas-search').fill('qqqq');
+  await expect(app.id('atlas-empty')).toContainText('No country has that name');
+  await app.tap('atlas-clear');
+  await expect(app.id('atlas-found')).toHaveText('195 flags');
+});
+
+test('the list is sorted and searched in the language', async ({ app, page }) => {
+  await restore(app, emptyCourse(), { settings: { lang: 'de' } });
+  await app.tap('tab-atlas');
+  await expect.poll(async () => (await rows(page)).slice(0, 3)).toEqual(['AF', 'EG', 'AL']);
+  await app.id('atlas-search').fill('oesterreich');
+  await expect.poll(() => rows(page)).toEqual(['AT']);
+});
+
+test('chips combine with each other and with the search', async ({ app, page }) => {
+  await openAtlas(app);
+  await app.tap('atlas-continent-EU', 'atlas-colour-green', 'atlas-colour-orange');
+  await expect.poll(() => rows(page)).toEqual(['IE']);
+  await app.tap('atlas-continent-AF');
+  await expect.poll(() => rows(page)).toEqual(expect.arrayContaining(['CI', 'IE', 'NE']));
+  await expect(app.id('atlas-row-IN')).toHaveCount(0);
+
+  await app.id('atlas-search').fill('india');
+  await expect(app.id('atlas-empty')).toContainText('Try fewer colours');
+  await app.tap('atlas-clear');
+  await expect.poll(async () => (await rows(page))[0]).toBe('IN');
+  await expect(app.id('atlas-colour-green')).not.toBeChecked();
+});
+
+test('the Tab key goes down the rows in order, past the recycled ones', async ({ app, page }) => {
+  await openAtlas(app);
+  await app.id('atlas-row-AF').focus();
+  for (const { iso2 } of countriesByName('en').slice(1, 60)) {
+    await page.keyboard.press('Tab');
+    await expect(app.id(`atlas-row-${iso2}`)).toBeFocused();
+  }
+  await page.keyboard.press('Enter');
+  await expect(app.id(`detail-${countriesByName('en')[59].iso2}`)).toBeVisible();
+});
+
+test('a detail has the facts, and look-alikes lead on and back', async ({ app }) => {
+  await openAtlas(app);
+  await app.id('atlas-search').fill('chad');
+  await app.tap('atlas-row-TD');
+  await expect(app.id('detail-TD')).toContainText(countryOf('TD').capital.en);
+  await expect(app.id('detail-TD')).toContainText('Africa');
+  await expect(app.id('course-standing')).toContainText('Not started');
+  await expect(app.id('story')).toHaveCount(0);
+  await expect(app.id('look-alike-RO')).toContainText(/Romania: .+ Chad: .+/);
+
+  await app.tap('look-alike-RO');
+  await expect(app.id('detail-RO')).toContainText('Bucharest');
+  await app.tap('back');
+  await expect(app.id('detail-TD')).toBeVisible();
+  await app.tap('back');
+  await expect(app.id('atlas-search')).toHaveValue('chad');
+});
+
+test('South Africa has its story and its note on capitals', async ({ app }) => {
+  await openAtlas(app);
+  await app.id('atlas-search').fill('south africa');
+  await app.tap('atlas-row-ZA');
+  await expect(app.id('story')).toContainText('1994');
+  await expect(app.id('detail-ZA')).toContainText('There are three capitals');
+});
