@@ -7,13 +7,11 @@ import { expect, test } from './support/test';
 
 /** The codes of the rows that are drawn, from the top. */
 const rows = (page) =>
-  page
-    .getByTestId(/^atlas-row-/)
-    .evaluateAll((all) =>
-      all
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((row) => row.dataset.testid.slice(-2)),
-    );
+  page.evaluate(() =>
+    [...document.querySelectorAll('[data-testid^="atlas-row-"]')]
+      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
+      .map((row) => row.dataset.testid.slice(-2)),
+  );
 
 async function openAtlas(app) {
   await app.openHome();

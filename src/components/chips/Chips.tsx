@@ -48,7 +48,7 @@ export function Chips<Value extends string>({
             label={option.label}
             role={several ? 'checkbox' : 'radio'}
             aria-checked={on}
-            style={[styles.chip, wraps && styles.wrappedChip, on && styles.chosen]}
+            style={[styles.chip, on && styles.chosen]}
             testID={`${testID}-${option.value}`}
             onPress={() => onPress(option.value)}
           >

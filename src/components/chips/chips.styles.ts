@@ -6,6 +6,7 @@ export const useStyles = themedStyles(({ colours }) => ({
   line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -17,7 +18,6 @@ export const useStyles = themedStyles(({ colours }) => ({
     borderColor: colours.outline,
     backgroundColor: colours.card,
   },
-  wrappedChip: { flexGrow: 1, flexShrink: 1 },
   chosen: { backgroundColor: colours.mint, borderColor: colours.mintText },
   swatch: {
     width: size.iconSmall,

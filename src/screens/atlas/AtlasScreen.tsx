@@ -12,6 +12,7 @@ import { searchCountries } from '@/countries/names';
 import type { Country } from '@/countries/types';
 import { filterCountries, NO_FILTER } from '@/features/atlas/filter';
 import { languageAtom } from '@/state/settings';
+import { size } from '@/theme/tokens';
 
 import { AtlasFilters } from './AtlasFilters';
 import { AtlasRow } from './AtlasRow';
@@ -46,7 +47,7 @@ export function AtlasScreen(): ReactNode {
     </Card>
   );
   return (
-    <TabScreen title={t('tabs.atlas')} list>
+    <TabScreen title={t('tabs.atlas')} list widest={size.studyColumn}>
       <TextField
         label={t('atlas.search')}
         value={query}
