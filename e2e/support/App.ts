@@ -70,6 +70,13 @@ export class App {
     await this.page.clock.pauseAt((await this.page.evaluate(() => Date.now())) + 60_000);
   }
 
+  /** Sets the browser's font size to 200%. Call it before opening the app. */
+  async doubleTextSize() {
+    const devTools = await this.page.context().newCDPSession(this.page);
+    await devTools.send('Page.enable');
+    await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  }
+
   async setHidden(hidden) {
     await this.page.evaluate(
       (state) => {

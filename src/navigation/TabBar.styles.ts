@@ -7,5 +7,14 @@ export const useStyles = themedStyles(({ colours }) => ({
   tab: { flex: 1, alignItems: 'center', gap: space.xxs, paddingVertical: space.sm },
   icon: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.button },
   selected: { backgroundColor: colours.mint },
+  dueDot: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.xs,
+    width: size.dot,
+    height: size.dot,
+    borderRadius: radius.pill,
+    backgroundColor: colours.coralText,
+  },
   due: { position: 'absolute', top: -space.xs, left: '58%' },
 }));

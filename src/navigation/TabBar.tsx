@@ -34,14 +34,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ route, key, icon }, index) => {
           const selected = state.index === index;
+          const title = t(`tabs.${key}`);
           const showsDue = route === 'Home' && due > 0;
           return (
             <Tappable
               key={key}
               role="tab"
               aria-selected={selected}
-              label={t(`tabs.${key}`)}
-              hint={showsDue ? t('tabs.due', { count: due }) : undefined}
+              label={showsDue ? `${title}, ${t('tabs.due', { count: due })}` : title}
               testID={`tab-${key}`}
               style={styles.tab}
               onPress={() => navigation.navigate(route)}
@@ -51,10 +51,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               </View>
               {labelled && (
                 <Text variant="tab" colour={selected ? 'heading' : 'body'} centred>
-                  {t(`tabs.${key}`)}
+                  {title}
                 </Text>
               )}
-              {showsDue && (
+              {showsDue && !labelled && <View style={styles.dueDot} />}
+              {showsDue && labelled && (
                 <View style={styles.due}>
                   <Pill label={t('common.number', { value: due })} tone="coral" />
                 </View>

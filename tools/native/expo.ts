@@ -8,7 +8,7 @@ export const SCRATCH = join(ROOT, '.build/native');
 export function runExpo(command: 'cli' | 'autolinking', args: string[], cwd: string): string {
   return execFileSync(process.execPath, [require.resolve(`expo/bin/${command}`), ...args], {
     cwd,
-    env: { ...process.env, CI: '1', EXPO_PUBLIC_STAND_INS: undefined },
+    env: { ...process.env, CI: '1', STAND_INS: undefined },
     encoding: 'utf8',
     stdio: 'pipe',
   });

@@ -12,7 +12,7 @@ async function build(standIns: boolean): Promise<void> {
   const folder = standIns ? '.build/web-test' : 'dist';
   execFileSync('expo', ['export', '--platform', 'web', '--output-dir', folder], {
     stdio: ['ignore', 2, 2],
-    env: { ...process.env, EXPO_PUBLIC_STAND_INS: standIns ? '1' : '0' },
+    env: { ...process.env, STAND_INS: standIns ? '1' : '0' },
   });
   const page = join(folder, 'index.html');
   writeFileSync(page, readFileSync(page, 'utf8').replace('</body>', `${REGISTER}</body>`));

@@ -32,7 +32,7 @@ export function Tile({ title, caption, picture, onPress, testID }: TileProps): R
     </>
   );
   return onPress ? (
-    <Tappable label={title} hint={caption} onPress={onPress} {...shared}>
+    <Tappable label={`${title}, ${caption}`} onPress={onPress} {...shared}>
       {content}
     </Tappable>
   ) : (

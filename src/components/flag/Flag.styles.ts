@@ -13,5 +13,5 @@ export const useStyles = themedStyles(({ colours, largeText }) => ({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  rowText: { flexGrow: 1, flexShrink: 1, flexBasis: largeText ? '60%' : 0, gap: space.xs },
+  rowText: { flexGrow: 1, flexShrink: 1, flexBasis: largeText ? '100%' : 0, gap: space.xs },
 }));

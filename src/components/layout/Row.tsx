@@ -6,11 +6,18 @@ import { space } from '@/theme/tokens';
 
 import { useStyles } from './layout.styles';
 
+interface RowProps {
+  children: ReactNode;
+  gap?: number;
+  /** Left and right carry a meaning, as under a swipe card. */
+  neverStacks?: boolean;
+}
+
 /** Equal columns, which stack when the text is large. */
-export function Row({ children, gap = space.md }: { children: ReactNode; gap?: number }): ReactNode {
+export function Row({ children, gap = space.md, neverStacks }: RowProps): ReactNode {
   const styles = useStyles();
   const { largeText } = useTheme();
-  if (largeText) return <View style={{ gap }}>{children}</View>;
+  if (largeText && !neverStacks) return <View style={{ gap }}>{children}</View>;
   return (
     <View style={[styles.row, { gap }]}>
       {Children.map(children, (child) => child && <View style={styles.fill}>{child}</View>)}

@@ -27,7 +27,11 @@ function SettingsRow({
   const styles = useStyles();
   const { largeText } = useTheme();
   return (
-    <Tappable label={title} hint={description} style={styles.row} {...control}>
+    <Tappable
+      label={description === undefined ? title : `${title}, ${description}`}
+      style={styles.row}
+      {...control}
+    >
       {icon && !largeText && <Icon name={icon} />}
       <View style={styles.words}>
         <Text variant="row">{title}</Text>

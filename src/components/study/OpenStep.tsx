@@ -47,7 +47,7 @@ export function OpenStep({ step, feedback, bar, spokenFirst }: OpenStepProps): R
   } else if (step.kind === 'swipe') {
     const shared = { testID: 'answer', disabled: locked };
     dock = (
-      <Row>
+      <Row neverStacks>
         <Button
           {...shared}
           tone="coral"
@@ -63,7 +63,7 @@ export function OpenStep({ step, feedback, bar, spokenFirst }: OpenStepProps): R
         />
       </Row>
     );
-  } else if (step.scanTask || step.kind === 'typing') {
+  } else if (step.scanTask) {
     dock = (
       <Button
         tone="plain"
@@ -79,16 +79,14 @@ export function OpenStep({ step, feedback, bar, spokenFirst }: OpenStepProps): R
   return (
     <Screen bar={bar} dock={dock} widest={size.studyColumn} testID={`step-${step.kind}`}>
       {step.kind === 'swipe' ? (
-        <Swipeable enabled={!locked && !feedback} onSwipe={(matches) => onReply({ matches })}>
-          {card}
-        </Swipeable>
+        <Swipeable onSwipe={(matches) => onReply({ matches })}>{card}</Swipeable>
       ) : (
         card
       )}
       {'options' in step && (
         <Options step={step} right={feedback !== null} locked={locked} onReply={onReply} />
       )}
-      {step.kind === 'typing' && <TypedAnswer asked={step.iso2} onReply={onReply} />}
+      {step.kind === 'typing' && <TypedAnswer asked={step.iso2} locked={locked} onReply={onReply} />}
     </Screen>
   );
 }

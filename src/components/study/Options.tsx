@@ -69,7 +69,7 @@ export function Options({ step, right, locked, onReply }: OptionsProps): ReactNo
           correct: chosen === step.iso2,
         }));
   return (
-    <View style={styles.options}>
+    <View style={[styles.options, step.kind === 'pair' && styles.pair]}>
       {options.map(({ code, name, reply, correct }, index) => (
         <Option
           key={code}

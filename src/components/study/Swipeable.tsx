@@ -20,7 +20,6 @@ const FLICK_SECONDS = 0.08;
 const DEGREES_PER_POINT = 0.04;
 
 interface SwipeableProps {
-  enabled: boolean;
   /** Right is "it matches". */
   onSwipe: (matches: boolean) => void;
   children: ReactNode;
@@ -43,12 +42,10 @@ function Stamp({ matches, offset }: { matches: boolean; offset: SharedValue<numb
 }
 
 /** Follows the finger, and comes back to show the result. */
-export function Swipeable({ enabled, onSwipe, children }: SwipeableProps): ReactNode {
+export function Swipeable({ onSwipe, children }: SwipeableProps): ReactNode {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const pan = usePanGesture({
-    enabled,
-    touchAction: 'pan-y',
     activeOffsetX: [-START_DISTANCE, START_DISTANCE],
     onUpdate: ({ translationX }) => {
       'worklet';
@@ -67,7 +64,7 @@ export function Swipeable({ enabled, onSwipe, children }: SwipeableProps): React
     transform: [{ translateX: offset.get() }, { rotate: `${offset.get() * DEGREES_PER_POINT}deg` }],
   }));
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View style={[styles.grow, following]} testID="swipe-card">
         {children}
         <Stamp matches offset={offset} />

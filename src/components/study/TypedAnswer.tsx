@@ -13,20 +13,28 @@ import type { Reply } from '@/features/course/session';
 import { showToast } from '@/state/overlays';
 import { languageAtom } from '@/state/settings';
 
+interface TypedAnswerProps {
+  asked: Iso2;
+  locked: boolean;
+  onReply: (reply: Reply) => void;
+}
+
 /** Text that names no country, or several, spends no answer. */
-export function TypedAnswer({ asked, onReply }: { asked: Iso2; onReply: (reply: Reply) => void }): ReactNode {
+export function TypedAnswer({ asked, locked, onReply }: TypedAnswerProps): ReactNode {
   const { t } = useTranslation();
   const language = useAtomValue(languageAtom);
   const nameOf = useCountryName();
   const [text, setText] = useState('');
   const [doubt, setDoubt] = useState<{ message: string; candidates: Iso2[] } | null>(null);
 
+  const blank = text.trim() === '';
+
   const raiseDoubt = (message: string, candidates: Iso2[]): void => {
     AccessibilityInfo.announceForAccessibility(message);
     setDoubt({ message, candidates });
   };
   const check = (): void => {
-    if (text.trim() === '') return onReply({ chosen: null });
+    if (blank) return;
     const match = matchTypedName(text, language);
     if (match.kind === 'unknown') return raiseDoubt(t('study.typing.unknown'), []);
     if (match.kind === 'ambiguous') return raiseDoubt(t('study.typing.ambiguous'), match.candidates);
@@ -43,13 +51,13 @@ export function TypedAnswer({ asked, onReply }: { asked: Iso2; onReply: (reply: 
         value={text}
         autoFocus
         returnKeyType="done"
-        submitBehavior="submit"
+        blurOnSubmit={false}
         testID="typed-answer"
         onChangeText={(typed) => {
           setText(typed);
           setDoubt(null);
         }}
-        onSubmitEditing={() => text.trim() !== '' && check()}
+        onSubmitEditing={check}
       />
       {doubt && (
         <Text variant="row" colour="coralText" role="alert">
@@ -65,7 +73,17 @@ export function TypedAnswer({ asked, onReply }: { asked: Iso2; onReply: (reply: 
           onPress={() => onReply({ chosen })}
         />
       ))}
-      <Button label={t('study.typing.check')} testID="check-typed" onPress={check} />
+      {blank ? (
+        <Button
+          tone="plain"
+          label={t('study.dontKnow')}
+          testID="check-typed"
+          disabled={locked}
+          onPress={() => onReply({ chosen: null })}
+        />
+      ) : (
+        <Button label={t('study.typing.check')} testID="check-typed" onPress={check} />
+      )}
     </>
   );
 }

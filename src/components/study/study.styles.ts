@@ -55,6 +55,7 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
   stampYes: { left: space.lg, backgroundColor: colours.mint },
   stampNo: { right: space.lg, backgroundColor: colours.coral },
   options: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  pair: { flexGrow: 1, flexWrap: 'nowrap' },
   option: {
     flexGrow: 1,
     flexBasis: '40%',

@@ -17,11 +17,12 @@ const QUIET: TextVariant[] = ['lead', 'body', 'caption'];
 const CAPITALS: TextVariant[] = ['button', 'group'];
 
 export function Text({ variant = 'body', colour, centred, style, ...rest }: TextProps): ReactNode {
-  const { type, colours } = useTheme();
+  const { type, colours, largeText } = useTheme();
   const styles = useStyles();
   const color = colours[colour ?? (QUIET.includes(variant) ? 'body' : 'heading')];
   return (
     <NativeText
+      android_hyphenationFrequency={largeText ? 'normal' : 'none'}
       style={[
         styles.wrapping,
         type[variant],

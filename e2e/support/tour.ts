@@ -1,0 +1,118 @@
+import { DAY_MS } from '@/features/time/calendar';
+
+import { playHistory } from '../../tools/bench/course/history';
+import { START } from './App';
+import { courseWith, dueCard } from './courses';
+import { restore } from './restore';
+
+/** Long names, at every level, with a confused pair and a flag about to be mastered. */
+function everyKindOfQuestion() {
+  const cards = [
+    dueCard('CD', { level: 'swipe' }),
+    dueCard('VC', { level: 'choice6', stability: 15, lastCorrectStreak: 4 }),
+    ...['CF', 'ST', 'BA', 'AE', 'PG', 'LI'].map((iso2) => dueCard(iso2, { level: 'choice6' })),
+    dueCard('GQ', { level: 'typing' }),
+    dueCard('TD', { missedAt: [START.getTime() - DAY_MS] }),
+  ];
+  return courseWith(cards, {
+    params: { newPerDay: 1, lessonLength: 17 },
+    progress: { typingEnabled: true },
+    confusions: { 'RO-TD': { pairKey: 'RO-TD', count: 2, loweredDay: null } },
+  });
+}
+
+async function firstSteps(app, lang, look) {
+  await app.open();
+  await app.tap(`language-${lang}`);
+  app.language = lang;
+  await look('onboarding');
+  await app.tap('open-restore');
+  await look('restore');
+  await app.tap('back', 'take-mindscan');
+  await app.id('step-introduction').waitFor();
+  await look('scan-memorise');
+  for (let task = 1; task < 8; task++) {
+    const { kind } = await app.nextQuestion();
+    if (task === 1 || kind === 'continent') await look(`scan-${kind}`);
+    await app.leaving(async () => {
+      if (kind === 'swipe') return app.answer(await app.step());
+      await app.hurry(app.id('dont-know'));
+      await app.hurry(app.id('continue'));
+    });
+    await app.id('step-miss').waitFor({ state: 'hidden' });
+  }
+  await look('scan-wait');
+}
+
+async function lesson(app, lang, look) {
+  await restore(app, everyKindOfQuestion(), { settings: { lang } });
+  await app.startLesson();
+  const seen = new Set();
+  for (let step; (step = await app.step()); seen.add(step.kind)) {
+    if (!seen.has(step.kind)) await look(`lesson-${step.kind}`);
+    if (step.kind === 'introduction') {
+      await app.leaving(() => app.hurry(app.id('introduction-next')));
+    } else if (step.iso2 === 'CD' && !seen.has('swipe')) {
+      await app.reply(step, false);
+      await look('lesson-miss');
+      await app.leaving(() => app.hurry(app.id('continue')));
+    } else {
+      await app.answer(step);
+    }
+  }
+  await look('summary');
+  await app.tap('summary-done', 'open-nemesis');
+  await look('nemesis');
+  await app.tap('start-fix');
+  await app.id('counter').waitFor();
+  await look('fix');
+  await app.page.clock.fastForward(60_000);
+  await app.id('fix-result').waitFor();
+  await look('fix-result');
+}
+
+async function tabs(app, lang, look) {
+  const { state } = playHistory({ days: 70, startAt: START.getTime() - 70 * DAY_MS });
+  await restore(app, state, { settings: { lang } });
+  await look('home');
+  await app.tap('open-daily');
+  await look('daily');
+  await app.tap('back', 'tip-cup');
+  await app.id('tip-small').waitFor();
+  await look('tip');
+  await app.tap('close-tip');
+  for (const control of [
+    'tab-map',
+    'map-area-AF',
+    'tab-medals',
+    'show-achievements',
+    'show-passport',
+    'tab-atlas',
+  ]) {
+    await app.tap(control);
+    await look(control);
+  }
+  await app.id('atlas-search').fill(app.nameOf('ZA'));
+  await app.tap('atlas-row-ZA');
+  await look('detail');
+  await app.tap('back', 'tab-more');
+  await look('more');
+  for (const page of [
+    'MindCard',
+    'Notifications',
+    'Language',
+    'Theme',
+    'Backup',
+    'Parents',
+    'CourseSettings',
+  ]) {
+    await app.tap(`open-${page}`);
+    await look(page);
+    if (page !== 'CourseSettings') await app.tap('back');
+  }
+  await app.tap('reset-progress');
+  await look('reset');
+}
+
+/** Together these visit every screen, from a fresh install each, and call `look(name)` on it. */
+export const TOURS = { firstSteps, lesson, tabs };
