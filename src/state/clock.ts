@@ -13,11 +13,11 @@ export const nowAtom = atom<Moment>(readClock());
 
 export const foregroundAtom = atom(true);
 
-/** Calls back on each return to the app, and when the local or the UTC date changes. */
+/** Calls back when the app is left or returned to, and when the local or the UTC date changes. */
 export function followClock(onChange: () => void): void {
   AppState.addEventListener('change', (status) => {
     store.set(foregroundAtom, status === 'active');
-    if (status === 'active') onChange();
+    onChange();
   });
   setInterval(() => {
     const [shown, now] = [store.get(nowAtom), readClock()];

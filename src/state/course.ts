@@ -8,7 +8,7 @@ import type { SessionView } from '@/features/course/session';
 import { type CourseRecords, type CourseState, emptyCourse } from '@/features/course/state';
 import { readClock, tickHaptics } from '@/services/device/device';
 
-import { nowAtom } from './clock';
+import { foregroundAtom, nowAtom } from './clock';
 import { enqueue, persist } from './storage';
 import { store } from './store';
 
@@ -26,7 +26,8 @@ let course = store.get(courseAtom);
 
 export function showCourse(state: CourseState): void {
   course = state;
-  if (!state.session?.step) {
+  // Widgets read it when the app is left, which can be in the middle of a lesson.
+  if (!state.session?.step || !store.get(foregroundAtom)) {
     store.set(nowAtom, readClock());
     store.set(courseAtom, state);
   }

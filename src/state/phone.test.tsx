@@ -12,8 +12,8 @@ import { openStorage, resetProgress } from './startup';
 import { store } from './store';
 import { buyTip, closeTipSheet, loadTips, tipOfferAtom } from './tips';
 
-jest.mock('@/services/reminders', () => jest.requireActual('@/services/reminders/index.web'));
-jest.mock('@/services/tips', () => jest.requireActual('@/services/tips/index.web'));
+jest.mock('@/services/reminders', () => jest.requireActual('@/services/reminders/standIn'));
+jest.mock('@/services/tips', () => jest.requireActual('@/services/tips/standIn'));
 jest.mock('@/services/widgets', () => ({ publishWidgets: jest.fn(async () => {}) }));
 // Storage is not the subject here: every write succeeds, and every read finds a fresh install.
 jest.mock('@/db/open', () => ({
