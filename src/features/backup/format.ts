@@ -13,7 +13,8 @@ import { DailyAttemptSchema } from '@/features/daily/attempt';
 import { SettingsSchema } from '@/features/settings/settings';
 
 export const BACKUP_APP = 'flag-learning';
-export const BACKUP_VERSION = 1;
+/** Of backups and of the database alike: it is the number of migrations. */
+export const FORMAT_VERSION = 1;
 export const MAX_BACKUP_MB = 64;
 
 /** A second record with the same key would silently replace the first. */

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { type AnswerLog, AnswerSchema } from '@/features/course/records';
 
-import { type Backup, BACKUP_APP, BACKUP_VERSION, BackupSchema, MAX_BACKUP_MB } from './format';
+import { type Backup, BACKUP_APP, FORMAT_VERSION, BackupSchema, MAX_BACKUP_MB } from './format';
 
 const BATCH = 5000;
 const SIGNATURE = new RegExp(`"app"\\s*:\\s*"${BACKUP_APP}"`);
@@ -43,7 +43,7 @@ export async function readBackup(
   if (!v.is(v.object({ app: v.literal(BACKUP_APP) }), json)) return { reason: 'foreign' };
   const head = v.safeParse(v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)) }), json);
   if (!head.success) return invalid(head.issues[0]);
-  if (head.output.version > BACKUP_VERSION) return { reason: 'newer' };
+  if (head.output.version > FORMAT_VERSION) return { reason: 'newer' };
   const body = v.safeParse(BackupSchema, json, { abortEarly: true });
   if (!body.success) return invalid(body.issues[0]);
 

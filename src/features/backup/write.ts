@@ -4,7 +4,7 @@ import type { DailyAttempt } from '@/features/daily/attempt';
 import type { Settings } from '@/features/settings/settings';
 import { isoDate, localDay, type Moment } from '@/features/time/calendar';
 
-import { BACKUP_APP, BACKUP_VERSION } from './format';
+import { BACKUP_APP, FORMAT_VERSION } from './format';
 
 interface BackupSource {
   course: CourseState;
@@ -23,7 +23,7 @@ function asLines(value: unknown): string {
 export function backupText({ course, settings, dailyAttempts, answers, at }: BackupSource): string {
   const fields = Object.entries({
     app: BACKUP_APP,
-    version: BACKUP_VERSION,
+    version: FORMAT_VERSION,
     exportedAt: new Date(at).toISOString(),
     settings,
     params: course.params,

@@ -12,7 +12,7 @@ export function Detail({ text }: { text: string | undefined }): ReactNode {
   if (text === undefined) return null;
   return (
     <Text variant="caption" centred selectable testID="fault-detail">
-      {t('faults.detail', { detail: text.slice(0, LONGEST) })}
+      {t('faults.detail', { detail: text.replace(/^Error: /, '').slice(0, LONGEST) })}
     </Text>
   );
 }

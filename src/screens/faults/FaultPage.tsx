@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Headline } from '@/components/feedback/Headline';
 import { Screen } from '@/components/layout/Screen';
 
 import { Detail } from './Detail';
+import { useStyles } from './FaultPage.styles';
 
 interface FaultPageProps {
   fault: 'open' | 'newer' | 'otherTab' | 'screen';
@@ -16,15 +18,18 @@ interface FaultPageProps {
 /** Stands in for the whole app. */
 export function FaultPage({ fault, detail, children }: FaultPageProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <Screen testID={`fault-${fault}`}>
-      <Headline
-        mood={fault === 'open' || fault === 'screen' ? 'oops' : 'sleepy'}
-        title={t(`faults.${fault}.title`)}
-        message={t(`faults.${fault}.message`)}
-      />
-      {children}
-      <Detail text={detail} />
+      <View style={styles.centred}>
+        <Headline
+          mood={fault === 'open' || fault === 'screen' ? 'oops' : 'sleepy'}
+          title={t(`faults.${fault}.title`)}
+          message={t(`faults.${fault}.message`)}
+        />
+        {children}
+        <Detail text={detail} />
+      </View>
     </Screen>
   );
 }

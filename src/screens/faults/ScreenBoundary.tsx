@@ -1,3 +1,4 @@
+import { clearInitialURL } from 'expo-linking';
 import { useSetAtom } from 'jotai';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,8 @@ function ScreenFault({ cause, onLeft }: { cause: string; onLeft: () => void }): 
   const { t } = useTranslation();
   const setTipSheetOpen = useSetAtom(tipSheetOpenAtom);
   const leave = (): void => {
+    // The link that opened the app would be followed again, perhaps to the same screen.
+    clearInitialURL();
     setTipSheetOpen(false);
     void send({ type: 'leave' }).finally(onLeft);
   };

@@ -1,0 +1,81 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { Text } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { i18n } from '@/i18n/translator';
+import { sessionAtom, send } from '@/state/course';
+import { showSettings } from '@/state/settings';
+import { openStorage } from '@/state/startup';
+import { store } from '@/state/store';
+
+import { Faults } from './Faults';
+
+let mockFault = null;
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () =>
+    jest.requireActual('@/db/__tests__/nodeDatabase').nodeDatabase(':memory:', () => {
+      if (mockFault) throw new Error(mockFault);
+    }),
+}));
+jest.mock('@/state/phone', () => ({ startPhoneServices() {} }));
+jest.mock('@/state/clock', () => ({ ...jest.requireActual('@/state/clock'), followClock() {} }));
+jest.mock('@/components/text/Icon', () => ({ Icon: () => null }));
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 360, height: 640 },
+  insets: { top: 0, left: 0, right: 0, bottom: 0 },
+};
+
+function show(Page = () => <Text>The app</Text>) {
+  showSettings();
+  return render(
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <I18nextProvider i18n={i18n}>
+        <Faults>
+          <Page />
+        </Faults>
+      </I18nextProvider>
+    </SafeAreaProvider>,
+  );
+}
+
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+
+test('a failed open names its cause, and Try again leads into the app', async () => {
+  mockFault = 'disk I/O error';
+  await openStorage();
+  await show();
+  expect(screen.getByText('Details: disk I/O error')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Import a backup' })).toBeOnTheScreen();
+  expect(screen.queryByText('The app')).toBeNull();
+  mockFault = null;
+  await press('Try again');
+  expect(await screen.findByText('The app')).toBeOnTheScreen();
+});
+
+test('a failed write stays on screen until it is stored', async () => {
+  await openStorage();
+  await show();
+  mockFault = 'database or disk is full';
+  await act(async () => void send({ type: 'skipScan' }));
+  await press('Try again');
+  expect(await screen.findByText('Not saved yet')).toBeOnTheScreen();
+  mockFault = null;
+  await press('Try again');
+  await act(() => send({ type: 'tick' }));
+  expect(screen.queryByText('Not saved yet')).toBeNull();
+});
+
+test('a screen that throws shows a way back, which ends the lesson', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await openStorage();
+  await send({ type: 'startLesson' });
+  await show(() => {
+    if (store.get(sessionAtom)) throw new Error('No such picture');
+    return <Text>The app</Text>;
+  });
+  expect(screen.getByText('Details: No such picture')).toBeOnTheScreen();
+  await press('Back to the start');
+  expect(await screen.findByText('The app')).toBeOnTheScreen();
+});
