@@ -22,6 +22,7 @@ async function takeScan(app, expert) {
       step.right = step.options.indexOf(en.continents[countryOf(step.iso2).continent]);
     await app.answer(step, expert);
   }
+  await expect(app.id('toast')).toContainText('Your course is ready');
   await app.tap('tab-more', 'open-CourseSettings');
   const newPerDay = Number(await app.id('newPerDay-value').textContent());
   await app.tap('back', 'tab-home');

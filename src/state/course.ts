@@ -6,9 +6,11 @@ import { nemesisList } from '@/features/course/nemesis';
 import { currentStreak, dayPlan } from '@/features/course/plan';
 import type { SessionView } from '@/features/course/session';
 import { type CourseRecords, type CourseState, emptyCourse } from '@/features/course/state';
+import { i18n } from '@/i18n/translator';
 import { readClock, tickHaptics } from '@/services/device/device';
 
 import { foregroundAtom, nowAtom } from './clock';
+import { showToast } from './overlays';
 import { enqueue, persist } from './storage';
 import { store } from './store';
 
@@ -49,6 +51,9 @@ export function send(event: CourseEvent): Promise<void> {
       tickHaptics(feedback.correct);
     }
     if (!isEmpty(records)) await persist((db) => saveCourseRecords(db, records));
+    if (state.progress.mindScanDone && !course.progress.mindScanDone) {
+      showToast(i18n.t('scan.ready', { value: state.params.newPerDay }));
+    }
     showCourse(state);
   });
 }

@@ -15,7 +15,7 @@ import { useCountryName } from '@/components/text/useCountryName';
 import { countryOf } from '@/countries/catalog';
 import { describeFlag, flagDifference } from '@/countries/descriptions';
 import type { Iso2 } from '@/countries/types';
-import type { Feedback, Step } from '@/features/course/session';
+import type { Feedback, Reply, Step } from '@/features/course/session';
 import { send } from '@/state/course';
 import { languageAtom } from '@/state/settings';
 import type { Palette } from '@/theme/palette';
@@ -56,6 +56,14 @@ function Compared({ iso2, mark }: { iso2: Iso2; mark: keyof typeof MARKS }): Rea
   );
 }
 
+const isPass = (reply: Reply): boolean => 'chosen' in reply && reply.chosen === null;
+
+function verdictKey({ correct, reply }: Feedback): string {
+  if (correct) return 'study.closeEnough';
+  if (isPass(reply)) return 'study.hereItIs';
+  return 'matches' in reply && !reply.matches ? 'study.didMatch' : 'study.wrong';
+}
+
 /** Both flags side by side, for as long as the learner likes. */
 export function MissStep({
   step,
@@ -72,10 +80,9 @@ export function MissStep({
   const language = useAtomValue(languageAtom);
   const locked = useTapGuard();
   const { correct, contrast, reply } = feedback;
-  const passedOn = 'chosen' in reply && reply.chosen === null;
   // Typing a flag that differs only in shade is no miss, and saying "I don't know" is no mistake.
-  const gentle = correct || passedOn;
-  const verdict = t(correct ? 'study.closeEnough' : passedOn ? 'study.hereItIs' : 'study.wrong');
+  const gentle = correct || isPass(reply);
+  const verdict = t(verdictKey(feedback));
   const lesson = contrast
     ? flagDifference(step.iso2, contrast.iso2, t, language)
     : t('study.continentIs', { continent: t(`continents.${countryOf(step.iso2).continent}`) });
