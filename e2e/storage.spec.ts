@@ -143,7 +143,8 @@ test('a full disk is shown, and the answer is stored once there is room', async 
   const { state } = history();
   const time = START.getTime() + 30 * DAY_MS;
   await restore(app, { ...state, params: { ...state.params, newPerDay: 0 } }, { time });
-  await app.restart();
+  // An export also waits for the new day's own write.
+  expect((await exported(app)).answers).toEqual([]);
   const devTools = await context.newCDPSession(app.page);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
   // An open file keeps the room that it was granted.
