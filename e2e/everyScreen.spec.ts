@@ -25,7 +25,7 @@ const { SCREENSHOTS } = process.env;
 
 for (const { name, lang, viewport, colorScheme, axe, large } of SETUPS) {
   test.describe(name, () => {
-    test.use({ viewport, colorScheme, reducedMotion: 'reduce' });
+    test.use({ viewport, colorScheme, locale: lang, reducedMotion: 'reduce' });
 
     for (const [part, tour] of Object.entries(TOURS)) {
       test(`${part}: nothing overflows or is too small to tap${axe ? ', and axe finds nothing' : ''}`, async ({

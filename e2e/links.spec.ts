@@ -22,3 +22,11 @@ test('links open the atlas detail and Daily Flag from a cold start, and an unkno
     await expect(app.id('start-lesson')).toBeVisible();
   }
 });
+
+test('a message from a browser extension is no link, and leaves the lesson alone', async ({ app, page }) => {
+  await app.openHome();
+  await app.startLesson();
+  await page.evaluate(() => window.postMessage('hello'));
+  await app.answer(await app.nextQuestion());
+  await expect(app.id('counter')).toHaveText('2 of 15');
+});

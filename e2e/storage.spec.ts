@@ -4,6 +4,7 @@ import { DAY_MS } from '@/features/time/calendar';
 
 import { playHistory } from '../tools/bench/course/history';
 import { App, START } from './support/App';
+import { overwriteDatabase } from './support/overwriteDatabase';
 import { backupOf, pickBackup, restore } from './support/restore';
 import { expect, test } from './support/test';
 
@@ -37,24 +38,6 @@ async function answerSome(app, count) {
     asked.push({ iso2: step.iso2, correct });
   }
   return asked;
-}
-
-/** Closes the app, and overwrites bytes of its database where the browser keeps it. */
-async function overwriteDatabase(app, at, bytes) {
-  await app.page.goto('/metadata.json');
-  const overwrite = async ([position, data]) => {
-    // Each pooled file begins with 4,096 bytes that name the database in it.
-    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
-    for await (const handle of folder.values()) {
-      const name = await (await handle.getFile()).slice(0, 512).text();
-      if (!name.startsWith('/flag-learning.db\0')) continue;
-      const stream = await handle.createWritable({ keepExistingData: true });
-      await stream.write({ type: 'write', position: 4096 + position, data: new Uint8Array(data) });
-      await stream.close();
-    }
-  };
-  await expect(() => app.page.evaluate(overwrite, [at, bytes])).toPass();
-  await app.page.goto('/');
 }
 
 test('a reload in the middle of a lesson keeps every answer that had moved on', async ({ app }) => {

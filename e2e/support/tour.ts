@@ -1,9 +1,11 @@
-import { DAY_MS } from '@/features/time/calendar';
+import { dailyFlag } from '@/features/daily/schedule';
+import { DAY_MS, utcDay } from '@/features/time/calendar';
 
 import { playHistory } from '../../tools/bench/course/history';
 import { START } from './App';
 import { courseWith, dueCard } from './courses';
-import { restore } from './restore';
+import { overwriteDatabase } from './overwriteDatabase';
+import { backupOf, pickBackup, restore } from './restore';
 
 /** Long names, at every level, with a confused pair and a flag about to be mastered. */
 function everyKindOfQuestion() {
@@ -23,7 +25,7 @@ function everyKindOfQuestion() {
 
 async function firstSteps(app, lang, look) {
   await app.open();
-  await app.tap(`language-${lang}`);
+  await app.id('onboarding').waitFor();
   app.language = lang;
   await look('onboarding');
   await app.tap('open-restore');
@@ -42,6 +44,12 @@ async function firstSteps(app, lang, look) {
     await app.id('step-miss').waitFor({ state: 'hidden' });
   }
   await look('scan-wait');
+  await overwriteDatabase(app, 0, [0]);
+  await app.id('fault-open').waitFor();
+  await look('fault');
+  await pickBackup(app, backupOf(everyKindOfQuestion()));
+  await app.id('confirm-import').waitFor();
+  await look('import-question');
 }
 
 async function lesson(app, lang, look) {
@@ -77,6 +85,11 @@ async function tabs(app, lang, look) {
   await look('home');
   await app.tap('open-daily');
   await look('daily');
+  const hidden = dailyFlag(utcDay(START.getTime()));
+  await app.id('daily-search').fill(app.nameOf(hidden));
+  await app.tap(`guess-${hidden}`);
+  await app.id('daily-result').waitFor();
+  await look('daily-result');
   await app.tap('back', 'tip-cup');
   await app.id('tip-small').waitFor();
   await look('tip');
