@@ -15,7 +15,7 @@ async function takeScan(app, expert) {
       await app.page.clock.fastForward(60_000);
     }
     const step = await app.nextQuestion();
-    await expect(app.id('scan-dots')).toHaveAccessibleName(`${task} of 8`);
+    await expect(app.id('scan-dots')).toHaveAccessibleName(`Question ${task} of 8`);
     await expect(app.id('skip-scan')).toBeVisible();
     if (task === 8) expect(step.iso2).toBe(memorised);
     if (step.kind === 'continent')

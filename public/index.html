@@ -18,6 +18,9 @@
       #root {
         display: flex;
       }
+      :lang(ko) {
+        word-break: keep-all;
+      }
       [role='heading']:focus {
         outline: none;
       }

@@ -22,6 +22,7 @@ export function Text({ variant = 'body', colour, centred, style, ...rest }: Text
   const color = colours[colour ?? (QUIET.includes(variant) ? 'body' : 'heading')];
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       android_hyphenationFrequency={largeText ? 'normal' : 'none'}
       style={[
         styles.wrapping,

@@ -16,16 +16,16 @@ export function LessonScreen({ route }: NativeStackScreenProps<StackRoutes, 'Les
   const { step, feedback, summary } = session;
   if (!step) return <LessonSummary summary={summary} />;
   const total = session.length ?? 0;
-  const counter = t('lesson.position', {
+  const place = {
     position: Math.min(total, summary.answered + (feedback ? 0 : 1)),
     total,
-  });
+  };
   return (
     <StudySession
       session={session}
       step={step}
-      position={counter}
-      bar={<StudyBar share={summary.answered / total} counter={counter} />}
+      position={t('lesson.spokenPosition', place)}
+      bar={<StudyBar share={summary.answered / total} counter={t('lesson.position', place)} />}
     />
   );
 }

@@ -46,7 +46,7 @@ export function MindScanScreen(): ReactNode {
   if (!session?.step) return null;
   const { step, feedback, summary } = session;
   const total = session.length ?? 0;
-  const position = t('lesson.position', { position: summary.answered + (feedback ? 0 : 1), total });
+  const position = t('lesson.spokenPosition', { position: summary.answered + (feedback ? 0 : 1), total });
   const bar = <ScanBar done={summary.answered} total={total} label={position} />;
   if (step.notBefore !== undefined && !waited) {
     return <RecallWait until={step.notBefore} bar={bar} onOver={() => setWaited(true)} />;
