@@ -1,0 +1,32 @@
+import { execFileSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { generateSW } from 'workbox-build';
+
+const REGISTER = `<script>addEventListener('load', () => navigator.serviceWorker.register('/sw.js'))</script>`;
+
+/** Exports an Expo project with a service worker that caches all of it, so that it opens with the network off. */
+export async function exportWeb(project: string, output: string, standIns = false): Promise<void> {
+  execFileSync('expo', ['export', '--platform', 'web', '--output-dir', output], {
+    cwd: project,
+    stdio: ['ignore', 2, 2],
+    env: { ...process.env, STAND_INS: standIns ? '1' : '0' },
+  });
+  const folder = join(project, output);
+  const page = join(folder, 'index.html');
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</body>', `${REGISTER}</body>`));
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    globPatterns: ['**/*'],
+    // By default it skips node_modules, where the fonts and SQLite are exported to.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+    swDest: join(folder, 'sw.js'),
+    navigateFallback: '/index.html',
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
