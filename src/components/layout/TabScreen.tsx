@@ -37,7 +37,7 @@ export function TabScreen({ title, ...screen }: TabScreenProps): ReactNode {
           <Mascot size={size.mascotSmall} />
         </View>
       )}
-      <Text variant={largeText ? 'row' : 'title'} role="heading" style={styles.barTitle}>
+      <Text variant={largeText ? 'row' : 'title'} role="heading" aria-level={1} style={styles.barTitle}>
         {title}
       </Text>
       <View

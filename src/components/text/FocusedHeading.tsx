@@ -14,5 +14,5 @@ export function FocusedHeading({ label, ...rest }: FocusedHeadingProps): ReactNo
   useEffect(() => {
     if (heading.current) moveFocusTo(heading.current);
   }, []);
-  return <View ref={heading} accessible role="heading" aria-label={label} {...rest} />;
+  return <View ref={heading} accessible role="heading" aria-level={1} aria-label={label} {...rest} />;
 }

@@ -2,7 +2,7 @@ import { themedStyles } from '@/theme/theme';
 import { line, radius, size, space } from '@/theme/tokens';
 
 export const useStyles = themedStyles(({ colours, type }) => ({
-  wrapping: { flexShrink: 1, maxWidth: '100%' },
+  wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centred: { textAlign: 'center' },
   capitals: { textTransform: 'uppercase' },
   field: {

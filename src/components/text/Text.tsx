@@ -22,6 +22,7 @@ export function Text({ variant = 'body', colour, centred, style, ...rest }: Text
   const color = colours[colour ?? (QUIET.includes(variant) ? 'body' : 'heading')];
   return (
     <NativeText
+      aria-level={rest.role === 'heading' ? 2 : undefined}
       lineBreakStrategyIOS="hangul-word"
       android_hyphenationFrequency={largeText ? 'normal' : 'none'}
       style={[

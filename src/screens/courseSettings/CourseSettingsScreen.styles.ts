@@ -1,8 +1,10 @@
 import { themedStyles } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
 
-export const useStyles = themedStyles(() => ({
-  fill: { flex: 1 },
+export const useStyles = themedStyles(({ largeText }) => ({
+  heading: largeText
+    ? {}
+    : { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
   param: { padding: space.md, gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   value: { flexShrink: 0 },

@@ -32,10 +32,8 @@ export function ParamSlider({ param, stored }: { param: ParamName; stored: numbe
 
   return (
     <View style={styles.param}>
-      <View style={styles.line}>
-        <Text variant="row" style={styles.fill}>
-          {title}
-        </Text>
+      <View style={styles.heading}>
+        <Text variant="row">{title}</Text>
         <Text
           variant="title"
           colour="mintText"
