@@ -1,5 +1,5 @@
-import { COUNTRIES } from '@/countries/catalog';
 import { CONTINENTS, type Continent } from '@/countries/types';
+import { countriesIn } from '@/features/course/continents';
 import { TIERS, type Tier } from '@/features/course/records';
 import type { CourseState } from '@/features/course/state';
 
@@ -24,7 +24,7 @@ export function flagsForMedal(tier: Tier, total: number): number {
 
 export function medalProgress(cards: CourseState['cards']): MedalProgress[] {
   return CONTINENTS.map((continent) => {
-    const flags = COUNTRIES.filter((country) => country.continent === continent);
+    const flags = countriesIn(continent);
     const total = flags.length;
     const mastered = flags.filter(({ iso2 }) => cards[iso2]?.stage === 'mastered').length;
     const tiers = TIERS.filter((tier) => mastered >= flagsForMedal(tier, total));

@@ -5,11 +5,11 @@ import type { Moment } from '@/features/time/calendar';
 
 import { recordAnswer, teach } from './answer';
 import { changedRecords } from './changes';
-import { otherOfPair } from './confusion';
 import { courseTime, mendClock, rollDay } from './day';
+import { nextLessonScreen, pairsAfter } from './filling';
 import { nextFixScreen, openFix } from './fix';
 import { feedbackFor, grade } from './grade';
-import { allowMoreFlags, nextLessonScreen, openLesson } from './lesson';
+import { allowMoreFlags, openLesson } from './lesson';
 import { autoAdjust, setParam, takeOfferedLength } from './params';
 import type { AnswerLog, ParamName } from './records';
 import { finishScan, nextScanScreen, noteScanAnswer, openScan, skipScan, startRecallWait } from './scan';
@@ -49,19 +49,14 @@ const NEXT_SCREEN = { lesson: nextLessonScreen, fix: nextFixScreen, scan: nextSc
 const isInSession = (state: CourseState): state is InSession => state.session !== null;
 
 function planUpcoming(state: InSession, context: Context): InSession {
-  const { mode, shown, pairs, step } = state.session;
+  const { mode, shown, step } = state.session;
   const screen = NEXT_SCREEN[mode](state, context);
   if (!screen) return withSession(state, { upcoming: null });
-  const isAgainst = (pairKey: string): boolean =>
-    pairKey.includes(screen.iso2) &&
-    'options' in screen &&
-    screen.options.some((option) => option === otherOfPair(pairKey, screen.iso2));
-  const served = pairs.find(isAgainst);
   return withSession(state, {
     // Counting on from the time keeps a late tap on one session from answering the next.
     upcoming: { ...screen, id: (step?.id ?? context.at) + 1 },
     shown: [...shown, screen.iso2],
-    pairs: pairs.filter((pairKey) => pairKey !== served),
+    pairs: pairsAfter(state, screen),
   });
 }
 

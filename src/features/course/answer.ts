@@ -9,15 +9,13 @@ import { afterAnswer, afterFirstSight, isDue, newCard, type CardRules } from './
 import { lowerConfusion, pairKeyOf, raiseConfusion } from './confusion';
 import { todayOf, withToday } from './day';
 import { shownAs, type Grade } from './grade';
-import { chanceKnown, learnFromFirstSight } from './knowledge';
-import { learnFromReview, valuesForKnown, valuesForTaught } from './memory';
+import { learnFromFirstSight } from './knowledge';
+import { learnFromRecall, VALUES_FOR_EARLY_TILE, valuesForKnown, valuesForTaught } from './memory';
+import { wantsEarlyTile } from './newFlags';
 import { RECENT_ANSWERS, type AnswerLog, type CardState } from './records';
 import type { Question } from './session';
 import { withCard, withProgress, withSession, withSummary, type Context, type InSession } from './state';
 import { runsAfterAnswer } from './streak';
-
-/** The first few flags that a learner already knew come back within the week, so that a tile lights early. */
-const EARLY_TILES = 3;
 
 function rulesOf({ params, progress }: InSession): CardRules {
   return { targetRetention: params.targetRetention, typingEnabled: progress.typingEnabled };
@@ -31,7 +29,7 @@ function withStarted(state: InSession, card: CardState, context: Context): InSes
 }
 
 export function teach(state: InSession, iso2: Iso2, context: Context): InSession {
-  return withStarted(state, newCard(iso2, valuesForTaught(state.progress.memory), context), context);
+  return withStarted(state, newCard(iso2, valuesForTaught(state.progress), context), context);
 }
 
 function answerFirstSight(
@@ -40,30 +38,20 @@ function answerFirstSight(
   { correct, guess }: Grade,
   context: Context,
 ): InSession {
-  const { knowledge, memory } = state.progress;
-  const country = countryOf(iso2);
-  const revised = learnFromFirstSight(knowledge, country, correct, guess);
-  const isAmongFirst =
-    Object.values(state.cards).filter(({ knownBefore }) => knownBefore).length < EARLY_TILES;
-  const values = correct
-    ? valuesForKnown(chanceKnown(revised, country), isAmongFirst)
-    : valuesForTaught(memory);
-  const card = afterFirstSight(newCard(iso2, values, context), correct, context, rulesOf(state));
-  return withStarted(withProgress(state, { knowledge: revised }), card, context);
+  const { progress } = state;
+  const known = wantsEarlyTile(state) ? VALUES_FOR_EARLY_TILE : valuesForKnown(progress);
+  const started = newCard(iso2, correct ? known : valuesForTaught(progress), context);
+  const knowledge = learnFromFirstSight(progress.knowledge, countryOf(iso2), correct, guess);
+  const card = afterFirstSight(started, correct, context, rulesOf(state));
+  return withStarted(withProgress(state, { knowledge }), card, context);
 }
 
-function answerCard(
-  state: InSession,
-  card: CardState,
-  { correct, guess }: Grade,
-  context: Context,
-): InSession {
-  const answered = withCard(state, afterAnswer(card, correct, context, rulesOf(state)));
+function answerCard(state: InSession, card: CardState, result: Grade, context: Context): InSession {
+  const answered = withProgress(withCard(state, afterAnswer(card, result.correct, context, rulesOf(state))), {
+    memory: learnFromRecall(state.progress.memory, card, result, context, state.params.targetRetention),
+  });
   if (card.stage === 'new' || !isDue(card, context)) return answered;
-  const counted = withToday(answered, context, { reviews: todayOf(state, context).reviews + 1 });
-  if (card.knownBefore) return counted;
-  const memory = learnFromReview(state.progress.memory, correct, guess, state.params.targetRetention);
-  return withProgress(counted, { memory });
+  return withToday(answered, context, { reviews: todayOf(state, context).reviews + 1 });
 }
 
 function noteConfusion(
@@ -90,13 +78,11 @@ function noteInSession(
 ): InSession {
   const { summary, retries } = state.session;
   const isMastered = state.cards[iso2]?.stage === 'mastered';
+  const mastered = before?.stage === 'mastered' ? summary.mastered : including(summary.mastered, iso2);
   const noted = withSummary(state, {
     asked: including(summary.asked, iso2),
     learned: correct && !before?.learned ? including(summary.learned, iso2) : summary.learned,
-    mastered:
-      isMastered && before?.stage !== 'mastered'
-        ? including(summary.mastered, iso2)
-        : excluding(summary.mastered, isMastered ? '' : iso2),
+    mastered: isMastered ? mastered : excluding(mastered, iso2),
   });
   return withSession(noted, { retries: correct ? excluding(retries, iso2) : including(retries, iso2) });
 }

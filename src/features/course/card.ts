@@ -1,7 +1,6 @@
 import type { Iso2 } from '@/countries/types';
 import { DAY_MS, localDay } from '@/features/time/calendar';
 
-import type { StartingValues } from './memory';
 import { LEVELS, MAX_DIFFICULTY, MAX_STABILITY, type CardState, type Level } from './records';
 import type { CourseTime } from './state';
 
@@ -58,6 +57,13 @@ export function masteryProgress(card: CardState): number {
 export function recentMisses({ missedAt }: CardState, at: number): number[] {
   return missedAt.filter((missed) => at - missed < NEMESIS_WINDOW_MS);
 }
+
+/** Passed at first sight, and never missed since. */
+export function wasAlwaysKnown({ knownBefore, lapses }: CardState): boolean {
+  return knownBefore && lapses === 0;
+}
+
+export type StartingValues = Pick<CardState, 'stability' | 'difficulty' | 'level'>;
 
 export function newCard(iso2: Iso2, values: StartingValues, { at, day }: CourseTime): CardState {
   return {

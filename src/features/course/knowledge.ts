@@ -13,11 +13,16 @@ const MAX_RATING = 8;
 
 /** A beginner, who may well turn out to be an expert. */
 const FIRST_SKILL: Belief = { mean: -2.6, variance: 6 };
-const FIRST_CONTINENT: Belief = { mean: 0, variance: 0.6 };
+const FIRST_CONTINENT: Belief = { mean: 0, variance: 1.5 };
 
 export function firstKnowledge(): Knowledge {
   const continents = Object.fromEntries(CONTINENTS.map((continent) => [continent, FIRST_CONTINENT]));
   return { skill: FIRST_SKILL, continents: continents as Knowledge['continents'] };
+}
+
+/** No flag has been asked before it was taught, in MindScan or in a lesson. */
+export function isUntested({ skill }: Knowledge): boolean {
+  return skill.mean === FIRST_SKILL.mean && skill.variance === FIRST_SKILL.variance;
 }
 
 const sigmoid = (logOdds: number): number => 1 / (1 + Math.exp(-logOdds));

@@ -1,31 +1,79 @@
+import { DAY_MS, MINUTE_MS } from '@/features/time/calendar';
+
+import { isDue, wasAlwaysKnown, type StartingValues } from './card';
+import type { Grade } from './grade';
 import { chanceRight } from './knowledge';
 import { clamp } from './numbers';
-import type { CardState, Memory } from './records';
+import type { CardState, Memory, Progress } from './records';
+import type { CourseTime } from './state';
 
 // How fast the learner forgets, and the starting values that follow from it.
 
-export type StartingValues = Pick<CardState, 'stability' | 'difficulty' | 'level'>;
+const MIN_HOLD = -4;
+const MAX_HOLD = 2;
+/**
+ * Cautious, because a card keeps its starting values for life: too short a first gap costs a few questions,
+ * while too long a one makes every review of that card late.
+ */
+const FIRST_HOLD = -2.5;
+const FALLS_SHORT_BELOW = -1;
+/** The estimate takes half-size steps after this many reviews, and never smaller ones than `MIN_STEP`. */
+const SETTLING_REVIEWS = 20;
+const MIN_STEP = 0.1;
+/** Most flags are recalled a minute after they were shown; a learner who always does holds them well. */
+const RECALL_JUST_SEEN = 0.92;
+const JUST_SEEN_MS = 30 * MINUTE_MS;
+/** A review later than this says more about the absence than about the learner's memory. */
+const TOO_LATE_MS = 7 * DAY_MS;
 
-const MIN_HOLD = -3;
-const MAX_HOLD = 1.5;
-
-/** Moves the estimate by how far a due review beat, or fell short of, the target. */
-export function learnFromReview(memory: Memory, correct: boolean, guess: number, target: number): Memory {
-  const surprise = (Number(correct) - chanceRight(target, guess)) / (1 - guess);
-  const rate = Math.max(0.1, 8 / (memory.reviews + 20));
-  return { hold: clamp(memory.hold + rate * surprise, MIN_HOLD, MAX_HOLD), reviews: memory.reviews + 1 };
+export function firstMemory(recalledInScan = true): Memory {
+  return { hold: FIRST_HOLD - (recalledInScan ? 0 : 1), reviews: 0 };
 }
 
-export function valuesForTaught({ hold }: Memory): StartingValues {
+export function fallsShort({ hold }: Memory): boolean {
+  return hold < FALLS_SHORT_BELOW;
+}
+
+/** Moves the estimate by how far an answer beat, or fell short of, the recall expected of it. */
+function holdAfter({ hold, reviews }: Memory, { correct, guess }: Grade, expected: number): number {
+  const surprise = (Number(correct) - chanceRight(expected, guess)) / (1 - guess);
+  const step = Math.max(MIN_STEP, SETTLING_REVIEWS / (reviews + SETTLING_REVIEWS));
+  return clamp(hold + step * surprise, MIN_HOLD, MAX_HOLD);
+}
+
+/** `card` is as it was before the answer. */
+export function learnFromRecall(
+  memory: Memory,
+  card: CardState,
+  result: Grade,
+  time: CourseTime,
+  target: number,
+): Memory {
+  if (wasAlwaysKnown(card)) return memory;
+  if (time.at - card.scheduledAt < JUST_SEEN_MS)
+    return { ...memory, hold: holdAfter(memory, result, RECALL_JUST_SEEN) };
+  if (!isDue(card, time) || time.at - card.dueAt > TOO_LATE_MS) return memory;
+  return { hold: holdAfter(memory, result, target), reviews: memory.reviews + 1 };
+}
+
+function valuesAt(hold: number): StartingValues {
   return { stability: 0.5 * Math.exp(hold), difficulty: clamp(3 - 2 * hold, 1, 5), level: 'swipe' };
 }
 
-/** For a flag answered right among six before it was taught. */
-export function valuesForKnown(chance: number, isAmongFirst: boolean): StartingValues {
-  return { stability: isAmongFirst ? 7.6 : 20 * chance ** 2, difficulty: 1, level: 'choice6' };
+/** With no answer at all to go by: stability 0.5, difficulty 3, swipe. */
+export function valuesForTaught({ memory, tallies }: Progress): StartingValues {
+  return valuesAt(tallies.answers === 0 ? 0 : memory.hold);
 }
 
-/** A learner who falls short gets wrong options that look less alike. */
+/** For a flag answered right among six before it was taught. */
+export function valuesForKnown({ memory }: Progress): StartingValues {
+  return { stability: 20, difficulty: valuesAt(memory.hold).difficulty, level: 'choice6' };
+}
+
+/** The shortest gap from which one review reaches mastery: 7.6 days, times 2.8. */
+export const VALUES_FOR_EARLY_TILE: StartingValues = { stability: 7.6, difficulty: 1, level: 'choice6' };
+
+/** A learner who falls short gets wrong options that look less alike, down to half the similarity. */
 export function easedSimilarity(similarity: number, { hold }: Memory): number {
-  return similarity * (1 - Math.min(0, hold) / MIN_HOLD);
+  return similarity * (1 - Math.min(0, hold) / MIN_HOLD / 2);
 }

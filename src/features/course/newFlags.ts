@@ -2,38 +2,50 @@ import { BY_FAMILIARITY, NEAR_IDENTICAL_PAIRS } from '@/countries/catalog';
 import type { Country, Iso2 } from '@/countries/types';
 import type { Day } from '@/features/time/calendar';
 
-import { chanceKnown, hopefulChanceKnown } from './knowledge';
+import { chanceKnown, hopefulChanceKnown, isUntested } from './knowledge';
 import type { CourseState } from './state';
 
-const PROBABLY = 0.5;
+/** From this chance on, a flag has nothing to teach the learner, and can wait for a free place. */
+const LIKELY_KNOWN = 0.6;
+/** The first few flags that a learner already knows are asked early and return early, so that a tile lights soon. */
+const EARLY_TILES = 3;
 
-/** Most familiar first, from the chosen continent while it lasts, and never two near-identical flags in a day. */
-function candidates({ cards, progress }: CourseState, day: Day): Country[] {
+/** Unmet flags, most familiar first, but for those near-identical to one first seen today. */
+export function flagsToMeet({ cards }: CourseState, day: Day): Country[] {
   const heldBack = NEAR_IDENTICAL_PAIRS.filter((pair) =>
     pair.some((iso2) => cards[iso2]?.firstSeenDay === day),
   ).flat();
-  const unmet = BY_FAMILIARITY.filter(({ iso2 }) => !(iso2 in cards) && !heldBack.includes(iso2));
-  const chosen = unmet.filter(({ continent }) => continent === progress.startContinent);
-  return chosen.length > 0 ? chosen : unmet;
+  return BY_FAMILIARITY.filter(({ iso2 }) => !(iso2 in cards) && !heldBack.includes(iso2));
 }
 
-export interface NewFlags {
-  /** The next flag that the learner probably does not know. */
-  toTeach: Iso2 | undefined;
-  /** The next that they probably know. */
-  toAsk: Iso2 | undefined;
-  /** The next that they may know, if they are better than they have shown. */
-  toTry: Iso2 | undefined;
+function candidates(state: CourseState, day: Day): Country[] {
+  const flags = flagsToMeet(state, day);
+  const chosen = flags.filter(({ continent }) => continent === state.progress.startContinent);
+  return chosen.length > 0 ? chosen : flags;
 }
 
-export function nextNewFlags(state: CourseState, day: Day): NewFlags {
+export function wantsEarlyTile({ cards }: CourseState): boolean {
+  return Object.values(cards).filter(({ knownBefore }) => knownBefore).length < EARLY_TILES;
+}
+
+/** Given the benefit of the doubt, the learner probably knows it. */
+function isWorthAsking({ progress }: CourseState, country: Country): boolean {
+  return (
+    hopefulChanceKnown(progress.knowledge, country) >= 0.5 && !progress.shownInScan.includes(country.iso2)
+  );
+}
+
+/** The flag for a place that is meant for a new one, and whether to ask it in place of teaching it. */
+export function nextNewFlag(state: CourseState, day: Day): { iso2: Iso2; ask: boolean } | undefined {
   const { knowledge, shownInScan } = state.progress;
   const flags = candidates(state, day);
-  const isLikely = (country: Country, chance: typeof chanceKnown): boolean =>
-    chance(knowledge, country) >= PROBABLY && !shownInScan.includes(country.iso2);
-  return {
-    toTeach: flags.find((country) => !isLikely(country, chanceKnown))?.iso2,
-    toAsk: flags.find((country) => isLikely(country, chanceKnown))?.iso2,
-    toTry: flags.find((country) => isLikely(country, hopefulChanceKnown))?.iso2,
-  };
+  const mayBeUnknown = (country: Country): boolean =>
+    chanceKnown(knowledge, country) < LIKELY_KNOWN || shownInScan.includes(country.iso2);
+  const flag = (wantsEarlyTile(state) ? undefined : flags.find(mayBeUnknown)) ?? flags[0];
+  return flag && { iso2: flag.iso2, ask: !isUntested(knowledge) && isWorthAsking(state, flag) };
+}
+
+/** The flag for a free place. */
+export function nextFlagToAsk(state: CourseState, day: Day): Iso2 | undefined {
+  return candidates(state, day).find((country) => isWorthAsking(state, country))?.iso2;
 }

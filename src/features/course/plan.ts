@@ -3,6 +3,7 @@ import { localDay, type Moment } from '@/features/time/calendar';
 
 import { isDue } from './card';
 import { courseTime, todayOf } from './day';
+import { flagsToMeet } from './newFlags';
 import type { CardState } from './records';
 import type { CourseState } from './state';
 
@@ -32,10 +33,10 @@ export interface DayPlan extends Workload {
   allMastered: boolean;
 }
 
-export function workload(state: CourseState, now: Moment, cards: CardState[], overdue: number): Workload {
+export function workload(state: CourseState, now: Moment, overdue: number): Workload {
   const today = todayOf(state, now);
   const due = Math.min(overdue, Math.max(0, state.params.reviewCap - today.reviews));
-  const unmet = COUNTRIES.length - cards.length;
+  const unmet = flagsToMeet(state, today.day).length;
   const isBehind = overdue > due;
   const allowance = today.extraNew + (isBehind ? 0 : Math.max(0, today.newPerDay - today.taught));
   return { due, overdue, newLeft: Math.min(unmet, allowance), newPaused: isBehind && unmet > 0 };
@@ -50,7 +51,7 @@ export function dayPlan(state: CourseState, now: Moment): DayPlan {
   const time = courseTime(state, now);
   const cards = Object.values(state.cards);
   const waiting = cards.filter((card) => !isDue(card, time));
-  const load = workload(state, now, cards, cards.length - waiting.length);
+  const load = workload(state, now, cards.length - waiting.length);
   const heldOver = Array<number>(load.overdue - load.due).fill(1);
   const returns = [...waiting.map((card) => daysUntilDue(card, now)), ...heldOver];
   const inDays = Math.min(...returns);

@@ -1,11 +1,17 @@
 import { DAY_MS } from '@/features/time/calendar';
 
 import { isDue, isNearMastery, lacksOnlyStreak } from './card';
+import { fallsShort } from './memory';
 import { maxBy } from './numbers';
 import type { CardState } from './records';
-import type { CourseTime, Session } from './state';
+import type { CourseTime, InSession, Session } from './state';
 
 const RECENT_MISS_MS = 3 * DAY_MS;
+/** Second looks end at these streaks: one look after a pass; after a lapse, its retry and three looks. */
+const STREAK_AFTER_PASS = 2;
+const STREAK_AFTER_LAPSE = 4;
+/** A look any closer to a review would only give its answer away. */
+const WELL_BEFORE_MS = 2 * DAY_MS;
 
 function need(card: CardState, at: number): number {
   if (lacksOnlyStreak(card)) return 4;
@@ -28,4 +34,25 @@ export function practiceCard(
     const turn = shown.lastIndexOf(card.iso2) + 1;
     return need(card, time.at) + 1 / (2 + card.stability) - 10 * turn;
   });
+}
+
+/** A long gap that rests on a pass that may have been luck, or that a lapse has put in doubt. It is checked on later days. */
+function needsSecondLook(card: CardState, { at, day }: CourseTime): boolean {
+  return (
+    card.lastCorrectStreak < (card.lapses > 0 ? STREAK_AFTER_LAPSE : STREAK_AFTER_PASS) &&
+    !isNearMastery(card) &&
+    day > (card.lastLapseDay ?? card.firstSeenDay) &&
+    card.dueAt - at > WELL_BEFORE_MS
+  );
+}
+
+/** Practice that goes before more new flags: the streak for a first lit tile, and second looks for one who falls short. */
+export function pressingPractice(state: InSession, cards: CardState[], time: CourseTime): CardState[] {
+  const hasLitTile = cards.some(({ stage }) => stage === 'mastered');
+  const takesSecondLooks = fallsShort(state.progress.memory);
+  return cards.filter((card) =>
+    lacksOnlyStreak(card)
+      ? !hasLitTile
+      : takesSecondLooks && needsSecondLook(card, time) && !state.session.shown.includes(card.iso2),
+  );
 }

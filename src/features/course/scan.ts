@@ -7,6 +7,7 @@ import { MINUTE_MS } from '@/features/time/calendar';
 import { nearestLookAlike } from './confusion';
 import { shownAs, type Grade } from './grade';
 import { chanceKnown, expectedFlagsKnown, firstKnowledge, learnFromFirstSight } from './knowledge';
+import { firstMemory } from './memory';
 import { fitParam, withParams } from './params';
 import { choiceQuestion, sideBySide, swipeQuestion } from './questions';
 import { DEFAULT_PARAMS, type CourseParams, type Knowledge } from './records';
@@ -114,7 +115,7 @@ function paramsFor(knowledge: Knowledge, recalled: boolean): CourseParams {
     newPerDay: fitParam('newPerDay', (recalled ? 6 : 4) + 6 * share),
     lessonLength: share > 0.6 ? 20 : 15,
     similarity: fitParam('similarity', Math.round(3 + 6 * share) / 10),
-    reviewCap: share > 0.6 ? 80 : 60,
+    reviewCap: 20 * Math.round(2 + 2 * share),
   };
 }
 
@@ -126,6 +127,7 @@ export function finishScan(state: InSession, context: Context): InSession {
     onboarded: true,
     mindScanDone: true,
     knowledge,
+    memory: firstMemory(tallies.scanRecall === true),
     tallies,
     shownInScan: named,
   });

@@ -3,6 +3,7 @@ import type { Random } from '@/features/random/random';
 import type { Day, Moment } from '@/features/time/calendar';
 
 import { firstKnowledge } from './knowledge';
+import { firstMemory } from './memory';
 import {
   DEFAULT_PARAMS,
   type AnswerLog,
@@ -82,7 +83,7 @@ export function emptyCourse(): CourseState {
       runBefore: null,
       today: null,
       knowledge: firstKnowledge(),
-      memory: { hold: 0, reviews: 0 },
+      memory: firstMemory(),
       shownInScan: [],
       recentResults: [],
       earlierLength: null,

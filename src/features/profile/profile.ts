@@ -1,5 +1,6 @@
 import { COUNTRIES } from '@/countries/catalog';
 import { CONTINENTS } from '@/countries/types';
+import { countriesIn } from '@/features/course/continents';
 import { chanceKnown } from '@/features/course/knowledge';
 import { clamp, maxBy } from '@/features/course/numbers';
 import type { AnswerLog, ProfileScores, ProfileType, Tallies } from '@/features/course/records';
@@ -46,23 +47,22 @@ export function profileType(scores: Record<ScoreName, number>): ProfileType {
   return TYPE_OF_SCORE[maxBy(SCORES, (name) => scores[name]) ?? SCORES[0]];
 }
 
-/** Flags known: those last answered right and, once there is evidence, the likely share of those not yet met. */
+/** Flags known: those last answered right and, after MindScan, the likely share of those not yet met. */
 function knownShares({ cards, progress }: CourseState): { world: number; continents: number } {
-  const known = { AF: 0, AS: 0, EU: 0, NA: 0, SA: 0, OC: 0 };
-  const total = { ...known };
-  let world = 0;
-  for (const country of COUNTRIES) {
-    const card = cards[country.iso2];
-    const isKnown = card !== undefined && card.lastCorrectStreak > 0;
-    total[country.continent] += 1;
-    known[country.continent] += Number(isKnown);
-    world += card || !progress.mindScanDone ? Number(isKnown) : chanceKnown(progress.knowledge, country);
+  let known = 0;
+  let spread = 0;
+  for (const continent of CONTINENTS) {
+    const flags = countriesIn(continent);
+    let proven = 0;
+    for (const country of flags) {
+      const card = cards[country.iso2];
+      if (card) proven += Number(card.lastCorrectStreak > 0);
+      else if (progress.mindScanDone) known += chanceKnown(progress.knowledge, country);
+    }
+    known += proven;
+    spread += Math.sqrt(proven / flags.length);
   }
-  const spread = CONTINENTS.reduce(
-    (sum, continent) => sum + Math.sqrt(known[continent] / total[continent]),
-    0,
-  );
-  return { world: world / COUNTRIES.length, continents: spread / CONTINENTS.length };
+  return { world: known / COUNTRIES.length, continents: spread / CONTINENTS.length };
 }
 
 function withScanTask(share: number, passed: boolean | null): number {
