@@ -37,8 +37,11 @@ for (const { name, lang, viewport, colorScheme, axe, large } of SETUPS) {
           await page.clock.fastForward(300);
           await page.waitForFunction(() => [...document.images].every(({ complete }) => complete));
           if (SCREENSHOTS) await page.screenshot({ path: `${SCREENSHOTS}/${name}/${part}-${screen}.png` });
-          const mustFit = !large && screen.startsWith('lesson-pick');
-          expect.soft(await page.evaluate(layoutFaults, mustFit), screen).toEqual([]);
+          const rules = {
+            wholeWords: !large,
+            mustFitWithoutScrolling: viewport.height >= PHONE.height && screen.startsWith('lesson-pick'),
+          };
+          expect.soft(await page.evaluate(layoutFaults, rules), screen).toEqual([]);
           if (!axe) return;
           const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
           const found = violations.flatMap(({ id, nodes }) =>

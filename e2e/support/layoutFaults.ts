@@ -1,5 +1,5 @@
 /** Runs in the page. Lists text that is cut off or untranslated, and controls too small for a thumb. */
-export function layoutFaults(mustFitWithoutScrolling) {
+export function layoutFaults({ mustFitWithoutScrolling, wholeWords }) {
   const faults = [];
   const shown = (el) => el.checkVisibility({ opacityProperty: true, visibilityProperty: true });
   const scrolls = (el, axis) => ['auto', 'scroll'].includes(getComputedStyle(el)[`overflow${axis}`]);
@@ -11,6 +11,11 @@ export function layoutFaults(mustFitWithoutScrolling) {
     if (!/[\p{L}\p{N}]/u.test(text) || !shown(node.parentElement)) continue;
     if (/^[a-z]\w+(\.\w+)+$|\{\{/.test(text)) faults.push(`untranslated: ${text}`);
     const range = document.createRange();
+    for (const { 0: word, index } of wholeWords ? node.textContent.matchAll(/\p{Script=Latin}+/gu) : []) {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (range.getClientRects().length > 1) faults.push(`breaks: ${word}`);
+    }
     range.selectNode(node);
     const box = range.getBoundingClientRect();
     // The text must lie within each box around it, up to the first one that scrolls that way.

@@ -16,9 +16,17 @@ export interface Theme {
   textScale: number;
   /** Text is so large that things side by side should stack. */
   largeText: boolean;
+  /** The variant for headlines. As text grows they start from a smaller one, so that long words still fit. */
+  headline: TextVariant;
 }
 
 const LARGE_TEXT_FROM = 1.3;
+const HUGE_TEXT_FROM = 1.8;
+
+function headlineFor(textScale: number): TextVariant {
+  if (textScale >= HUGE_TEXT_FROM) return 'row';
+  return textScale >= LARGE_TEXT_FROM ? 'title' : 'display';
+}
 
 const latinAtom = atom((get) => !['ja', 'ko'].includes(get(languageAtom)));
 
@@ -38,6 +46,7 @@ const themeAtom = atom((get): Theme => {
     tablet: get(tabletAtom),
     textScale,
     largeText: textScale >= LARGE_TEXT_FROM,
+    headline: headlineFor(textScale),
   };
 });
 
@@ -46,7 +55,9 @@ export function useTheme(): Theme {
 }
 
 /** Makes a hook whose style sheet is built once per theme and shared by every instance. */
-export function themedStyles<T extends Record<string, ViewStyle | TextStyle>>(build: (theme: Theme) => T): () => T {
+export function themedStyles<T extends Record<string, ViewStyle | TextStyle>>(
+  build: (theme: Theme) => T,
+): () => T {
   const sheets = new WeakMap<Theme, T>();
   const sheetFor = (theme: Theme): T => {
     const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 
 import { Text } from '@/components/text/Text';
+import { useTheme } from '@/theme/theme';
 
 import { useStyles } from './feedback.styles';
 
@@ -18,6 +19,7 @@ interface DialogProps {
 /** Open for as long as it is rendered. It holds the focus. */
 export function Dialog({ title, message, onDismiss, children, testID }: DialogProps): ReactNode {
   const styles = useStyles();
+  const { largeText } = useTheme();
   return (
     <Modal
       transparent
@@ -28,7 +30,7 @@ export function Dialog({ title, message, onDismiss, children, testID }: DialogPr
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centre}>
         <View style={styles.dialog} testID={testID} onAccessibilityEscape={onDismiss}>
-          <Text variant="title" role="heading" centred>
+          <Text variant={largeText ? 'row' : 'title'} role="heading" centred>
             {title}
           </Text>
           <Text variant="lead" centred>

@@ -20,12 +20,12 @@ export function Headline({
   mood: Mood;
 }): ReactNode {
   const styles = useStyles();
-  const { largeText } = useTheme();
+  const { headline } = useTheme();
   return (
     <View style={styles.headline}>
       <Mascot mood={mood} />
       <FocusedHeading label={title} style={styles.stretch}>
-        <Text variant={largeText ? 'title' : 'display'} centred>
+        <Text variant={headline} centred>
           {title}
         </Text>
       </FocusedHeading>

@@ -1,13 +1,13 @@
 import { themedStyles } from '@/theme/theme';
 import { line, radius, size, space } from '@/theme/tokens';
 
-export const useStyles = themedStyles(({ colours }) => ({
+export const useStyles = themedStyles(({ colours, largeText }) => ({
   scrim: { backgroundColor: colours.scrim },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
   dialog: {
     width: '100%',
     maxWidth: size.dialog,
-    padding: space.xl,
+    padding: largeText ? space.md : space.xl,
     gap: space.md,
     borderRadius: radius.dialog,
     backgroundColor: colours.card,

@@ -13,5 +13,7 @@ export const useStyles = themedStyles(({ colours, largeText }) => ({
     columnGap: space.md,
     rowGap: space.xs,
   },
+  misses: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  missBar: { flex: 1 },
   rowText: { flexGrow: 1, flexShrink: 1, flexBasis: largeText ? '100%' : 0, gap: space.xs },
 }));

@@ -8,22 +8,26 @@ import { Pill } from '@/components/stats/Pill';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { nemesisAtom } from '@/state/course';
 
+import { useStyles } from './Flag.styles';
 import { FlagRow } from './FlagRow';
 
 /** The most-missed flags: thumbnail, name, coral bar and miss count. */
 export function NemesisList(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const nemeses = useAtomValue(nemesisAtom);
   const most = Math.max(...nemeses.map(({ misses }) => misses));
   return (
     <Card title={t('nemesis.listTitle')}>
       {nemeses.map(({ iso2, misses }) => (
         <View key={iso2} accessible testID="nemesis-row">
-          <FlagRow
-            iso2={iso2}
-            trailing={<Pill tone="coral" label={t('nemesis.misses', { count: misses })} />}
-          >
-            <ProgressBar share={misses / most} colour="coral" />
+          <FlagRow iso2={iso2}>
+            <View style={styles.misses}>
+              <View style={styles.missBar}>
+                <ProgressBar share={misses / most} colour="coral" />
+              </View>
+              <Pill tone="coral" label={t('nemesis.misses', { count: misses })} />
+            </View>
           </FlagRow>
         </View>
       ))}

@@ -57,7 +57,13 @@ export function ToggleRow({
 }: RowProps & { on: boolean; onChange: (on: boolean) => void }): ReactNode {
   const styles = useStyles();
   return (
-    <SettingsRow {...row} role="switch" aria-checked={on} onPress={() => onChange(!on)}>
+    <SettingsRow
+      {...row}
+      style={[styles.row, styles.toggleRow]}
+      role="switch"
+      aria-checked={on}
+      onPress={() => onChange(!on)}
+    >
       <View style={[styles.toggle, on && styles.toggleOn]}>
         <View style={[styles.knob, on && styles.knobOn]}>
           {on && <Icon name="checkmark" size={size.iconSmall} colour="mint" />}

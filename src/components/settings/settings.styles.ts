@@ -3,7 +3,7 @@ import { line, radius, size, space } from '@/theme/tokens';
 
 const KNOB = size.thumb - space.xs;
 
-export const useStyles = themedStyles(({ colours }) => ({
+export const useStyles = themedStyles(({ colours, largeText }) => ({
   section: { gap: space.sm },
   groupTitle: { marginTop: space.xs, marginHorizontal: space.xs },
   group: {
@@ -15,7 +15,8 @@ export const useStyles = themedStyles(({ colours }) => ({
   },
   divided: { borderTopWidth: line.thin, borderColor: colours.hairline },
   row: { minHeight: size.row, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
-  words: { flex: 1, gap: space.xxs },
+  toggleRow: largeText ? { flexDirection: 'column', alignItems: 'flex-start' } : {},
+  words: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', gap: space.xxs },
   chosen: { backgroundColor: colours.mint },
   toggle: {
     width: size.button,

@@ -49,7 +49,7 @@ function LookAlike({ iso2, other }: { iso2: Iso2; other: Iso2 }): ReactNode {
 export function StudyCard({ step, right, spokenFirst }: StudyCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { largeText } = useTheme();
+  const { headline } = useTheme();
   const nameOf = useCountryName();
   const box = useFlagBoxes().forStep(step);
   const scale = useSharedValue(1);
@@ -81,7 +81,7 @@ export function StudyCard({ step, right, spokenFirst }: StudyCardProps): ReactNo
         />
       )}
       {shownName && (
-        <Text variant={largeText ? 'title' : 'display'} colour={ink} centred testID="named-country">
+        <Text variant={headline} colour={ink} centred testID="named-country">
           {nameOf(shownName)}
         </Text>
       )}

@@ -83,7 +83,7 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.md,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xxs,
     borderRadius: radius.group,
     backgroundColor: colours.card,
   },

@@ -9,7 +9,7 @@ import { flagBox, line, size, space } from '@/theme/tokens';
 
 const COMMON_ASPECT = 3 / 2;
 /** Of the free height: what one large flag may take, and what each row of flag options may. */
-const SINGLE_SHARE = { alone: 0.46, overOptions: 0.32 };
+const SINGLE_SHARE = { alone: 0.46, overOptions: 0.32, overKeyboard: 0.24 };
 const OPTION_SHARE = 0.17;
 
 interface FlagBoxes {
@@ -36,7 +36,7 @@ export function useFlagBoxes(): FlagBoxes {
     forStep: (step) => {
       if (step.kind === 'pair') return box(inOption, SINGLE_SHARE.alone);
       if (step.kind === 'pickFlag') return box(inOption, (OPTION_SHARE * 6) / step.options.length);
-      if (step.kind === 'typing') return box(inCard, OPTION_SHARE);
+      if (step.kind === 'typing') return box(inCard, SINGLE_SHARE.overKeyboard);
       return box(inCard, 'options' in step ? SINGLE_SHARE.overOptions : SINGLE_SHARE.alone);
     },
     compared: box(

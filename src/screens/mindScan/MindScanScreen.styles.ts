@@ -1,8 +1,14 @@
 import { themedStyles } from '@/theme/theme';
 import { line, radius, size, space } from '@/theme/tokens';
 
-export const useStyles = themedStyles(({ colours }) => ({
-  dots: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, padding: space.sm },
+export const useStyles = themedStyles(({ colours, largeText }) => ({
+  dots: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: largeText ? space.xxs : space.sm,
+    padding: space.xs,
+  },
   dot: {
     width: size.dot,
     height: size.dot,
@@ -11,5 +17,5 @@ export const useStyles = themedStyles(({ colours }) => ({
     borderColor: colours.outline,
   },
   filled: { backgroundColor: colours.mintText, borderColor: colours.mintText },
-  skip: { maxWidth: '75%', justifyContent: 'center', paddingHorizontal: space.sm },
+  skip: { maxWidth: '80%', justifyContent: 'center', paddingHorizontal: space.sm },
 }));
