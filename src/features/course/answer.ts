@@ -10,8 +10,8 @@ import { lowerConfusion, pairKeyOf, raiseConfusion } from './confusion';
 import { todayOf, withToday } from './day';
 import { shownAs, type Grade } from './grade';
 import { learnFromFirstSight } from './knowledge';
-import { learnFromRecall, VALUES_FOR_EARLY_TILE, valuesForKnown, valuesForTaught } from './memory';
-import { wantsEarlyTile } from './newFlags';
+import { learnFromRecall, valuesForKnown, valuesForTaught } from './memory';
+import { flagsPassed } from './newFlags';
 import { RECENT_ANSWERS, type AnswerLog, type CardState } from './records';
 import type { Question } from './session';
 import { withCard, withProgress, withSession, withSummary, type Context, type InSession } from './state';
@@ -39,7 +39,7 @@ function answerFirstSight(
   context: Context,
 ): InSession {
   const { progress } = state;
-  const known = wantsEarlyTile(state) ? VALUES_FOR_EARLY_TILE : valuesForKnown(progress);
+  const known = valuesForKnown(progress, flagsPassed(state));
   const started = newCard(iso2, correct ? known : valuesForTaught(progress), context);
   const knowledge = learnFromFirstSight(progress.knowledge, countryOf(iso2), correct, guess);
   const card = afterFirstSight(started, correct, context, rulesOf(state));

@@ -25,6 +25,7 @@ const RECALL_JUST_SEEN = 0.92;
 const JUST_SEEN_MS = 30 * MINUTE_MS;
 /** A review later than this says more about the absence than about the learner's memory. */
 const TOO_LATE_MS = 7 * DAY_MS;
+const EARLY_TILES = 3;
 
 export function firstMemory(recalledInScan = true): Memory {
   return { hold: FIRST_HOLD - (recalledInScan ? 0 : 1), reviews: 0 };
@@ -65,13 +66,14 @@ export function valuesForTaught({ memory, tallies }: Progress): StartingValues {
   return valuesAt(tallies.answers === 0 ? 0 : memory.hold);
 }
 
-/** For a flag answered right among six before it was taught. */
-export function valuesForKnown({ memory }: Progress): StartingValues {
+/**
+ * For a flag answered right among six before it was taught. The first few get the shortest gap
+ * from which one review reaches mastery (7.6 × 2.8 ≥ 21), so that a tile lights within ten days.
+ */
+export function valuesForKnown({ memory }: Progress, passedBefore: number): StartingValues {
+  if (passedBefore < EARLY_TILES) return { stability: 7.6, difficulty: 1, level: 'choice6' };
   return { stability: 20, difficulty: valuesAt(memory.hold).difficulty, level: 'choice6' };
 }
-
-/** The shortest gap from which one review reaches mastery: 7.6 days, times 2.8. */
-export const VALUES_FOR_EARLY_TILE: StartingValues = { stability: 7.6, difficulty: 1, level: 'choice6' };
 
 /** A learner who falls short gets wrong options that look less alike, down to half the similarity. */
 export function easedSimilarity(similarity: number, { hold }: Memory): number {

@@ -5,10 +5,10 @@ import type { Day } from '@/features/time/calendar';
 import { chanceKnown, hopefulChanceKnown, isUntested } from './knowledge';
 import type { CourseState } from './state';
 
-/** From this chance on, a flag has nothing to teach the learner, and can wait for a free place. */
+/** From this chance on, a flag has little to teach the learner. */
 const LIKELY_KNOWN = 0.6;
-/** The first few flags that a learner already knows are asked early and return early, so that a tile lights soon. */
-const EARLY_TILES = 3;
+/** So many such flags come in their turn, to fill the map. The rest wait for a free place. */
+const KNOWN_IN_TURN = 40;
 
 /** Unmet flags, most familiar first, but for those near-identical to one first seen today. */
 export function flagsToMeet({ cards }: CourseState, day: Day): Country[] {
@@ -24,8 +24,8 @@ function candidates(state: CourseState, day: Day): Country[] {
   return chosen.length > 0 ? chosen : flags;
 }
 
-export function wantsEarlyTile({ cards }: CourseState): boolean {
-  return Object.values(cards).filter(({ knownBefore }) => knownBefore).length < EARLY_TILES;
+export function flagsPassed({ cards }: CourseState): number {
+  return Object.values(cards).filter(({ knownBefore }) => knownBefore).length;
 }
 
 /** Given the benefit of the doubt, the learner probably knows it. */
@@ -41,7 +41,7 @@ export function nextNewFlag(state: CourseState, day: Day): { iso2: Iso2; ask: bo
   const flags = candidates(state, day);
   const mayBeUnknown = (country: Country): boolean =>
     chanceKnown(knowledge, country) < LIKELY_KNOWN || shownInScan.includes(country.iso2);
-  const flag = (wantsEarlyTile(state) ? undefined : flags.find(mayBeUnknown)) ?? flags[0];
+  const flag = (flagsPassed(state) < KNOWN_IN_TURN ? undefined : flags.find(mayBeUnknown)) ?? flags[0];
   return flag && { iso2: flag.iso2, ask: !isUntested(knowledge) && isWorthAsking(state, flag) };
 }
 

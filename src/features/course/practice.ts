@@ -1,15 +1,19 @@
+import { countryOf } from '@/countries/catalog';
 import { DAY_MS } from '@/features/time/calendar';
 
 import { isDue, isNearMastery, lacksOnlyStreak } from './card';
+import { chanceKnown } from './knowledge';
 import { fallsShort } from './memory';
 import { maxBy } from './numbers';
-import type { CardState } from './records';
+import type { CardState, Knowledge } from './records';
 import type { CourseTime, InSession, Session } from './state';
 
 const RECENT_MISS_MS = 3 * DAY_MS;
 /** Second looks end at these streaks: one look after a pass; after a lapse, its retry and three looks. */
 const STREAK_AFTER_PASS = 2;
 const STREAK_AFTER_LAPSE = 4;
+/** A pass on a flag this likely to be known needs no second look. */
+const BEYOND_DOUBT = 0.9;
 /** A look any closer to a review would only give its answer away. */
 const WELL_BEFORE_MS = 2 * DAY_MS;
 
@@ -37,9 +41,14 @@ export function practiceCard(
 }
 
 /** A long gap that rests on a pass that may have been luck, or that a lapse has put in doubt. It is checked on later days. */
-function needsSecondLook(card: CardState, { at, day }: CourseTime): boolean {
+function needsSecondLook(card: CardState, knowledge: Knowledge, { at, day }: CourseTime): boolean {
+  const isInDoubt =
+    card.lapses > 0
+      ? card.lastCorrectStreak < STREAK_AFTER_LAPSE
+      : card.lastCorrectStreak < STREAK_AFTER_PASS &&
+        chanceKnown(knowledge, countryOf(card.iso2)) < BEYOND_DOUBT;
   return (
-    card.lastCorrectStreak < (card.lapses > 0 ? STREAK_AFTER_LAPSE : STREAK_AFTER_PASS) &&
+    isInDoubt &&
     !isNearMastery(card) &&
     day > (card.lastLapseDay ?? card.firstSeenDay) &&
     card.dueAt - at > WELL_BEFORE_MS
@@ -53,6 +62,8 @@ export function pressingPractice(state: InSession, cards: CardState[], time: Cou
   return cards.filter((card) =>
     lacksOnlyStreak(card)
       ? !hasLitTile
-      : takesSecondLooks && needsSecondLook(card, time) && !state.session.shown.includes(card.iso2),
+      : takesSecondLooks &&
+        needsSecondLook(card, state.progress.knowledge, time) &&
+        !state.session.shown.includes(card.iso2),
   );
 }

@@ -14,9 +14,13 @@ function daysIdle({ lastActiveDate, lastActive }: Run, now: Moment): number {
   );
 }
 
-/** The run that an answer would carry on. One that ends in the future was made on a wrong clock, and counts. */
+/**
+ * The run that an answer would carry on. One that ends in the future was made on a wrong clock, and counts;
+ * the run before it counts again once the clock is back at its last day.
+ */
 function standingRun({ run, runBefore }: Progress, now: Moment): Run | undefined {
-  const standing = [run, runBefore].flatMap((each) => (each && daysIdle(each, now) <= 1 ? [each] : []));
+  const standing = run && daysIdle(run, now) <= 1 ? [run] : [];
+  if (runBefore && Math.abs(daysIdle(runBefore, now)) <= 1) standing.push(runBefore);
   return maxBy(standing, ({ streak }) => streak);
 }
 
@@ -38,5 +42,5 @@ export function runsAfterAnswer(progress: Progress, now: Moment): Pick<Progress,
     lastActiveDate: Math.max(today, standing.lastActiveDate),
     lastActive,
   };
-  return { run, runBefore: null };
+  return { run, runBefore: standing === progress.run ? progress.runBefore : null };
 }
