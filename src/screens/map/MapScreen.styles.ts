@@ -5,7 +5,7 @@ export const useStyles = themedStyles(({ colours }) => ({
   counts: { flexGrow: 1, gap: space.sm },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 0, padding: space.sm },
   count: { flexGrow: 1, justifyContent: 'center', gap: 0, paddingVertical: space.sm },
-  key: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  key: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   sample: { width: size.iconSmall, height: size.iconSmall },
   sea: { padding: 0, overflow: 'hidden' },
   slider: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.sm, paddingVertical: space.md },
