@@ -72,7 +72,7 @@ const confusedPair: Filler = (standing) => {
   return undefined;
 };
 
-/** The time waited, in gaps.  */
+/** The time waited, in gaps. */
 function urgency(card: CardState, at: number): number {
   const waited = (at - card.scheduledAt) / DAY_MS / (card.stability < 1 ? LEARNING_PATIENCE : card.stability);
   return wasAlwaysKnown(card) ? waited / KNOWN_PATIENCE : waited;

@@ -13,7 +13,7 @@ export interface Grade {
   guess: number;
 }
 
-export function guessChance(question: Question): number {
+function guessChance(question: Question): number {
   if (question.kind === 'typing') return 0;
   return question.kind === 'swipe' ? 1 / 2 : 1 / question.options.length;
 }

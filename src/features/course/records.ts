@@ -133,13 +133,7 @@ export const DEFAULT_PARAMS: CourseParams = {
   autoAdjust: true,
 };
 
-export const PROFILE_TYPES = [
-  'detailDetective',
-  'cartographer',
-  'storyteller',
-  'sprinter',
-  'collector',
-] as const;
+const PROFILE_TYPES = ['detailDetective', 'cartographer', 'storyteller', 'sprinter', 'collector'] as const;
 export type ProfileType = (typeof PROFILE_TYPES)[number];
 
 const Score = whole(0, 100);

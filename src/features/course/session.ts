@@ -14,7 +14,7 @@ export interface ChoiceQuestion {
   options: Iso2[];
 }
 
-export interface TypingQuestion {
+interface TypingQuestion {
   kind: 'typing';
   iso2: Iso2;
 }
