@@ -5,7 +5,6 @@ import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Toast } from '@/components/feedback/Toast';
@@ -36,21 +35,19 @@ export function App(): ReactNode {
   }, [settled]);
 
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <I18nextProvider i18n={i18n}>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          {settled && (
-            <Faults>
-              <View style={styles.fill} aria-hidden={tipSheetOpen}>
-                <RootNavigator />
-              </View>
-              {tipSheetOpen && <TipSheet />}
-            </Faults>
-          )}
-          <Toast />
-        </I18nextProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <I18nextProvider i18n={i18n}>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        {settled && (
+          <Faults>
+            <View style={styles.fill} aria-hidden={tipSheetOpen}>
+              <RootNavigator />
+            </View>
+            {tipSheetOpen && <TipSheet />}
+          </Faults>
+        )}
+        <Toast />
+      </I18nextProvider>
+    </SafeAreaProvider>
   );
 }

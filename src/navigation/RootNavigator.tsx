@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { BackupScreen } from '@/screens/backup/BackupScreen';
 import { CourseSettingsScreen } from '@/screens/courseSettings/CourseSettingsScreen';
@@ -18,6 +17,7 @@ import { NemesisScreen } from '@/screens/nemesis/NemesisScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { ParentsScreen } from '@/screens/parents/ParentsScreen';
+import { reducedMotionAtom } from '@/state/appearance';
 import { onboardedAtom } from '@/state/course';
 import { useTheme } from '@/theme/theme';
 
@@ -34,7 +34,7 @@ const STUDY = { gestureEnabled: false };
 export function RootNavigator(): ReactNode {
   const onboarded = useAtomValue(onboardedAtom);
   const { scheme, colours } = useTheme();
-  const reducedMotion = useReducedMotion();
+  const reducedMotion = useAtomValue(reducedMotionAtom);
   const container = useDeepLinks(onboarded);
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (

@@ -16,6 +16,8 @@ export const textScaleAtom = atom(1);
 /** A browser cannot tell, so there it is always true. */
 export const screenReaderAtom = atom(false);
 
+export const reducedMotionAtom = atom(false);
+
 export const schemeAtom = atom((get): Scheme => {
   const { theme } = get(settingsAtom);
   return theme === 'system' ? get(systemSchemeAtom) : theme;
@@ -34,6 +36,7 @@ function dress(): void {
 
 export function followAppearance(): void {
   const setScreenReader = (on: boolean): void => store.set(screenReaderAtom, on);
+  const setReducedMotion = (on: boolean): void => store.set(reducedMotionAtom, on);
   readLook();
   Appearance.addChangeListener(readLook);
   Dimensions.addEventListener('change', readLook);
@@ -41,4 +44,6 @@ export function followAppearance(): void {
   store.sub(schemeAtom, dress);
   AccessibilityInfo.addEventListener('screenReaderChanged', setScreenReader);
   void AccessibilityInfo.isScreenReaderEnabled().then(setScreenReader);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', setReducedMotion);
+  void AccessibilityInfo.isReduceMotionEnabled().then(setReducedMotion);
 }

@@ -1,14 +1,15 @@
+import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
   type SharedValue,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
 
+import { reducedMotionAtom } from '@/state/appearance';
 import { useTheme } from '@/theme/theme';
 
 import { useStyles } from './feedback.styles';
@@ -38,7 +39,7 @@ function Piece({ index, fall }: { index: number; fall: SharedValue<number> }): R
 /** Falls once, over whatever holds it. */
 export function Confetti(): ReactNode {
   const styles = useStyles();
-  const reducedMotion = useReducedMotion();
+  const reducedMotion = useAtomValue(reducedMotionAtom);
   const fall = useSharedValue(0);
   useEffect(() => fall.set(withTiming(1, { duration: FALL_MS, easing: Easing.in(Easing.sin) })), [fall]);
   if (reducedMotion) return null;

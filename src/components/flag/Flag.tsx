@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
@@ -10,6 +9,7 @@ import { line } from '@/theme/tokens';
 
 import { useStyles } from './Flag.styles';
 import { FLAG_IMAGES, NAMELESS_FLAG_IMAGES } from './flagImages';
+import { Picture } from './Picture';
 
 export interface FlagBox {
   width: number;
@@ -38,17 +38,10 @@ export function Flag({ iso2, box, asked, label }: FlagProps): ReactNode {
   return (
     <View style={[styles.box, box]} {...speech}>
       <View style={iso2 !== 'NP' && styles.outline}>
-        <Image
-          source={(asked && NAMELESS_FLAG_IMAGES[iso2]) || FLAG_IMAGES[iso2]}
-          style={{ width, height }}
-          contentFit="fill"
-          cachePolicy="memory"
-          recyclingKey={iso2}
-          loading="eager"
-          draggable={false}
-          accessible={false}
-          accessibilityLabel=""
-          accessibilityIgnoresInvertColors
+        <Picture
+          source={(asked && NAMELESS_FLAG_IMAGES[iso2]) || FLAG_IMAGES[iso2]!}
+          width={width}
+          height={height}
         />
         {iso2 === 'NP' && (
           <Svg width={width} height={height} style={styles.overlay}>

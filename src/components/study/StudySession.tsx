@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Flag } from '@/components/flag/Flag';
 import { useCountryName } from '@/components/text/useCountryName';
@@ -67,13 +68,13 @@ export function StudySession({ session, step, bar, position }: StudySessionProps
   // The flash is too short to speak in, so the next question's heading opens with its result.
   const result = passed?.id === step.id - 1 && t('study.spokenRight', { name: nameOf(passed.iso2) });
   return (
-    <View style={styles.fill}>
+    <GestureHandlerRootView style={styles.fill}>
       {preloaded && <Preload step={preloaded} />}
       {feedback && waiting ? (
         <MissStep key={step.id} step={step} feedback={feedback} bar={bar} />
       ) : (
         <OpenStep key={step.id} step={step} feedback={feedback} bar={bar} spokenFirst={[result, position]} />
       )}
-    </View>
+    </GestureHandlerRootView>
   );
 }

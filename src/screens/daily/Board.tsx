@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Flag } from '@/components/flag/Flag';
@@ -14,11 +14,22 @@ const COLUMNS = 3;
 const ROWS = 2;
 const REVEAL_MS = 2 * motion.fadeMs;
 
+interface BoardProps {
+  attempt: DailyAttempt;
+  width: number;
+  /** Open tiles are simply gone, so that Home opens without the animation library. */
+  still?: boolean;
+}
+
+function Lifting({ style, ...rest }: ViewProps): ReactNode {
+  const shut = useSharedValue(1);
+  useEffect(() => shut.set(withTiming(0, { duration: REVEAL_MS })), [shut]);
+  const flipping = useAnimatedStyle(() => ({ opacity: shut.get(), transform: [{ scaleX: shut.get() }] }));
+  return <Animated.View style={[style, flipping]} {...rest} />;
+}
+
 function Cover({ index, side, open }: { index: number; side: number; open: boolean }): ReactNode {
   const styles = useStyles();
-  const shut = useSharedValue(1);
-  useEffect(() => shut.set(withTiming(open ? 0 : 1, { duration: REVEAL_MS })), [open, shut]);
-  const flipping = useAnimatedStyle(() => ({ opacity: shut.get(), transform: [{ scaleX: shut.get() }] }));
   // Neighbours share a border, so no seam lets the flag through.
   const place = {
     left: (index % COLUMNS) * side,
@@ -26,15 +37,16 @@ function Cover({ index, side, open }: { index: number; side: number; open: boole
     width: side + line.thin,
     height: side + line.thin,
   };
+  const Tile = open ? Lifting : View;
   return (
-    <Animated.View style={[styles.cover, place, flipping]} testID={open ? 'tile-open' : 'tile-shut'}>
+    <Tile style={[styles.cover, place]} testID={open ? 'tile-open' : 'tile-shut'}>
       <Icon name="help" size={side / 2} colour="onAccent" />
-    </Animated.View>
+    </Tile>
   );
 }
 
 /** The flag under six tiles. The board is one shape for every flag, so it gives none away. */
-export function Board({ attempt, width }: { attempt: DailyAttempt; width: number }): ReactNode {
+export function Board({ attempt, width, still }: BoardProps): ReactNode {
   const styles = useStyles();
   const playing = !isFinished(attempt);
   const side = Math.floor((width - line.thin) / COLUMNS);
@@ -45,9 +57,9 @@ export function Board({ attempt, width }: { attempt: DailyAttempt; width: number
       <View style={attempt.guesses.length === 0 && styles.unseen}>
         <Flag iso2={attempt.iso2} box={box} asked={playing} />
       </View>
-      {revealedTiles(attempt).map((open, index) => (
-        <Cover key={index} index={index} side={side} open={open} />
-      ))}
+      {revealedTiles(attempt).map(
+        (open, index) => !(open && still) && <Cover key={index} index={index} side={side} open={open} />,
+      )}
     </View>
   );
 }

@@ -20,7 +20,7 @@ export function DailyTile(): ReactNode {
     <Tile
       title={t('daily.title')}
       caption={isFinished(attempt) ? t('daily.next', nextFlagIn) : toPlay}
-      picture={<Board attempt={attempt} width={flagBox.medium.width} />}
+      picture={<Board attempt={attempt} width={flagBox.medium.width} still />}
       testID="open-daily"
       onPress={() => navigation.navigate('Daily')}
     />

@@ -2,6 +2,7 @@ import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } f
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/button/IconButton';
@@ -39,31 +40,38 @@ export function TipSheet(): ReactNode {
       style={styles.layer}
       testID="tip-sheet"
     >
-      <Pressable aria-hidden tabIndex={-1} style={[styles.layer, styles.scrim]} onPress={closeTipSheet} />
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        backgroundComponent={Ground}
-        handleComponent={null}
-        enablePanDownToClose
-        onClose={closeTipSheet}
-        topInset={insets.top + space.xl}
-        style={{ marginHorizontal: Math.max(0, (width - size.column) / 2) }}
-      >
-        <BottomSheetScrollView>
-          <View style={[styles.content, { paddingBottom: space.lg + insets.bottom }]}>
-            <View style={styles.header}>
-              <FocusedHeading label={t('bar.tip')} style={styles.fill}>
-                <Text variant={largeText ? 'row' : 'title'}>{t('bar.tip')}</Text>
-              </FocusedHeading>
-              <IconButton icon="close" label={t('common.close')} testID="close-tip" onPress={closeTipSheet} />
+      <GestureHandlerRootView>
+        <Pressable aria-hidden tabIndex={-1} style={[styles.layer, styles.scrim]} onPress={closeTipSheet} />
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backgroundComponent={Ground}
+          handleComponent={null}
+          enablePanDownToClose
+          onClose={closeTipSheet}
+          topInset={insets.top + space.xl}
+          style={{ marginHorizontal: Math.max(0, (width - size.column) / 2) }}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: space.lg + insets.bottom }]}>
+              <View style={styles.header}>
+                <FocusedHeading label={t('bar.tip')} style={styles.fill}>
+                  <Text variant={largeText ? 'row' : 'title'}>{t('bar.tip')}</Text>
+                </FocusedHeading>
+                <IconButton
+                  icon="close"
+                  label={t('common.close')}
+                  testID="close-tip"
+                  onPress={closeTipSheet}
+                />
+              </View>
+              {hasTips ? <TipOffer /> : <Text variant="lead">{t('tip.phoneOnly')}</Text>}
+              {tipStandIn && <StandInPanel standIn={tipStandIn} />}
             </View>
-            {hasTips ? <TipOffer /> : <Text variant="lead">{t('tip.phoneOnly')}</Text>}
-            {tipStandIn && <StandInPanel standIn={tipStandIn} />}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
     </View>
   );
 }
