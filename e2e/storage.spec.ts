@@ -207,8 +207,7 @@ test.describe('a clock set a year ahead and then corrected', () => {
     expect((await exported(app)).answers).toMatchObject([...before.answers, ...asked]);
   });
 
-  // `runsAfterAnswer` forgets the earlier run at the second answer on the wrong clock.
-  test.fixme('keeps the streak', async ({ app }) => {
+  test('keeps the streak', async ({ app }) => {
     await expect(app.id('streak')).toContainText(String(DAYS));
   });
 });
