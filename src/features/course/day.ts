@@ -40,15 +40,13 @@ export function mendClock(state: CourseState, time: CourseTime): CourseState {
   const stranded = Object.values(state.cards).filter((card) =>
     isAhead(Math.max(card.scheduledAt, ...card.missedAt)),
   );
-  const hasEarlyAward = state.awards.some(({ earnedAt }) => isAhead(earnedAt));
-  if (stranded.length === 0 && !hasEarlyAward) return state;
+  if (stranded.length === 0) return state;
   return {
     ...state,
     cards: {
       ...state.cards,
       ...Object.fromEntries(stranded.map((card) => [card.iso2, broughtBack(card, time)])),
     },
-    awards: state.awards.map((award) => (isAhead(award.earnedAt) ? { ...award, earnedAt: time.at } : award)),
   };
 }
 

@@ -84,9 +84,17 @@ test.each([365, -365])(
       expect(dueAt).toBeLessThanOrEqual(student.at + stability * DAY_MS + 1);
       expect(Math.max(...missedAt)).toBeLessThanOrEqual(student.at);
     }
-    expect(student.state.awards.every(({ earnedAt }) => earnedAt <= student.at)).toBe(true);
     expect(student.plan.done).toBe(false);
     student.play();
     expect(streakOf(student)).toBe(4);
   },
 );
+
+test('a clock that falls years behind leaves the dates of awards alone', () => {
+  const student = new Student();
+  student.play();
+  const { awards } = student.state;
+  student.wait(-3650);
+  expect(awards).not.toEqual([]);
+  expect(student.state.awards).toEqual(awards);
+});
