@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Tappable, type TappableProps } from '@/components/button/Tappable';
-import { Flag } from '@/components/flag/Flag';
+import { Tappable } from '@/components/button/Tappable';
+import { Flag, type FlagBox } from '@/components/flag/Flag';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
@@ -23,20 +23,36 @@ interface OptionsProps {
   onReply: (reply: Reply) => void;
 }
 
-function Option({
-  ticked,
-  wide,
-  children,
-  ...control
-}: TappableProps & { ticked: boolean; wide: boolean }): ReactNode {
+interface OptionProps extends Pick<OptionsProps, 'locked' | 'onReply'> {
+  code: string;
+  name: string;
+  label: string;
+  reply: Reply;
+  /** Set where the option is a flag. */
+  box?: FlagBox;
+  ticked: boolean;
+}
+
+/** Only `ticked` changes with the answer, so the other options need no redrawing before the feedback shows. */
+function Option({ code, name, label, reply, box, ticked, locked, onReply }: OptionProps): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Tappable
       testID="answer"
-      style={[styles.option, wide && styles.wordOption, ticked && styles.ticked]}
-      {...control}
+      label={label}
+      hint={box && describeFlag(code, t)}
+      style={[styles.option, !box && styles.wordOption, ticked && styles.ticked]}
+      disabled={locked}
+      onPress={() => onReply(reply)}
     >
-      {children}
+      {box ? (
+        <Flag iso2={code} box={box} asked />
+      ) : (
+        <Text variant="row" colour={ticked ? 'onAccent' : 'heading'} centred>
+          {name}
+        </Text>
+      )}
       {ticked && (
         <View style={styles.tick}>
           <Icon name="checkmark" size={size.iconSmall} colour="mint" />
@@ -70,24 +86,16 @@ export function Options({ step, right, locked, onReply }: OptionsProps): ReactNo
         }));
   return (
     <View style={[styles.options, step.kind === 'pair' && styles.pair]}>
-      {options.map(({ code, name, reply, correct }, index) => (
+      {options.map(({ correct, ...option }, index) => (
         <Option
-          key={code}
-          label={t('study.option', { name, position: index + 1, total })}
-          hint={flags ? describeFlag(code, t) : undefined}
+          key={option.code}
+          {...option}
+          label={t('study.option', { name: option.name, position: index + 1, total })}
+          box={flags ? box : undefined}
           ticked={right && correct}
-          wide={!flags}
-          disabled={locked}
-          onPress={() => onReply(reply)}
-        >
-          {flags ? (
-            <Flag iso2={code} box={box} asked />
-          ) : (
-            <Text variant="row" colour={right && correct ? 'onAccent' : 'heading'} centred>
-              {name}
-            </Text>
-          )}
-        </Option>
+          locked={locked}
+          onReply={onReply}
+        />
       ))}
     </View>
   );
