@@ -47,7 +47,7 @@ test('the summary says what auto-adjust changed, and the settings show it', asyn
   await expect(app.id('adjustments')).toContainText('go up to 6');
   await app.tap('summary-done');
   await expect(app.id('plan-done')).toContainText(/flags? comes? back/);
-  await expect(app.id('forecast')).toBeVisible();
+  await expect(app.id('forecast').getByRole('img').first()).toHaveAccessibleName(/^Tue: [1-9]/);
   await app.tap('tab-more', 'open-CourseSettings');
   await expect(app.id('newPerDay-value')).toHaveText('6');
   await expect(app.id('similarity-value')).toHaveText('60%');

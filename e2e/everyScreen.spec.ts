@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { LANGUAGES } from '@/countries/types';
 
@@ -21,7 +21,7 @@ const SETUPS = [
 ];
 
 // SCREENSHOTS=folder keeps a picture of each screen.
-const { SCREENSHOTS } = process.env;
+const SCREENSHOTS = process.env.SCREENSHOTS;
 
 for (const { name, lang, viewport, colorScheme, axe, large } of SETUPS) {
   test.describe(name, () => {

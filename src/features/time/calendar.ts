@@ -24,3 +24,8 @@ export function utcDay(at: number): Day {
 export function isoDate(day: Day): string {
   return new Date(day * DAY_MS).toISOString().slice(0, 10);
 }
+
+/** 0 is Sunday. */
+export function weekday(day: Day): number {
+  return new Date(day * DAY_MS).getUTCDay();
+}

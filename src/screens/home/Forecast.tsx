@@ -6,10 +6,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/card/Card';
 import { Text } from '@/components/text/Text';
 import { forecast } from '@/features/course/plan';
-import { DAY_MS, localDay } from '@/features/time/calendar';
+import { localDay, weekday } from '@/features/time/calendar';
 import { nowAtom } from '@/state/clock';
 import { courseAtom } from '@/state/course';
-import { languageAtom } from '@/state/settings';
 import { size, space } from '@/theme/tokens';
 
 import { useStyles } from './HomeScreen.styles';
@@ -18,16 +17,15 @@ export function Forecast(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useAtomValue(nowAtom);
-  const language = useAtomValue(languageAtom);
   const reviews = forecast(useAtomValue(courseAtom), now);
   const most = Math.max(...reviews);
   if (most === 0) return null;
-  const weekdays = new Intl.DateTimeFormat(language, { weekday: 'short', timeZone: 'UTC' });
   return (
     <Card title={t('home.forecast')} testID="forecast">
       <View style={styles.days}>
         {reviews.map((count, index) => {
-          const day = weekdays.format((localDay(now) + index + 1) * DAY_MS);
+          // From the catalog, because setting up Intl.DateTimeFormat would slow every start.
+          const day = t(`weekdays.${weekday(localDay(now) + index + 1)}`);
           return (
             <View
               key={index}
