@@ -6,7 +6,7 @@ const STEPS = [
   'tsc --noEmit',
   'eslint --max-warnings 0 .',
   'knip',
-  'jest',
+  'jest --maxWorkers=100%',
   'tsx tools/native/check.ts',
   'tsx tools/web/build.ts',
   'tsx tools/web/build.ts --stand-ins',

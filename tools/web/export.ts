@@ -18,7 +18,9 @@ export async function exportWeb(project: string, output: string, standIns = fals
   const folder = join(project, output);
   const page = join(folder, 'index.html');
   writeFileSync(page, readFileSync(page, 'utf8').replace('</body>', `${REGISTER}</body>`));
-  for (const script of globSync(join(folder, '_expo/static/js/web/index-*.js'))) {
+  // Every browser test is a first start, which the hint only slows.
+  const hinted = standIns ? [] : globSync(join(folder, '_expo/static/js/web/index-*.js'));
+  for (const script of hinted) {
     writeFileSync(script, COMPILE_HINT + readFileSync(script, 'utf8'));
   }
   const { warnings } = await generateSW({
