@@ -1,4 +1,5 @@
 import { type CourseRecords, type CourseState, emptyCourse } from '@/features/course/state';
+import type { Settings } from '@/features/settings/settings';
 
 import type { Database } from './database';
 import { appendAnswers } from './repositories/answers';
@@ -17,19 +18,20 @@ export async function saveCourseRecords(db: Database, records: CourseRecords): P
   await saveDocuments(db, documents);
 }
 
-/** Everything the course needs, which leaves out the answer log. */
-export async function readCourse(db: Database): Promise<CourseState> {
+/** Everything the course needs, which leaves out the answer log, and the settings that are stored beside it. */
+export async function readCourse(db: Database): Promise<{ course: CourseState; settings?: Settings }> {
   const [cards, confusions, awards, { settings, ...documents }] = await Promise.all([
     readCards(db),
     readConfusions(db),
     readAwards(db),
     readDocuments(db),
   ]);
-  return {
+  const course = {
     ...emptyCourse(),
     ...documents,
     cards: Object.fromEntries(cards.map((card) => [card.iso2, card])),
     confusions: Object.fromEntries(confusions.map((confusion) => [confusion.pairKey, confusion])),
     awards,
   };
+  return { course, settings };
 }

@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               {showsDue && !labelled && <View style={styles.dueDot} />}
               {showsDue && labelled && (
                 <View style={styles.due}>
-                  <Pill label={t('common.number', { value: due })} tone="coral" />
+                  <Pill label={String(due)} tone="coral" />
                 </View>
               )}
             </Tappable>

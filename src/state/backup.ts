@@ -26,7 +26,7 @@ export async function exportBackup(onProgress: OnProgress): Promise<void> {
     const answers: AnswerLog[] = [];
     await readAnswers(db, (batch) => onProgress(answers.push(...batch) / total));
     return backupText({
-      course: await readCourse(db),
+      course: (await readCourse(db)).course,
       settings: store.get(settingsAtom),
       dailyAttempts: await readDailyAttempts(db, '0000-01-01', '9999-12-31'),
       answers,

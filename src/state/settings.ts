@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import { saveDocuments } from '@/db/repositories/documents';
 import { defaultSettings, type Settings } from '@/features/settings/settings';
 import { i18n, translatorFor } from '@/i18n/translator';
-import { deviceLanguageTags } from '@/services/device/device';
+import { deviceLanguageTags } from '@/services/device/languages';
 
 import { enqueue, persist } from './storage';
 import { store } from './store';

@@ -6,7 +6,6 @@ import { type Database, isDamage } from '@/db/database';
 import { eraseEverything } from '@/db/erase';
 import { NewerDatabaseError } from '@/db/migrations';
 import { openDatabase, setDatabaseAside } from '@/db/open';
-import { readDocuments } from '@/db/repositories/documents';
 
 import { followAppearance } from './appearance';
 import { followClock } from './clock';
@@ -51,7 +50,7 @@ async function showStored(database: () => Database | Promise<Database>): Promise
   try {
     const db = await database();
     attachDatabase(db);
-    const [{ settings }, course] = await Promise.all([readDocuments(db), readCourse(db), showDaily()]);
+    const [{ settings, course }] = await Promise.all([readCourse(db), showDaily()]);
     showSettings(settings);
     showCourse(course);
   } catch (error) {

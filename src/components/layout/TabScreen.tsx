@@ -48,7 +48,7 @@ export function TabScreen({ title, ...screen }: TabScreenProps): ReactNode {
         testID="streak"
       >
         <Icon name={streak > 0 ? 'flame' : 'flame-outline'} colour={streak > 0 ? 'coralText' : 'body'} />
-        <Text variant="row">{t('common.number', { value: streak })}</Text>
+        <Text variant="row">{streak}</Text>
       </View>
       <IconButton
         icon="cafe-outline"

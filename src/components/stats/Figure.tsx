@@ -6,7 +6,7 @@ import { Text } from '@/components/text/Text';
 import { useStyles } from './stats.styles';
 
 interface FigureProps {
-  value: string;
+  value: string | number;
   label: string;
   /** It lies on a card, so it takes the page's colour. */
   sunken?: boolean;

@@ -13,7 +13,12 @@ export const MAX_DIFFICULTY = 10;
 export const RECENT_ANSWERS = 50;
 
 const between = (min: number, max: number) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-const whole = (min: number, max: number) => v.pipe(between(min, max), v.integer());
+/** One check, not a pipe of four: a start reads some four thousand whole numbers. */
+const whole = (min: number, max: number) =>
+  v.custom<number>(
+    (value) => Number.isInteger(value) && (value as number) >= min && (value as number) <= max,
+    ({ received }) => `Expected a whole number from ${min} to ${max} but received ${received}`,
+  );
 const Count = whole(0, Number.MAX_SAFE_INTEGER);
 const Instant = whole(-MAX_INSTANT, MAX_INSTANT);
 const Day = whole(-MAX_INSTANT / DAY_MS, MAX_INSTANT / DAY_MS);

@@ -15,7 +15,7 @@ export const SettingsSchema = v.object({
 export type Settings = v.InferOutput<typeof SettingsSchema>;
 
 /** `deviceTags` are the device's language tags, most wanted first. */
-export function defaultSettings(deviceTags: string[]): Settings {
+export function defaultSettings(deviceTags: readonly string[]): Settings {
   const spoken = deviceTags.map((tag) => tag.toLowerCase().split(/[-_]/)[0]);
   const lang = spoken.find((code): code is Language => v.is(SettingsSchema.entries.lang, code)) ?? 'en';
   return { lang, theme: 'system', reminderOn: false, reminderTime: '18:00', comebackOn: false };

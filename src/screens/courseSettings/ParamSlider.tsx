@@ -21,7 +21,7 @@ export function ParamSlider({ param, stored }: { param: ParamName; stored: numbe
   const [pending, setPending] = useState<number | null>(null);
   const value = pending ?? stored;
   const title = t(`course.params.${param}.title`);
-  const shown = t(Number.isInteger(step) ? 'common.number' : 'common.percent', { value });
+  const shown = Number.isInteger(step) ? String(value) : t('common.percent', { value });
 
   const change = async (to: number): Promise<void> => {
     if (to === value) return;

@@ -28,8 +28,8 @@ export function FixResult({ summary: { answered, correct, awardIds } }: { summar
     <Screen dock={dock} testID="fix-result">
       <Headline mood={2 * correct > answered ? 'happy' : 'calm'} title={t('fix.over')} />
       <Row>
-        <Figure value={t('common.number', { value: correct })} label={t('fix.score')} testID="fix-score" />
-        <Figure value={t('common.number', { value: answered - correct })} label={t('fix.missed')} />
+        <Figure value={correct} label={t('fix.score')} testID="fix-score" />
+        <Figure value={answered - correct} label={t('fix.missed')} />
       </Row>
       <EarnedAwards ids={awardIds} />
       <NemesisList />

@@ -34,7 +34,7 @@ export function Forecast(): ReactNode {
               aria-label={t('home.forecastDay', { day, count })}
               style={styles.day}
             >
-              <Text variant="tab">{t('common.number', { value: count })}</Text>
+              <Text variant="tab">{count}</Text>
               <View
                 style={[
                   styles.bar,

@@ -66,18 +66,8 @@ export function TodayCard(): ReactNode {
       ) : (
         <>
           <Row gap={space.sm}>
-            <Figure
-              sunken
-              value={t('common.number', { value: plan.due })}
-              label={t('home.due')}
-              testID="due-count"
-            />
-            <Figure
-              sunken
-              value={t('common.number', { value: plan.newLeft })}
-              label={t('home.new')}
-              testID="new-count"
-            />
+            <Figure sunken value={plan.due} label={t('home.due')} testID="due-count" />
+            <Figure sunken value={plan.newLeft} label={t('home.new')} testID="new-count" />
           </Row>
           {plan.newPaused && <Text>{t('home.newPaused')}</Text>}
           <Button icon="play" label={t('home.start')} testID="start-lesson" onPress={startLesson} />

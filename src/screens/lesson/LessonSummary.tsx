@@ -112,14 +112,8 @@ export function LessonSummary({ summary }: { summary: Summary }): ReactNode {
             label={t('summary.accuracy')}
             testID="accuracy"
           />
-          <Figure
-            value={t('common.number', { value: summary.learned.length })}
-            label={t('summary.learned')}
-          />
-          <Figure
-            value={t('common.number', { value: summary.mastered.length })}
-            label={t('summary.mastered')}
-          />
+          <Figure value={summary.learned.length} label={t('summary.learned')} />
+          <Figure value={summary.mastered.length} label={t('summary.mastered')} />
         </Row>
         <EarnedAwards ids={summary.awardIds} />
         <Adjustments summary={summary} />

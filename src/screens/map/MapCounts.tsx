@@ -22,7 +22,7 @@ function Count({ area, standing }: { area: Area; standing: Standing }): ReactNod
   return (
     <Card accessible style={hero ? styles.hero : styles.count}>
       <Text variant={hero ? 'hero' : 'title'} testID={`map-${standing}`}>
-        {t('common.number', { value })}
+        {value}
       </Text>
       <View style={styles.key}>
         <View style={[styles.tile, styles.sample, styles[standing]]}>

@@ -58,7 +58,7 @@ export function ProfileCard({ profile }: { profile: ProfileScores }): ReactNode 
             <View style={styles.line}>
               <Text variant="row">{title}</Text>
               <Text variant="row" testID={`score-${name}`}>
-                {t('common.number', { value })}
+                {value}
               </Text>
             </View>
             <ProgressBar share={value / 100} />

@@ -32,7 +32,7 @@ function RecallWait({
     <Screen bar={bar} testID="recall-wait">
       <Headline mood="sleepy" title={t('scan.waitTitle')} message={t('scan.waitMessage')} />
       <Text variant="hero" role="timer" centred>
-        {t('common.number', { value: seconds })}
+        {seconds}
       </Text>
     </Screen>
   );

@@ -1,15 +1,10 @@
 import * as Haptics from 'expo-haptics';
-import { getLocales } from 'expo-localization';
 
 import type { Moment } from '@/features/time/calendar';
 
 export function readClock(): Moment {
   const date = new Date();
   return { at: date.getTime(), utcOffset: -date.getTimezoneOffset() };
-}
-
-export function deviceLanguageTags(): string[] {
-  return getLocales().map(({ languageTag }) => languageTag);
 }
 
 export function tickHaptics(correct: boolean): void {

@@ -22,6 +22,7 @@ import { device } from './standIns';
 jest.mock('expo-sqlite', () => jest.requireActual('./standIns'));
 jest.mock('react-native', () => jest.requireActual('./standIns'));
 jest.mock('@/services/device/device', () => jest.requireActual('./standIns'));
+jest.mock('@/services/device/languages', () => jest.requireActual('./standIns'));
 jest.mock('@/services/files', () => jest.requireActual('./standIns'));
 jest.mock('../appearance', () => jest.requireActual('./standIns'));
 jest.mock('../phone', () => jest.requireActual('./standIns'));
@@ -58,7 +59,7 @@ export async function restart() {
   return store.get(startupAtom).status;
 }
 
-export const storedCourse = () => enqueue(() => readCourse(currentDatabase()));
+export const storedCourse = () => enqueue(async () => (await readCourse(currentDatabase())).course);
 
 export async function exportText(onProgress = () => {}) {
   await exportBackup(onProgress);

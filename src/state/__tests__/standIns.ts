@@ -8,6 +8,7 @@ export const STOOD_IN = [
   'expo-sqlite',
   'react-native',
   '@/services/device/device',
+  '@/services/device/languages',
   '@/services/files',
   './appearance',
   './phone',

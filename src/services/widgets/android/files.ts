@@ -4,7 +4,7 @@ import { defaultSettings } from '@/features/settings/settings';
 import { widgetSnapshot } from '@/features/widget/snapshot';
 import type { WidgetSnapshot, WidgetState } from '@/features/widget/types';
 import { translatorFor } from '@/i18n/translator';
-import { deviceLanguageTags } from '@/services/device/device';
+import { deviceLanguageTags } from '@/services/device/languages';
 
 const SNAPSHOT = 'widget-snapshot.json';
 const choiceOf = (widgetId: number): string => `widget-${widgetId}.json`;
