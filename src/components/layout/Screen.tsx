@@ -10,6 +10,8 @@ import { useColumnWidth } from './useColumnWidth';
 interface ScreenProps {
   /** A `PageBar`, or a screen's own `Bar`. */
   bar?: ReactNode;
+  /** Its parent draws the bar, which then stays from one screen to the next. */
+  underBar?: boolean;
   /** Buttons that stay at the bottom. */
   dock?: ReactNode;
   /** The screen brings its own scrolling list. */
@@ -22,7 +24,8 @@ interface ScreenProps {
 }
 
 /** A centred, scrolling column that stays clear of notches, the home bar and the keyboard. */
-export function Screen({ bar, dock, list, inTab, widest, testID, children }: ScreenProps): ReactNode {
+export function Screen(props: ScreenProps): ReactNode {
+  const { bar, underBar, dock, list, inTab, widest, testID, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const column = [styles.column, { width: useColumnWidth(widest) }];
@@ -30,7 +33,7 @@ export function Screen({ bar, dock, list, inTab, widest, testID, children }: Scr
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.page, !bar && { paddingTop: insets.top }]}
+      style={[styles.page, !bar && !underBar && { paddingTop: insets.top }]}
       testID={testID}
     >
       {bar}

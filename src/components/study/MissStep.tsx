@@ -65,15 +65,7 @@ function verdictKey({ correct, reply }: Feedback): string {
 }
 
 /** Both flags side by side, for as long as the learner likes. */
-export function MissStep({
-  step,
-  feedback,
-  bar,
-}: {
-  step: Step;
-  feedback: Feedback;
-  bar: ReactNode;
-}): ReactNode {
+export function MissStep({ step, feedback }: { step: Step; feedback: Feedback }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const nameOf = useCountryName();
@@ -97,7 +89,7 @@ export function MissStep({
     />
   );
   return (
-    <Screen bar={bar} dock={dock} widest={size.studyColumn} testID="step-miss">
+    <Screen underBar dock={dock} widest={size.studyColumn} testID="step-miss">
       <View style={[styles.card, styles.missCard, gentle ? styles.gentle : styles.wrong]}>
         <View style={styles.mascot}>
           <Mascot mood={gentle ? 'calm' : 'oops'} size={size.picture} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button/Button';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
-import type { Feedback, Reply, Step } from '@/features/course/session';
+import type { Reply, Step } from '@/features/course/session';
 import { send } from '@/state/course';
 import { size } from '@/theme/tokens';
 
@@ -16,14 +16,11 @@ import { useTapGuard } from './useTapGuard';
 
 interface OpenStepProps {
   step: Step;
-  /** Set while a right answer flashes. */
-  feedback: Feedback | null;
-  bar: ReactNode;
   spokenFirst: (string | false | undefined)[];
 }
 
 /** An introduction, or a question up to the end of its flash. */
-export function OpenStep({ step, feedback, bar, spokenFirst }: OpenStepProps): ReactNode {
+export function OpenStep({ step, spokenFirst }: OpenStepProps): ReactNode {
   const { t } = useTranslation();
   const locked = useTapGuard();
   const shownAt = useRef(0);
@@ -75,17 +72,15 @@ export function OpenStep({ step, feedback, bar, spokenFirst }: OpenStepProps): R
     );
   }
 
-  const card = <StudyCard step={step} right={feedback !== null} spokenFirst={spokenFirst} />;
+  const card = <StudyCard step={step} spokenFirst={spokenFirst} />;
   return (
-    <Screen bar={bar} dock={dock} widest={size.studyColumn} testID={`step-${step.kind}`}>
+    <Screen underBar dock={dock} widest={size.studyColumn} testID={`step-${step.kind}`}>
       {step.kind === 'swipe' ? (
         <Swipeable onSwipe={(matches) => onReply({ matches })}>{card}</Swipeable>
       ) : (
         card
       )}
-      {'options' in step && (
-        <Options step={step} right={feedback !== null} locked={locked} onReply={onReply} />
-      )}
+      {'options' in step && <Options step={step} locked={locked} onReply={onReply} />}
       {step.kind === 'typing' && <TypedAnswer asked={step.iso2} locked={locked} onReply={onReply} />}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,11 +15,11 @@ import { size } from '@/theme/tokens';
 
 import { useStyles } from './study.styles';
 import { useFlagBoxes } from './useFlagBoxes';
+import { flashingAtom } from './useSession';
 import { showsFlagOptions } from './wording';
 
 interface OptionsProps {
   step: Step & (ChoiceQuestion | ContinentQuestion);
-  right: boolean;
   locked: boolean;
   onReply: (reply: Reply) => void;
 }
@@ -30,10 +31,9 @@ interface OptionProps extends Pick<OptionsProps, 'locked' | 'onReply'> {
   reply: Reply;
   /** Set where the option is a flag. */
   box?: FlagBox;
-  ticked: boolean;
+  ticked?: boolean;
 }
 
-/** Only `ticked` changes with the answer, so the other options need no redrawing before the feedback shows. */
 function Option({ code, name, label, reply, box, ticked, locked, onReply }: OptionProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -62,8 +62,12 @@ function Option({ code, name, label, reply, box, ticked, locked, onReply }: Opti
   );
 }
 
+function RightOption(props: OptionProps): ReactNode {
+  return <Option {...props} ticked={useAtomValue(flashingAtom)} />;
+}
+
 /** Flags, names or continents, two to a row. */
-export function Options({ step, right, locked, onReply }: OptionsProps): ReactNode {
+export function Options({ step, locked, onReply }: OptionsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const nameOf = useCountryName();
@@ -86,17 +90,19 @@ export function Options({ step, right, locked, onReply }: OptionsProps): ReactNo
         }));
   return (
     <View style={[styles.options, step.kind === 'pair' && styles.pair]}>
-      {options.map(({ correct, ...option }, index) => (
-        <Option
-          key={option.code}
-          {...option}
-          label={t('study.option', { name: option.name, position: index + 1, total })}
-          box={flags ? box : undefined}
-          ticked={right && correct}
-          locked={locked}
-          onReply={onReply}
-        />
-      ))}
+      {options.map(({ correct, ...option }, index) => {
+        const Choice = correct ? RightOption : Option;
+        return (
+          <Choice
+            key={option.code}
+            {...option}
+            label={t('study.option', { name: option.name, position: index + 1, total })}
+            box={flags ? box : undefined}
+            locked={locked}
+            onReply={onReply}
+          />
+        );
+      })}
     </View>
   );
 }

@@ -20,11 +20,11 @@ import { flagBox, motion } from '@/theme/tokens';
 
 import { useStyles } from './study.styles';
 import { useFlagBoxes } from './useFlagBoxes';
+import { flashingAtom } from './useSession';
 import { namedCountry, promptOf, showsFlagOptions } from './wording';
 
 interface StudyCardProps {
   step: Step;
-  right: boolean;
   spokenFirst: (string | false | undefined)[];
 }
 
@@ -46,12 +46,13 @@ function LookAlike({ iso2, other }: { iso2: Iso2; other: Iso2 }): ReactNode {
 }
 
 /** The big card. It turns mint as a whole for a right answer, and then names the flag. */
-export function StudyCard({ step, right, spokenFirst }: StudyCardProps): ReactNode {
+export function StudyCard({ step, spokenFirst }: StudyCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { headline } = useTheme();
   const nameOf = useCountryName();
   const box = useFlagBoxes().forStep(step);
+  const right = useAtomValue(flashingAtom);
   const scale = useSharedValue(1);
   const flash = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   useEffect(() => {

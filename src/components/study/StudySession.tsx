@@ -1,3 +1,4 @@
+import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,7 @@ import { MissStep } from './MissStep';
 import { OpenStep } from './OpenStep';
 import { useStyles } from './study.styles';
 import { useFlagBoxes } from './useFlagBoxes';
-import { awaitsContinue } from './useSession';
+import { flashingAtom } from './useSession';
 import { showsFlagOptions } from './wording';
 
 const ADVANCE_MS = 700;
@@ -44,8 +45,7 @@ export function StudySession({ session, step, bar, position }: StudySessionProps
   const styles = useStyles();
   const nameOf = useCountryName();
   const { feedback, upcoming } = session;
-  const waiting = awaitsContinue(session);
-  const flashing = feedback !== null && !waiting;
+  const flashing = useAtomValue(flashingAtom);
   const [passed, setPassed] = useState<Step | null>(null);
   const [preloaded, setPreloaded] = useState<Step | null>(null);
 
@@ -67,14 +67,12 @@ export function StudySession({ session, step, bar, position }: StudySessionProps
 
   // The flash is too short to speak in, so the next question's heading opens with its result.
   const result = passed?.id === step.id - 1 && t('study.spokenRight', { name: nameOf(passed.iso2) });
+  const openStep = <OpenStep key={step.id} step={step} spokenFirst={[result, position]} />;
   return (
     <GestureHandlerRootView style={styles.fill}>
       {preloaded && <Preload step={preloaded} />}
-      {feedback && waiting ? (
-        <MissStep key={step.id} step={step} feedback={feedback} bar={bar} />
-      ) : (
-        <OpenStep key={step.id} step={step} feedback={feedback} bar={bar} spokenFirst={[result, position]} />
-      )}
+      {bar}
+      {feedback && !flashing ? <MissStep key={step.id} step={step} feedback={feedback} /> : openStep}
     </GestureHandlerRootView>
   );
 }

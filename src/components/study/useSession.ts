@@ -1,4 +1,4 @@
-import { useAtomValue } from 'jotai';
+import { atom, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 
 import type { SessionView } from '@/features/course/session';
@@ -19,3 +19,9 @@ export function useSession(
 export function awaitsContinue({ feedback }: SessionView): boolean {
   return feedback !== null && (!feedback.correct || feedback.contrast !== null);
 }
+
+/** A right answer is showing. Only the parts that turn mint read it, so that little else is redrawn before they do. */
+export const flashingAtom = atom((get) => {
+  const session = get(sessionAtom);
+  return session?.feedback != null && !awaitsContinue(session);
+});
