@@ -10,6 +10,7 @@ import { MoreScreen } from '@/screens/more/MoreScreen';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
+import { UntilLanguageChanges } from './UntilLanguageChanges';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -17,7 +18,11 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => (
+        <TabScene>
+          <UntilLanguageChanges>{children}</UntilLanguageChanges>
+        </TabScene>
+      )}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Home" getComponent={() => HomeScreen} />

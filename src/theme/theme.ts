@@ -42,7 +42,7 @@ const themeAtom = atom((get): Theme => {
   return {
     scheme,
     colours: palettes[scheme],
-    type: Object.fromEntries(type),
+    type: StyleSheet.create<Theme['type']>(Object.fromEntries(type)),
     tablet: get(tabletAtom),
     textScale,
     largeText: textScale >= LARGE_TEXT_FROM,

@@ -10,9 +10,6 @@ import { useTabOrder } from './useTabOrder';
 
 export type CountryListRef = FlashListRef<Country>;
 
-/** About two screens of rows, drawn ahead so that a fling meets no blank ones. */
-const DRAW_AHEAD = 1000;
-
 /** New results start at the top; they don't follow a row that was on screen before. */
 const NO_ANCHOR = { disabled: true };
 
@@ -27,7 +24,6 @@ export function CountryList({
   return (
     <View ref={frame} style={styles.frame} onLayout={onLayout}>
       <FlashList
-        drawDistance={DRAW_AHEAD}
         maintainVisibleContentPosition={NO_ANCHOR}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

@@ -17,6 +17,9 @@ import { size } from '@/theme/tokens';
 import { AtlasFilters } from './AtlasFilters';
 import { AtlasRow } from './AtlasRow';
 
+/** Two screens of rows keep a fling from meeting blank ones, but a search would redraw them all for each key. */
+const DRAW_AHEAD = { browsing: 1000, searching: 100 };
+
 const renderRow = ({ item }: { item: Country }) => <AtlasRow country={item} />;
 
 export function AtlasScreen(): ReactNode {
@@ -60,6 +63,7 @@ export function AtlasScreen(): ReactNode {
         ref={list}
         data={countries}
         renderItem={renderRow}
+        drawDistance={query ? DRAW_AHEAD.searching : DRAW_AHEAD.browsing}
         ListHeaderComponent={<AtlasFilters filter={filter} found={countries.length} onChange={setFilter} />}
         ListEmptyComponent={nothingFound}
         testID="atlas-list"
