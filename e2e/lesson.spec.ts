@@ -35,6 +35,14 @@ test('check 3: after a wrong answer both flags stay until Continue', async ({ ap
   await expect(app.id('counter')).toHaveText('2 of 15');
 });
 
+test('missing a flag that was never taught is no mistake', async ({ app }) => {
+  let step = await firstQuestion(app);
+  for (; step.options.length < 6; step = await app.nextQuestion()) await app.answer(step);
+  await app.reply(step, false);
+  await expect(app.id('prompt')).toContainText('Here it is');
+  await expect(app.id('compared-answer')).toContainText(app.nameOf(step.iso2));
+});
+
 test('a swipe card follows the finger, ignores a nudge, and answers when thrown', async ({ app, page }) => {
   const step = await firstQuestion(app);
   await expect(app.id('answer').first()).toBeEnabled();

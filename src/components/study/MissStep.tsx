@@ -15,7 +15,7 @@ import { useCountryName } from '@/components/text/useCountryName';
 import { countryOf } from '@/countries/catalog';
 import { describeFlag, flagDifference } from '@/countries/descriptions';
 import type { Iso2 } from '@/countries/types';
-import type { Feedback, Reply, Step } from '@/features/course/session';
+import type { Feedback, Step } from '@/features/course/session';
 import { send } from '@/state/course';
 import { languageAtom } from '@/state/settings';
 import type { Palette } from '@/theme/palette';
@@ -56,11 +56,14 @@ function Compared({ iso2, mark }: { iso2: Iso2; mark: keyof typeof MARKS }): Rea
   );
 }
 
-const isPass = (reply: Reply): boolean => 'chosen' in reply && reply.chosen === null;
+/** Saying "I don't know" is no mistake, and neither is missing a flag that was never taught. */
+const isExcused = ({ reply, untaught }: Feedback): boolean =>
+  untaught || ('chosen' in reply && reply.chosen === null);
 
-function verdictKey({ correct, reply }: Feedback): string {
+function verdictKey(feedback: Feedback): string {
+  const { correct, reply } = feedback;
   if (correct) return 'study.closeEnough';
-  if (isPass(reply)) return 'study.hereItIs';
+  if (isExcused(feedback)) return 'study.hereItIs';
   return 'matches' in reply && !reply.matches ? 'study.didMatch' : 'study.wrong';
 }
 
@@ -71,9 +74,9 @@ export function MissStep({ step, feedback }: { step: Step; feedback: Feedback })
   const nameOf = useCountryName();
   const language = useAtomValue(languageAtom);
   const locked = useTapGuard();
-  const { correct, contrast, reply } = feedback;
-  // Typing a flag that differs only in shade is no miss, and saying "I don't know" is no mistake.
-  const gentle = correct || isPass(reply);
+  const { correct, contrast } = feedback;
+  // Typing a flag that differs only in shade is no miss.
+  const gentle = correct || isExcused(feedback);
   const verdict = t(verdictKey(feedback));
   const lesson = contrast
     ? flagDifference(step.iso2, contrast.iso2, t, language)

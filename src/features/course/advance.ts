@@ -8,7 +8,7 @@ import { changedRecords } from './changes';
 import { courseTime, mendClock, rollDay } from './day';
 import { nextLessonScreen, pairsAfter } from './filling';
 import { nextFixScreen, openFix } from './fix';
-import { feedbackFor, grade } from './grade';
+import { contrastFor, grade } from './grade';
 import { allowMoreFlags, openLesson } from './lesson';
 import { autoAdjust, setParam, takeOfferedLength } from './params';
 import type { AnswerLog, ParamName } from './records';
@@ -87,7 +87,9 @@ function answer(
   if (step?.id !== stepId || step.kind === 'introduction' || feedback) return { state };
   const result = grade(step, reply);
   if (!result) return { state };
-  const counted = withSummary(withSession(state, { feedback: feedbackFor(step, reply, result) }), {
+  const untaught = mode === 'lesson' && !(step.iso2 in state.cards);
+  const verdict = { reply, correct: result.correct, untaught, contrast: contrastFor(step, result) };
+  const counted = withSummary(withSession(state, { feedback: verdict }), {
     answered: summary.answered + 1,
     correct: summary.correct + Number(result.correct),
   });

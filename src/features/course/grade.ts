@@ -47,11 +47,10 @@ export function grade(question: Question, reply: Reply): Grade | null {
   }
 }
 
-export function feedbackFor({ kind, iso2 }: Question, reply: Reply, { correct, chosen }: Grade): Feedback {
-  if (chosen !== null && chosen !== iso2)
-    return { reply, correct, contrast: { iso2: chosen, why: 'chosen' } };
-  if (correct || kind === 'continent') return { reply, correct, contrast: null };
-  return { reply, correct, contrast: { iso2: nearestLookAlike(iso2), why: 'lookAlike' } };
+export function contrastFor({ kind, iso2 }: Question, { correct, chosen }: Grade): Feedback['contrast'] {
+  if (chosen !== null && chosen !== iso2) return { iso2: chosen, why: 'chosen' };
+  if (correct || kind === 'continent') return null;
+  return { iso2: nearestLookAlike(iso2), why: 'lookAlike' };
 }
 
 export function shownAs(question: Question): AnswerLog['shownAs'] {

@@ -52,6 +52,8 @@ export type Reply = { matches: boolean } | { chosen: Iso2 | null } | { continent
 export interface Feedback {
   reply: Reply;
   correct: boolean;
+  /** A lesson asked a flag that it had not taught, so a miss is no mistake. */
+  untaught: boolean;
   /** The flag to show beside the right one: after a miss, or after typing a flag that differs only in shade. */
   contrast: { iso2: Iso2; why: 'chosen' | 'lookAlike' } | null;
 }
