@@ -1,25 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { COUNTRIES, countryOf } from '@/countries/catalog';
+import { countryOf } from '@/countries/catalog';
+
+import { seeStep, solveStep } from '../../tools/web/step';
 
 export const START = new Date('2027-03-01T16:00:00+01:00');
-
-/** Reads a step as a learner would: the pictures and the names on screen. */
-function readStep() {
-  const root = [...document.querySelectorAll('[data-testid^="step-"]')].find((el) => el.checkVisibility());
-  if (!root) return null;
-  const flagIn = (el) =>
-    el
-      ?.querySelector('img')
-      ?.src.match(/\/([a-z]{2})\.[^/]*webp/)?.[1]
-      .toUpperCase();
-  return {
-    kind: root.dataset.testid.slice('step-'.length),
-    flag: flagIn(root),
-    name: root.querySelector('[data-testid="named-country"]')?.textContent,
-    options: [...root.querySelectorAll('[data-testid="answer"]')].map((el) => flagIn(el) ?? el.textContent),
-  };
-}
 
 /** The same questions on every run, and other ones after each reload. */
 function seedRandom() {
@@ -99,14 +84,8 @@ export class App {
       .filter({ visible: true })
       .first()
       .waitFor();
-    const seen = await this.page.evaluate(readStep);
-    if (!seen) return null;
-    const { kind, flag, name, options } = seen;
-    const named = COUNTRIES.find(({ names }) => names[this.language] === name)?.iso2;
-    if (kind === 'pickFlag' || kind === 'pair')
-      return { ...seen, iso2: named, right: options.indexOf(named) };
-    const right = kind === 'swipe' ? Number(named === flag) : options.indexOf(this.nameOf(flag));
-    return { ...seen, iso2: flag, right };
+    const seen = await this.page.evaluate(seeStep);
+    return seen && solveStep(seen, this.language);
   }
 
   /** Taps without waiting out the guard against double taps in real time. */
