@@ -1,11 +1,12 @@
 import type { Iso2 } from '@/countries/types';
+import { pick } from '@/features/random/random';
 import { DAY_MS } from '@/features/time/calendar';
 
 import { isDue, isNearMastery, wasAlwaysKnown } from './card';
 import { flagsOfPair, otherOfPair } from './confusion';
 import { todayOf } from './day';
 import { nextFlagToAsk, nextNewFlag } from './newFlags';
-import { maxBy } from './numbers';
+import { clamp, maxBy } from './numbers';
 import { workload, type Workload } from './plan';
 import { practiceCard, pressingPractice } from './practice';
 import { choiceQuestion, introductionOf, questionAgainst, questionFor } from './questions';
@@ -31,6 +32,8 @@ interface Standing {
   context: Context;
   /** Questions still to come. */
   left: number;
+  /** Those of them that no first question, retry or pair is waiting for. */
+  free: number;
   /** Introduced in this lesson, and not yet asked. */
   untested: CardState[];
   /** The other flags in play. */
@@ -78,12 +81,14 @@ function urgency(card: CardState, at: number): number {
   return wasAlwaysKnown(card) ? waited / KNOWN_PATIENCE : waited;
 }
 
+/** The most urgent reviews get the lesson's places, in any order: a fixed one would be learned as a clue. */
 const dueReview: Filler = (standing) => {
-  if (standing.load.due === 0) return undefined;
-  return ask(
-    standing,
-    maxBy(rested(standing, standing.due), (card) => urgency(card, standing.context.at)),
-  );
+  const { context, free, load } = standing;
+  if (load.due === 0) return undefined;
+  const placed = rested(standing, standing.due)
+    .sort((a, b) => urgency(b, context.at) - urgency(a, context.at))
+    .slice(0, clamp(free, 1, load.due));
+  return ask(standing, pick(placed, context.random));
 };
 
 const pressing: Filler = (standing) =>
@@ -125,10 +130,9 @@ const practice: Filler = (standing) =>
 
 /** What may take the next place, first choice first. */
 function fillersFor(standing: Standing): Filler[] {
-  const { state, left, untested, load } = standing;
-  const { retries, pairs, started, length } = state.session;
+  const { state, left, free, untested, load } = standing;
+  const { started, length } = state.session;
   if (left <= untested.length) return [() => ask(standing, untested[0])];
-  const free = left - untested.length - retries.length - pairs.length;
   if (free <= 0) return [confusedPair, firstQuestion, retry, dueReview, practice];
   const inOrder = [confusedPair, dueReview, pressing, newFlag, firstQuestion, probablyKnown, practice];
   // A new flag that is sure of its place comes early: the longer before its question, the more that teaches.
@@ -139,13 +143,15 @@ function fillersFor(standing: Standing): Filler[] {
 
 /** Chooses one screen at a time, from the state as it now is, so that each answer shapes the rest of the lesson. */
 export function nextLessonScreen(state: InSession, context: Context): Screen | undefined {
-  const { length, summary, started } = state.session;
+  const { length, summary, started, retries, pairs } = state.session;
   const left = (length ?? 0) - summary.answered;
   if (left <= 0) return undefined;
   const untested = cardsOf(state, started).filter(({ stage }) => stage === 'new');
   const cards = Object.values(state.cards).filter((card) => !untested.includes(card));
   const due = cards.filter((card) => isDue(card, context));
-  const standing = { state, context, left, untested, cards, due, load: workload(state, context, due.length) };
+  const free = left - untested.length - retries.length - pairs.length;
+  const load = workload(state, context, due.length);
+  const standing = { state, context, left, free, untested, cards, due, load };
   for (const filler of fillersFor(standing)) {
     const screen = filler(standing);
     if (screen) return screen;

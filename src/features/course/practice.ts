@@ -1,4 +1,5 @@
 import { countryOf } from '@/countries/catalog';
+import type { Iso2 } from '@/countries/types';
 import { DAY_MS } from '@/features/time/calendar';
 
 import { isDue, isNearMastery, lacksOnlyStreak } from './card';
@@ -6,9 +7,11 @@ import { chanceKnown } from './knowledge';
 import { fallsShort } from './memory';
 import { maxBy } from './numbers';
 import type { CardState, Knowledge } from './records';
-import type { CourseTime, InSession, Session } from './state';
+import type { Context, CourseTime, InSession, Session } from './state';
 
 const RECENT_MISS_MS = 3 * DAY_MS;
+/** A flag from so few screens ago is still in mind. */
+const FRESH_SCREENS = 3;
 /** Second looks end at these streaks: one look after a pass; after a lapse, its retry and three looks. */
 const STREAK_AFTER_PASS = 2;
 const STREAK_AFTER_LAPSE = 4;
@@ -24,19 +27,31 @@ function need(card: CardState, at: number): number {
   return 1 + card.levelStreak / 2;
 }
 
-/** The flag for a place that nothing else needs. Flags take turns, and within a turn the neediest goes first. */
+/** How often each flag has been shown. The last few count as more than any other, the very last as most. */
+function turnsTaken(shown: Iso2[]): Map<Iso2, number> {
+  const turns = new Map<Iso2, number>();
+  for (const iso2 of shown) turns.set(iso2, (turns.get(iso2) ?? 0) + 1);
+  shown.slice(-FRESH_SCREENS).forEach((iso2, index) => turns.set(iso2, shown.length + index));
+  return turns;
+}
+
+/**
+ * The flag for a place that nothing else needs. Flags take turns, and within a turn the neediest goes first.
+ * Among equals it is a draw that favours short gaps, so that neither the flags nor their order repeat each day.
+ */
 export function practiceCard(
   cards: CardState[],
   { shown }: Session,
-  time: CourseTime,
+  context: Context,
 ): CardState | undefined {
   // A due flag that is still here is over the day's cap.
   const allowed = cards.filter(
-    (card) => lacksOnlyStreak(card) || !(isNearMastery(card) || isDue(card, time)),
+    (card) => lacksOnlyStreak(card) || !(isNearMastery(card) || isDue(card, context)),
   );
+  const turns = turnsTaken(shown);
   return maxBy(allowed.length > 0 ? allowed : cards, (card) => {
-    const turn = shown.lastIndexOf(card.iso2) + 1;
-    return need(card, time.at) + 1 / (2 + card.stability) - 10 * turn;
+    const draw = context.random() ** card.stability / 2;
+    return need(card, context.at) + draw - 10 * (turns.get(card.iso2) ?? 0);
   });
 }
 

@@ -143,6 +143,21 @@ test('practice completes a streak first, and leaves alone a flag that its next r
   expect(student.summary.mastered).toEqual([lacking]);
 });
 
+test('the same reviews come in another order each time, and practice ranges over all mastered flags', () => {
+  const flagsOf = (seed, cards) =>
+    new Student({ seed, cards, params: { newPerDay: 0 } }).play().map(({ iso2 }) => iso2);
+  const seeds = [1, 2, 3, 4, 5];
+
+  const backlog = FLAGS.slice(0, 30).map((iso2, rank) => card(iso2, { stability: 2 + rank / 10 }));
+  const reviews = seeds.map((seed) => flagsOf(seed, backlog));
+  for (const flags of reviews) expect(flags.toSorted()).toEqual(FLAGS.slice(0, 15).toSorted());
+  expect(new Set(reviews.map(String)).size).toBe(seeds.length);
+
+  const resting = { stage: 'mastered', lastCorrectStreak: 5, dueAt: NOON + 30 * DAY_MS };
+  const mastered = FLAGS.map((iso2, rank) => card(iso2, { ...resting, stability: 40 + rank }));
+  expect(new Set(seeds.flatMap((seed) => flagsOf(seed, mastered))).size).toBeGreaterThan(50);
+});
+
 test('150 flags and 30 days away: Home shows the cap, new flags pause, the backlog drains, nothing resets', () => {
   const student = new Student({
     cards: FLAGS.slice(0, 150).map((iso2) => card(iso2)),
