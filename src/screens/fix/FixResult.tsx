@@ -28,8 +28,17 @@ export function FixResult({ summary: { answered, correct, awardIds } }: { summar
     <Screen dock={dock} testID="fix-result">
       <Headline mood={2 * correct > answered ? 'happy' : 'calm'} title={t('fix.over')} />
       <Row>
-        <Figure value={correct} label={t('fix.score')} testID="fix-score" />
-        <Figure value={answered - correct} label={t('fix.missed')} />
+        <Figure
+          value={correct}
+          label={t('fix.score')}
+          icon={{ name: 'checkmark-circle', colour: 'mintText' }}
+          testID="fix-score"
+        />
+        <Figure
+          value={answered - correct}
+          label={t('fix.missed')}
+          icon={{ name: 'close-circle', colour: 'coralText' }}
+        />
       </Row>
       <EarnedAwards ids={awardIds} />
       <NemesisList />

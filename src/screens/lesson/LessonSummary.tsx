@@ -15,11 +15,12 @@ import { Figure } from '@/components/stats/Figure';
 import { Pill } from '@/components/stats/Pill';
 import { Text } from '@/components/text/Text';
 import { useTapGuard } from '@/components/study/useTapGuard';
+import { COUNTRIES } from '@/countries/catalog';
 import { daysUntilDue } from '@/features/course/plan';
 import type { Adjustment, Summary } from '@/features/course/session';
 import { daysAhead } from '@/i18n/days';
 import { nowAtom } from '@/state/clock';
-import { courseAtom, planAtom, send } from '@/state/course';
+import { cardsAtom, courseAtom, planAtom, send } from '@/state/course';
 import { space } from '@/theme/tokens';
 
 const GREAT_FROM = 0.8;
@@ -30,10 +31,13 @@ function adjustmentKey({ param, from, to }: Adjustment): string {
 
 function Adjustments({ summary: { adjustments, offeredLength } }: { summary: Summary }): ReactNode {
   const { t } = useTranslation();
-  if (adjustments.length === 0 && offeredLength === null) return null;
+  const allMet = Object.keys(useAtomValue(cardsAtom)).length === COUNTRIES.length;
+  // With no new flag left, more of them a day is no news.
+  const news = adjustments.filter(({ param }) => !allMet || param !== 'newPerDay');
+  if (news.length === 0 && offeredLength === null) return null;
   return (
     <Card title={t('summary.adjustedTitle')} testID="adjustments">
-      {adjustments.map((adjustment) => (
+      {news.map((adjustment) => (
         <Text key={adjustment.param}>{t(adjustmentKey(adjustment), { value: adjustment.to })}</Text>
       ))}
       {offeredLength !== null && (
@@ -110,10 +114,19 @@ export function LessonSummary({ summary }: { summary: Summary }): ReactNode {
           <Figure
             value={t('common.percent', { value: accuracy })}
             label={t('summary.accuracy')}
+            icon={{ name: 'checkmark-circle', colour: 'mintText' }}
             testID="accuracy"
           />
-          <Figure value={summary.learned.length} label={t('summary.learned')} />
-          <Figure value={summary.mastered.length} label={t('summary.mastered')} />
+          <Figure
+            value={summary.learned.length}
+            label={t('summary.learned')}
+            icon={{ name: 'flag', colour: 'coralText' }}
+          />
+          <Figure
+            value={summary.mastered.length}
+            label={t('summary.mastered')}
+            icon={{ name: 'star', colour: 'yellowText' }}
+          />
         </Row>
         <EarnedAwards ids={summary.awardIds} />
         <Adjustments summary={summary} />
