@@ -1,22 +1,28 @@
+import { courseWith, dueCard } from './support/courses';
+import { restore } from './support/restore';
 import { expect, test } from './support/test';
 
 test('check 12: each option is announced with its position, and nothing needs a swipe', async ({
   app,
   page,
 }) => {
-  await app.openHome();
+  const cards = [dueCard('JP', { level: 'swipe' }), ...['BR', 'CA', 'KE', 'SE'].map((iso2) => dueCard(iso2))];
+  await restore(app, courseWith(cards, { params: { newPerDay: 0 } }));
   await app.startLesson();
-  let step = await app.nextQuestion();
-  await expect(app.id('step-swipe').getByRole('button', { name: /^(Yes|No)$/ })).toHaveCount(2);
+  let step = await app.step();
   let previous;
-  while (step.kind !== 'pickFlag') {
+  let swiped = false;
+  while (!swiped || step.kind !== 'pickFlag') {
+    if (step.kind === 'swipe') {
+      await expect(app.id('step-swipe').getByRole('button', { name: /^(Yes|No)$/ })).toHaveCount(2);
+      swiped = true;
+    }
     await app.answer(step);
     [previous, step] = [step, await app.step()];
     await expect(app.id('prompt')).toBeFocused();
     await expect(app.id('prompt')).toHaveAccessibleName(
       new RegExp(`^Right! It was: ${app.nameOf(previous.iso2)}`),
     );
-    step = await app.nextQuestion();
   }
 
   const total = step.options.length;
