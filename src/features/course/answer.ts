@@ -39,8 +39,8 @@ function answerFirstSight(
   context: Context,
 ): InSession {
   const { progress } = state;
-  const known = valuesForKnown(progress, flagsPassed(state));
-  const started = newCard(iso2, correct ? known : valuesForTaught(progress), context);
+  const values = correct ? valuesForKnown(flagsPassed(state)) : valuesForTaught(progress);
+  const started = newCard(iso2, values, context);
   const knowledge = learnFromFirstSight(progress.knowledge, countryOf(iso2), correct, guess);
   const card = afterFirstSight(started, correct, context, rulesOf(state));
   return withStarted(withProgress(state, { knowledge }), card, context);

@@ -9,23 +9,27 @@ import type { CourseTime } from './state';
 
 // How fast the learner forgets, and the starting values that follow from it.
 
-const MIN_HOLD = -4;
-const MAX_HOLD = 2;
+const MIN_HOLD = -4.5;
+const MAX_HOLD = 3;
 /**
  * Cautious, because a card keeps its starting values for life: too short a first gap costs a few questions,
  * while too long a one makes every review of that card late.
  */
 const FIRST_HOLD = -2.5;
-const FALLS_SHORT_BELOW = -1;
+const FALLS_SHORT_BELOW = -2;
 /** The estimate takes half-size steps after this many reviews, and never smaller ones than `MIN_STEP`. */
 const SETTLING_REVIEWS = 20;
 const MIN_STEP = 0.1;
-/** Most flags are recalled a minute after they were shown; a learner who always does holds them well. */
-const RECALL_JUST_SEEN = 0.92;
+/** Nearly every flag is recalled a minute after it was shown, so a miss then says much and a pass little. */
+const RECALL_JUST_SEEN = 0.98;
 const JUST_SEEN_MS = 30 * MINUTE_MS;
 /** A review later than this says more about the absence than about the learner's memory. */
 const TOO_LATE_MS = 7 * DAY_MS;
-const EARLY_TILES = 3;
+/** A flag due within hours waits for the next day's lesson, so its recall falls this far under the target. */
+const OVERNIGHT_LOSS = 0.1;
+/** From any lower, a flag that is never missed would take more reviews than one that a lapse lifts to 0.2. */
+const MIN_STABILITY = 0.03;
+const EARLY_TILES = 2;
 
 export function firstMemory(recalledInScan = true): Memory {
   return { hold: FIRST_HOLD - (recalledInScan ? 0 : 1), reviews: 0 };
@@ -54,25 +58,23 @@ export function learnFromRecall(
   if (time.at - card.scheduledAt < JUST_SEEN_MS)
     return { ...memory, hold: holdAfter(memory, result, RECALL_JUST_SEEN) };
   if (!isDue(card, time) || time.at - card.dueAt > TOO_LATE_MS) return memory;
-  return { hold: holdAfter(memory, result, target), reviews: memory.reviews + 1 };
+  const expected = card.stability < 1 ? target - OVERNIGHT_LOSS : target;
+  return { hold: holdAfter(memory, result, expected), reviews: memory.reviews + 1 };
 }
 
-function valuesAt(hold: number): StartingValues {
-  return { stability: 0.5 * Math.exp(hold), difficulty: clamp(3 - 2 * hold, 1, 5), level: 'swipe' };
-}
-
-/** With no answer at all to go by: stability 0.5, difficulty 3, swipe. */
-export function valuesForTaught({ memory, tallies }: Progress): StartingValues {
-  return valuesAt(tallies.answers === 0 ? 0 : memory.hold);
+export function valuesForTaught({ memory: { hold }, tallies }: Progress): StartingValues {
+  if (tallies.answers === 0) return { stability: 0.5, difficulty: 3, level: 'swipe' };
+  // Gaps lengthen at half the rate that they shorten: a long gap takes as long to prove itself wrong.
+  const stability = Math.max(MIN_STABILITY, 0.5 * Math.exp(Math.min(hold, hold / 2)));
+  return { stability, difficulty: clamp(1 - 2 * hold, 1, 5), level: 'swipe' };
 }
 
 /**
  * For a flag answered right among six before it was taught. The first few get the shortest gap
  * from which one review reaches mastery (7.6 × 2.8 ≥ 21), so that a tile lights within ten days.
  */
-export function valuesForKnown({ memory }: Progress, passedBefore: number): StartingValues {
-  if (passedBefore < EARLY_TILES) return { stability: 7.6, difficulty: 1, level: 'choice6' };
-  return { stability: 20, difficulty: valuesAt(memory.hold).difficulty, level: 'choice6' };
+export function valuesForKnown(passedBefore: number): StartingValues {
+  return { stability: passedBefore < EARLY_TILES ? 7.6 : 20, difficulty: 1, level: 'choice6' };
 }
 
 /** A learner who falls short gets wrong options that look less alike, down to half the similarity. */

@@ -2,13 +2,15 @@ import { BY_FAMILIARITY, NEAR_IDENTICAL_PAIRS } from '@/countries/catalog';
 import type { Country, Iso2 } from '@/countries/types';
 import type { Day } from '@/features/time/calendar';
 
-import { chanceKnown, hopefulChanceKnown, isUntested } from './knowledge';
+import { chanceKnown, chanceRight, hopefulChanceKnown, isUntested } from './knowledge';
+import { fallsShort } from './memory';
+import { maxBy } from './numbers';
 import type { CourseState } from './state';
 
-/** From this chance on, a flag has little to teach the learner. */
-const LIKELY_KNOWN = 0.6;
-/** So many such flags come in their turn, to fill the map. The rest wait for a free place. */
-const KNOWN_IN_TURN = 40;
+/** So many flags that the learner knows come in their turn, to fill the map. The rest wait for a free place. */
+const KNOWN_IN_TURN = 45;
+/** A learner who falls short has few places to spare. */
+const KNOWN_IN_TURN_IF_SHORT = 10;
 
 /** Unmet flags, most familiar first, but for those near-identical to one first seen today. */
 export function flagsToMeet({ cards }: CourseState, day: Day): Country[] {
@@ -28,21 +30,27 @@ export function flagsPassed({ cards }: CourseState): number {
   return Object.values(cards).filter(({ knownBefore }) => knownBefore).length;
 }
 
-/** Given the benefit of the doubt, the learner probably knows it. */
+/** Given the benefit of the doubt, the learner would probably get it right among six. */
 function isWorthAsking({ progress }: CourseState, country: Country): boolean {
-  return (
-    hopefulChanceKnown(progress.knowledge, country) >= 0.5 && !progress.shownInScan.includes(country.iso2)
-  );
+  const chance = chanceRight(hopefulChanceKnown(progress.knowledge, country), 1 / 6);
+  return chance >= 0.5 && !progress.shownInScan.includes(country.iso2);
+}
+
+/** The most familiar flag that the learner probably doesn't know, or else the most doubtful. */
+function withMostToTeach({ progress }: CourseState, flags: Country[]): Country | undefined {
+  const doubt = (country: Country): number =>
+    progress.shownInScan.includes(country.iso2) ? 1 : 1 - chanceKnown(progress.knowledge, country);
+  return flags.find((country) => doubt(country) > 0.5) ?? maxBy(flags, doubt);
 }
 
 /** The flag for a place that is meant for a new one, and whether to ask it in place of teaching it. */
 export function nextNewFlag(state: CourseState, day: Day): { iso2: Iso2; ask: boolean } | undefined {
-  const { knowledge, shownInScan } = state.progress;
   const flags = candidates(state, day);
-  const mayBeUnknown = (country: Country): boolean =>
-    chanceKnown(knowledge, country) < LIKELY_KNOWN || shownInScan.includes(country.iso2);
-  const flag = (flagsPassed(state) < KNOWN_IN_TURN ? undefined : flags.find(mayBeUnknown)) ?? flags[0];
-  return flag && { iso2: flag.iso2, ask: !isUntested(knowledge) && isWorthAsking(state, flag) };
+  const inTurn = fallsShort(state.progress.memory) ? KNOWN_IN_TURN_IF_SHORT : KNOWN_IN_TURN;
+  const flag = flagsPassed(state) < inTurn ? flags[0] : withMostToTeach(state, flags);
+  return (
+    flag && { iso2: flag.iso2, ask: !isUntested(state.progress.knowledge) && isWorthAsking(state, flag) }
+  );
 }
 
 /** The flag for a free place. */

@@ -12,13 +12,13 @@ import type { Context, CourseTime, InSession, Session } from './state';
 const RECENT_MISS_MS = 3 * DAY_MS;
 /** A flag from so few screens ago is still in mind. */
 const FRESH_SCREENS = 3;
-/** Second looks end at these streaks: one look after a pass; after a lapse, its retry and three looks. */
+/** Second looks end at these streaks: one look after a pass; after a lapse, its retry and five looks. */
 const STREAK_AFTER_PASS = 2;
-const STREAK_AFTER_LAPSE = 4;
+const STREAK_AFTER_LAPSE = 6;
 /** A pass on a flag this likely to be known needs no second look. */
 const BEYOND_DOUBT = 0.9;
-/** A look any closer to a review would only give its answer away. */
-const WELL_BEFORE_MS = 2 * DAY_MS;
+/** A look on the eve of a review would only give its answer away. */
+const WELL_BEFORE_MS = 1.5 * DAY_MS;
 
 function need(card: CardState, at: number): number {
   if (lacksOnlyStreak(card)) return 4;

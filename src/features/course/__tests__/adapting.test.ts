@@ -1,7 +1,11 @@
+import { countryOf } from '@/countries/catalog';
 import { MINUTE_MS } from '@/features/time/calendar';
 
+import { chanceKnown, firstKnowledge } from '../knowledge';
 import { valuesForTaught } from '../memory';
+import { nextFlagToAsk, nextNewFlag } from '../newFlags';
 import { DEFAULT_PARAMS } from '../records';
+import { withProgress } from '../state';
 import { card, FLAGS, knowing, questionsOf, rightReply, Student, wrongReply } from './student';
 
 const count = (screens, kind) => screens.filter((screen) => screen.kind === kind).length;
@@ -93,6 +97,21 @@ describe('teach or ask', () => {
       expect(Object.keys(student.state.cards).length).toBeGreaterThan(70);
     },
   );
+
+  test('once the map is started, new places go to flags with something to teach, and free ones to known flags', () => {
+    const next = (skill, hold, passed) => {
+      const cards = FLAGS.slice(0, passed).map((iso2) => card(iso2, { knownBefore: true }));
+      const knowledge = { ...firstKnowledge(), skill: { mean: skill, variance: 0 } };
+      const state = withProgress(new Student({ cards }).state, { knowledge, memory: { hold, reviews: 50 } });
+      const { iso2 } = nextNewFlag(state, 0);
+      expect(nextFlagToAsk(state, 0)).toBe(FLAGS[passed]);
+      return { iso2, chance: chanceKnown(knowledge, countryOf(iso2)) };
+    };
+    expect(next(1, 0, 20).iso2).toBe(FLAGS[20]);
+    expect(next(1, -4, 20).chance).toBeCloseTo(0.5, 1);
+    expect(next(1, 0, 50).chance).toBeCloseTo(0.5, 1);
+    expect(next(5, 0, 50).iso2).toBe(FLAGS.at(-1));
+  });
 
   test('a child who knows no flags is rarely asked one that was never shown', () => {
     const student = new Student();
