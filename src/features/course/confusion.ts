@@ -3,8 +3,9 @@ import type { Iso2 } from '@/countries/types';
 import type { Day } from '@/features/time/calendar';
 
 import { maxBy } from './numbers';
-import type { ConfusionCount } from './records';
 import type { CourseState } from './state';
+
+const PAIRS_PER_LESSON = 2;
 
 type Confusions = CourseState['confusions'];
 
@@ -33,8 +34,8 @@ export function lowerConfusion(confusions: Confusions, pairKey: string, day: Day
   return { ...confusions, [pairKey]: { pairKey, count: pair.count - 1, loweredDay: day } };
 }
 
-/** Highest count first; among equals, the pair with the latest miss. */
-export function confusedPairs({ confusions, cards }: CourseState): ConfusionCount[] {
+/** The pairs that a lesson sets side by side: highest count first; among equals, the one with the latest miss. */
+export function pairsToDrill({ confusions, cards }: CourseState): string[] {
   const lastMiss = ({ pairKey }: ConfusionCount): number =>
     Math.max(...flagsOfPair(pairKey).map((iso2) => cards[iso2]?.missedAt.at(-1) ?? 0));
   return Object.values(confusions)
@@ -44,7 +45,8 @@ export function confusedPairs({ confusions, cards }: CourseState): ConfusionCoun
       (a, b) =>
         b.pair.count - a.pair.count || b.missed - a.missed || (a.pair.pairKey < b.pair.pairKey ? -1 : 1),
     )
-    .map(({ pair }) => pair);
+    .slice(0, PAIRS_PER_LESSON)
+    .map(({ pair }) => pair.pairKey);
 }
 
 export function nearestLookAlike(iso2: Iso2): Iso2 {

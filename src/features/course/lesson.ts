@@ -1,9 +1,8 @@
-import { confusedPairs } from './confusion';
+import { pairsToDrill } from './confusion';
 import { todayOf, withToday } from './day';
 import { dayPlan } from './plan';
 import { emptySession, type Context, type CourseState, type InSession } from './state';
 
-const PAIRS_PER_LESSON = 2;
 const LEARN_MORE = 5;
 /** With fewer flags in play, a lesson asks each once. */
 const FLAGS_FOR_FULL_LESSON = 3;
@@ -16,8 +15,5 @@ export function openLesson(state: CourseState, context: Context): InSession {
   const inPlay = Object.keys(state.cards).length + dayPlan(state, context).newLeft;
   if (inPlay === 0) return openLesson(allowMoreFlags(state, context), context);
   const length = inPlay < FLAGS_FOR_FULL_LESSON ? inPlay : state.params.lessonLength;
-  const pairs = confusedPairs(state)
-    .slice(0, PAIRS_PER_LESSON)
-    .map(({ pairKey }) => pairKey);
-  return { ...state, session: { ...emptySession('lesson', length), pairs } };
+  return { ...state, session: { ...emptySession('lesson', length), pairs: pairsToDrill(state) } };
 }

@@ -2,6 +2,7 @@ import { COUNTRIES } from '@/countries/catalog';
 import { localDay, type Moment } from '@/features/time/calendar';
 
 import { isDue } from './card';
+import { pairsToDrill } from './confusion';
 import { courseTime, todayOf } from './day';
 import { flagsToMeet } from './newFlags';
 import type { CardState } from './records';
@@ -11,6 +12,8 @@ export { masteryProgress } from './card';
 export { currentStreak } from './streak';
 
 const FORECAST_DAYS = 7;
+/** Even the shortest lesson gets through this much of the plan, since its last miss has no room for a retry. */
+const FEWEST_PLACES = 2;
 
 export interface Workload {
   /** Reviews due today, within the cap. */
@@ -47,6 +50,14 @@ export function daysUntilDue(card: CardState, now: Moment): number {
   return Math.max(0, localDay({ at: card.dueAt, utcOffset: now.utcOffset }) - localDay(now));
 }
 
+/** Confused pairs and retries take places too: most of a short lesson, for a learner who misses often. */
+function lessonsFor(state: CourseState, questions: number): number {
+  const { recentResults } = state.progress;
+  const missShare = recentResults.filter((correct) => !correct).length / Math.max(1, recentResults.length);
+  const places = Math.round(state.params.lessonLength * (1 - missShare)) - pairsToDrill(state).length;
+  return Math.ceil(questions / Math.max(FEWEST_PLACES, places));
+}
+
 export function dayPlan(state: CourseState, now: Moment): DayPlan {
   const time = courseTime(state, now);
   const cards = Object.values(state.cards);
@@ -59,7 +70,7 @@ export function dayPlan(state: CourseState, now: Moment): DayPlan {
   const questions = load.due + load.newLeft;
   return {
     ...load,
-    lessons: Math.ceil(questions / state.params.lessonLength),
+    lessons: lessonsFor(state, questions),
     done: questions === 0,
     nextReturn: count > 0 ? { inDays, count } : null,
     daysAway: Math.max(0, time.day - (state.progress.run?.lastActiveDate ?? time.day)),

@@ -179,6 +179,24 @@ test('150 flags and 30 days away: Home shows the cap, new flags pause, the backl
   expect(FLAGS.slice(0, 150).every((iso2) => student.state.cards[iso2].stability >= 5)).toBe(true);
 });
 
+test.each([
+  [5, 0.6],
+  [15, 0.7],
+  [15, 1],
+])('the plan knows about how many lessons of %i it takes, at an accuracy of %d', (lessonLength, accuracy) => {
+  const student = new Student({
+    cards: FLAGS.slice(0, 120).map((iso2) => card(iso2)),
+    params: { lessonLength, newPerDay: 0, reviewCap: 120 },
+  });
+  const play = () =>
+    student.play((step) => (student.random() < accuracy ? rightReply(step) : wrongReply(step)));
+  while (student.state.progress.recentResults.length < 50) play();
+  const promised = student.plan.lessons;
+  let taken = 0;
+  for (; !student.plan.done; taken++) play();
+  expect(Math.abs(taken / promised - 1)).toBeLessThan(0.3);
+});
+
 test('the plan says when the next flags return, and when all are mastered', () => {
   const inDays = (days) => ({ stage: 'mastered', dueAt: NOON + days * DAY_MS });
   const student = new Student({ cards: FLAGS.map((iso2, rank) => card(iso2, inDays(rank < 4 ? 3 : 40))) });
