@@ -8,6 +8,7 @@ import { Flag } from '@/components/flag/Flag';
 import { useCountryName } from '@/components/text/useCountryName';
 import type { SessionView, Step } from '@/features/course/session';
 import { send } from '@/state/course';
+import { motion } from '@/theme/tokens';
 
 import { MissStep } from './MissStep';
 import { OpenStep } from './OpenStep';
@@ -58,11 +59,11 @@ export function StudySession({ session, step, bar, position }: StudySessionProps
     return () => clearTimeout(timer);
   }, [flashing, step]);
 
-  // A frame later, so that the feedback is painted first.
+  // After the feedback's motion, which decoding would hold up.
   useEffect(() => {
     if (!upcoming) return;
-    const frame = requestAnimationFrame(() => setPreloaded(upcoming));
-    return () => cancelAnimationFrame(frame);
+    const timer = setTimeout(() => setPreloaded(upcoming), motion.fadeMs);
+    return () => clearTimeout(timer);
   }, [upcoming]);
 
   // The flash is too short to speak in, so the next question's heading opens with its result.
