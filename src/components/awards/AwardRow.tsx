@@ -3,11 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FlagRow } from '@/components/flag/FlagRow';
+import type { IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
+import type { Achievement } from '@/features/awards/achievements';
 import type { Award } from '@/features/course/records';
 
 import { useStyles } from './awards.styles';
 import { Badge } from './Badge';
+
+const ICONS: Record<string, IconName> = {
+  firstLesson: 'footsteps',
+  perfectLesson: 'sparkles',
+  learned25: 'flag',
+  learned100: 'airplane',
+  learnedAll: 'earth',
+  firstMastered: 'sunny',
+  mastered50: 'ribbon',
+  masteredAll: 'trophy',
+  everyContinent: 'compass',
+  streak7: 'flame',
+  streak30: 'calendar',
+  pairMended: 'eye',
+  nemesisBeaten: 'shield-checkmark',
+} satisfies Record<Achievement, IconName>;
 
 interface AwardRowProps {
   award: Omit<Award, 'earnedAt'>;
@@ -30,7 +48,7 @@ export function AwardRow({ award: { id, tier, continent, iso2 }, locked }: Award
   const reason = continent ? t(`continents.${continent}`) : t(`awards.achievements.${id}.description`);
   return (
     <View accessible style={styles.row}>
-      <Badge icon={tier ? 'medal' : 'trophy'} colour={tier ?? 'mint'} locked={locked} />
+      <Badge icon={ICONS[id] ?? 'medal'} colour={tier ?? 'mint'} locked={locked} />
       <View style={styles.words}>
         <Text variant="row">{title}</Text>
         <Text variant="caption">{locked ? t('awards.notYet', { reason }) : reason}</Text>
