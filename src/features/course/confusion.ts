@@ -3,6 +3,7 @@ import type { Iso2 } from '@/countries/types';
 import type { Day } from '@/features/time/calendar';
 
 import { maxBy } from './numbers';
+import type { ConfusionCount } from './records';
 import type { CourseState } from './state';
 
 const PAIRS_PER_LESSON = 2;
