@@ -107,7 +107,8 @@ test('the next question’s pictures are loaded while the answer still flashes',
     await app.leaving(async () => {
       await app.stopClock();
       await app.reply(step, true);
-      await page.clock.runFor(100);
+      // Half of the flash.
+      await page.clock.runFor(350);
       await expect(page.getByTestId('preload').locator('img').first()).toHaveJSProperty('complete', true);
       preloaded = await page
         .getByTestId('preload')
