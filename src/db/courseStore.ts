@@ -5,15 +5,16 @@ import type { Database } from './database';
 import { appendAnswers } from './repositories/answers';
 import { readAwards, saveAwards } from './repositories/awards';
 import { readCards, saveCards } from './repositories/cards';
-import { readConfusions, saveConfusions } from './repositories/confusions';
+import { deleteConfusions, readConfusions, saveConfusions } from './repositories/confusions';
 import { readDocuments, saveDocuments } from './repositories/documents';
 
 /** Call it inside a transaction. */
 export async function saveCourseRecords(db: Database, records: CourseRecords): Promise<void> {
-  const { answers, cards, confusions, awards, ...documents } = records;
+  const { answers, cards, confusions, mendedPairs, awards, ...documents } = records;
   await appendAnswers(db, answers);
   await saveCards(db, cards);
   await saveConfusions(db, confusions);
+  if (mendedPairs) await deleteConfusions(db, mendedPairs);
   await saveAwards(db, awards);
   await saveDocuments(db, documents);
 }

@@ -13,6 +13,12 @@ export function saveConfusions(db: Database, confusions: ConfusionCount[]): Prom
   return upsert(db, 'confusions', rows);
 }
 
+export async function deleteConfusions(db: Database, pairKeys: string[]): Promise<void> {
+  await db.runAsync('DELETE FROM confusions WHERE pairKey IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(pairKeys),
+  ]);
+}
+
 export async function readConfusions(db: Database): Promise<ConfusionCount[]> {
   const rows = await db.getAllAsync<{ counters: string }>('SELECT * FROM confusions ORDER BY pairKey', []);
   return rows.map((row) => v.parse(ConfusionSchema, { ...row, ...JSON.parse(row.counters) }));

@@ -12,6 +12,7 @@ function changedValues<T>(before: Record<string, T>, after: Record<string, T>): 
 
 /** Rules never edit in place, so whatever is a new object is what must be stored. */
 export function changedRecords(before: CourseState, after: CourseState, log?: AnswerLog): CourseRecords {
+  const mendedPairs = Object.keys(before.confusions).filter((pairKey) => !(pairKey in after.confusions));
   return {
     cards: changedValues(before.cards, after.cards),
     answers: log ? [log] : [],
@@ -20,6 +21,7 @@ export function changedRecords(before: CourseState, after: CourseState, log?: An
       before.awards === after.awards
         ? []
         : after.awards.filter((award, index) => award !== before.awards[index]),
+    ...(mendedPairs.length > 0 && { mendedPairs }),
     ...(after.params !== before.params && { params: after.params }),
     ...(after.profile !== before.profile && after.profile && { profile: after.profile }),
     ...(after.progress !== before.progress && { progress: after.progress }),

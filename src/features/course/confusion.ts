@@ -35,6 +35,11 @@ export function lowerConfusion(confusions: Confusions, pairKey: string, day: Day
   return { ...confusions, [pairKey]: { pairKey, count: pair.count - 1, loweredDay: day } };
 }
 
+/** A pair at zero only says that it was lowered today. Kept any longer, such pairs would pile up for years. */
+export function withoutMended(confusions: Confusions): Confusions {
+  return Object.fromEntries(Object.entries(confusions).filter(([, { count }]) => count > 0));
+}
+
 /** The pairs that a lesson sets side by side: highest count first; among equals, the one with the latest miss. */
 export function pairsToDrill({ confusions, cards }: CourseState): string[] {
   const lastMiss = ({ pairKey }: ConfusionCount): number =>

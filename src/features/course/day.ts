@@ -1,5 +1,6 @@
 import { DAY_MS, localDay, type Moment } from '@/features/time/calendar';
 
+import { withoutMended } from './confusion';
 import type { CardState, Today } from './records';
 import { withProgress, type CourseState, type CourseTime } from './state';
 
@@ -53,5 +54,6 @@ export function mendClock(state: CourseState, time: CourseTime): CourseState {
 export function rollDay(state: CourseState, now: Moment): CourseState {
   const today = todayOf(state, now);
   if (today === state.progress.today) return state;
-  return mendClock(withProgress(state, { today }), { ...now, day: today.day });
+  const confusions = withoutMended(state.confusions);
+  return mendClock(withProgress({ ...state, confusions }, { today }), { ...now, day: today.day });
 }

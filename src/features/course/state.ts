@@ -51,6 +51,8 @@ export interface CourseRecords {
   cards: CardState[];
   answers: AnswerLog[];
   confusions: ConfusionCount[];
+  /** Keys of the confusions to delete. */
+  mendedPairs?: string[];
   awards: Award[];
   params?: CourseParams;
   profile?: ProfileScores;

@@ -146,10 +146,27 @@ test('every pair of countries fits in one import', async () => {
   const confusions = codes.flatMap((one) =>
     codes
       .filter((other) => one < other)
-      .map((other) => ({ ...backup.confusions[0], pairKey: `${one}-${other}` })),
+      .map((other) => ({ pairKey: `${one}-${other}`, count: 1, loweredDay: null })),
   );
   expect(await importText(JSON.stringify({ ...backup, confusions }))).toBeUndefined();
   expect(Object.keys((await storedCourse()).confusions)).toHaveLength((195 * 194) / 2);
+});
+
+test('a mended pair is stored until its day ends, and a confused one stays', async () => {
+  await restart();
+  const backup = JSON.parse(backupAfter(10));
+  const loweredDay = backup.progress.today.day;
+  const confusions = [
+    { pairKey: 'HU-IT', count: 0, loweredDay },
+    { pairKey: 'RO-TD', count: 1, loweredDay },
+  ];
+  await importText(JSON.stringify({ ...backup, confusions }));
+  await restart();
+  expect(JSON.parse(await exportText()).confusions).toEqual(confusions);
+  device.at += DAY_MS;
+  await restart();
+  expect(JSON.parse(await exportText()).confusions).toEqual([confusions[1]]);
+  expect(await storedCourse()).toEqual(store.get(courseAtom));
 });
 
 test('backups and the database share a format number', () => {

@@ -27,6 +27,7 @@ function store(stored, records) {
   for (const each of records.answers) v.parse(AnswerSchema, each);
   for (const each of records.cards) stored.cards[each.iso2] = v.parse(CardSchema, each);
   for (const each of records.confusions) stored.confusions[each.pairKey] = v.parse(ConfusionSchema, each);
+  for (const pairKey of records.mendedPairs ?? []) delete stored.confusions[pairKey];
   for (const each of records.awards) {
     const index = stored.awards.findIndex(({ id }) => id === each.id);
     stored.awards[index < 0 ? stored.awards.length : index] = v.parse(AwardSchema, each);
