@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button/Button';
 import { Card } from '@/components/card/Card';
 import { TabScreen } from '@/components/layout/TabScreen';
+import { useJustMounted } from '@/components/layout/useJustMounted';
 import { CountryList, type CountryListRef } from '@/components/list/CountryList';
 import { Text } from '@/components/text/Text';
 import { TextField } from '@/components/text/TextField';
@@ -17,8 +18,9 @@ import { size } from '@/theme/tokens';
 import { AtlasFilters } from './AtlasFilters';
 import { AtlasRow } from './AtlasRow';
 
-/** Two screens of rows keep a fling from meeting blank ones, but a search would redraw them all for each key. */
-const DRAW_AHEAD = { browsing: 1000, searching: 100 };
+/** Two screens of rows keep a fling from meeting blank ones, but would hold up the first flags, and each key of a search. */
+const DRAW_AHEAD = { far: 1000, near: 100 };
+const FIRST_FLAGS_MS = 250;
 
 const renderRow = ({ item }: { item: Country }) => <AtlasRow country={item} />;
 
@@ -27,6 +29,7 @@ export function AtlasScreen(): ReactNode {
   const list = useRef<CountryListRef>(null);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
+  const justOpened = useJustMounted(FIRST_FLAGS_MS);
   const named = searchCountries(query, useAtomValue(languageAtom));
   const countries = filterCountries(named, filter);
 
@@ -63,7 +66,7 @@ export function AtlasScreen(): ReactNode {
         ref={list}
         data={countries}
         renderItem={renderRow}
-        drawDistance={query ? DRAW_AHEAD.searching : DRAW_AHEAD.browsing}
+        drawDistance={query || justOpened ? DRAW_AHEAD.near : DRAW_AHEAD.far}
         ListHeaderComponent={<AtlasFilters filter={filter} found={countries.length} onChange={setFilter} />}
         ListEmptyComponent={nothingFound}
         testID="atlas-list"
