@@ -101,3 +101,14 @@ test('after 30 days away with 150 flags started, Home shows the cap and new flag
   await expect(app.id('plan-open')).toContainText('Welcome back!');
   await expect(app.id('plan-open')).toContainText('New flags wait');
 });
+
+for (const [gap, words] of [
+  [DAY_MS / 24, 'Done for now!1 flag comes back today.'],
+  [DAY_MS, 'Done for today!1 flag comes back tomorrow.'],
+]) {
+  test(`Home’s words fit a next review in ${(24 * gap) / DAY_MS} h`, async ({ app }) => {
+    const card = dueCard('IT', { scheduledAt: START.getTime(), dueAt: START.getTime() + gap });
+    await restore(app, courseWith([card], { params: { newPerDay: 0 } }));
+    await expect(app.id('plan-done')).toContainText(words);
+  });
+}

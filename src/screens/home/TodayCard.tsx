@@ -28,8 +28,9 @@ function wordsFor(plan: DayPlan, met: number, t: TFunction): { title: string; me
   }
   if (met === 0) return { title: t('home.today'), message: t('home.noNewPlanned') };
   const next = plan.nextReturn;
+  const done = next?.inDays === 0 ? 'home.doneForNow' : 'home.done';
   return {
-    title: t(plan.allMastered ? 'home.allMastered' : 'home.done'),
+    title: t(plan.allMastered ? 'home.allMastered' : done),
     message: next ? t('home.nextReturn', { count: next.count, when: daysAhead(next.inDays, t) }) : '',
   };
 }
