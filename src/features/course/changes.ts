@@ -10,9 +10,13 @@ function changedValues<T>(before: Record<string, T>, after: Record<string, T>): 
   return changed;
 }
 
+function removedKeys(before: object, after: object): string[] {
+  return before === after ? [] : Object.keys(before).filter((key) => !(key in after));
+}
+
 /** Rules never edit in place, so whatever is a new object is what must be stored. */
 export function changedRecords(before: CourseState, after: CourseState, log?: AnswerLog): CourseRecords {
-  const mendedPairs = Object.keys(before.confusions).filter((pairKey) => !(pairKey in after.confusions));
+  const mendedPairs = removedKeys(before.confusions, after.confusions);
   return {
     cards: changedValues(before.cards, after.cards),
     answers: log ? [log] : [],

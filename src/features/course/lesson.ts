@@ -1,6 +1,7 @@
+import { isDue } from './card';
 import { pairsToDrill } from './confusion';
 import { todayOf, withToday } from './day';
-import { dayPlan } from './plan';
+import { workload } from './plan';
 import { emptySession, type Context, type CourseState, type InSession } from './state';
 
 const LEARN_MORE = 5;
@@ -12,7 +13,9 @@ export function allowMoreFlags(state: CourseState, context: Context): CourseStat
 }
 
 export function openLesson(state: CourseState, context: Context): InSession {
-  const inPlay = Object.keys(state.cards).length + dayPlan(state, context).newLeft;
+  const cards = Object.values(state.cards);
+  const due = cards.filter((card) => isDue(card, context));
+  const inPlay = cards.length + workload(state, context, due.length).newLeft;
   if (inPlay === 0) return openLesson(allowMoreFlags(state, context), context);
   const length = inPlay < FLAGS_FOR_FULL_LESSON ? inPlay : state.params.lessonLength;
   return { ...state, session: { ...emptySession('lesson', length), pairs: pairsToDrill(state) } };

@@ -81,10 +81,11 @@ export function dayPlan(state: CourseState, now: Moment): DayPlan {
 /** Reviews on each of the next seven days, tomorrow first. What the cap holds back moves to the day after. */
 export function forecast(state: CourseState, now: Moment): number[] {
   const time = courseTime(state, now);
-  const { due, overdue } = dayPlan(state, now);
-  const returns = Object.values(state.cards)
+  const cards = Object.values(state.cards);
+  const returns = cards
     .filter((card) => !isDue(card, time))
     .map((card) => Math.max(1, daysUntilDue(card, now)));
+  const { due, overdue } = workload(state, now, cards.length - returns.length);
   let heldOver = overdue - due;
   return Array.from({ length: FORECAST_DAYS }, (_, index) => {
     const waiting = heldOver + returns.filter((days) => days === index + 1).length;
