@@ -19,6 +19,7 @@ export const courseAtom = atom<CourseState>(emptyCourse());
 export const sessionAtom = atom<SessionView | null>(null);
 
 export const cardsAtom = atom((get) => get(courseAtom).cards);
+export const flagsMetAtom = atom((get) => Object.keys(get(cardsAtom)).length);
 export const onboardedAtom = atom((get) => get(courseAtom).progress.onboarded);
 export const planAtom = atom((get) => dayPlan(get(courseAtom), get(nowAtom)));
 export const streakAtom = atom((get) => currentStreak(get(courseAtom), get(nowAtom)));

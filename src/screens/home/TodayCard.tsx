@@ -13,7 +13,7 @@ import { Text } from '@/components/text/Text';
 import { COUNTRIES } from '@/countries/catalog';
 import type { DayPlan } from '@/features/course/plan';
 import { daysAhead } from '@/i18n/days';
-import { cardsAtom, planAtom } from '@/state/course';
+import { flagsMetAtom, planAtom } from '@/state/course';
 import { space } from '@/theme/tokens';
 
 import { useStyles } from './HomeScreen.styles';
@@ -40,7 +40,7 @@ export function TodayCard(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const plan = useAtomValue(planAtom);
-  const met = Object.keys(useAtomValue(cardsAtom)).length;
+  const met = useAtomValue(flagsMetAtom);
   const { title, message } = wordsFor(plan, met, t);
   const startLesson = (): void => navigation.navigate('Lesson', { start: 'startLesson' });
   return (

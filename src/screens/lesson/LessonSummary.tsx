@@ -20,7 +20,7 @@ import { daysUntilDue } from '@/features/course/plan';
 import type { Adjustment, Summary } from '@/features/course/session';
 import { daysAhead } from '@/i18n/days';
 import { nowAtom } from '@/state/clock';
-import { cardsAtom, courseAtom, planAtom, send } from '@/state/course';
+import { courseAtom, flagsMetAtom, planAtom, send } from '@/state/course';
 import { space } from '@/theme/tokens';
 
 const GREAT_FROM = 0.8;
@@ -31,7 +31,7 @@ function adjustmentKey({ param, from, to }: Adjustment): string {
 
 function Adjustments({ summary: { adjustments, offeredLength } }: { summary: Summary }): ReactNode {
   const { t } = useTranslation();
-  const allMet = Object.keys(useAtomValue(cardsAtom)).length === COUNTRIES.length;
+  const allMet = useAtomValue(flagsMetAtom) === COUNTRIES.length;
   // With no new flag left, more of them a day is no news.
   const news = adjustments.filter(({ param }) => !allMet || param !== 'newPerDay');
   if (news.length === 0 && offeredLength === null) return null;
