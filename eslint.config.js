@@ -3,14 +3,7 @@ const expo = require('eslint-config-expo/flat');
 const i18next = require('eslint-plugin-i18next');
 
 const tests = ['**/__tests__/**', '**/*.test.*'];
-const layers = (...names) => names.flatMap((name) => [`@/${name}`, `@/${name}/*`]);
-const forbidImports = (files, group, message, ignores = []) => ({
-  files,
-  ignores: [...tests, ...ignores],
-  rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
-});
-const rules = ['src/features/**', 'src/countries/**'];
-const views = ['screens', 'components', 'navigation'];
+const rules = ['src/features/**', 'src/countries/**', 'src/lib/**'];
 
 module.exports = defineConfig([
   { ignores: ['dist', '.build', '.tools', '.expo', 'android', 'ios', 'test-results'] },
@@ -39,15 +32,21 @@ module.exports = defineConfig([
       ],
     },
   },
-  forbidImports(
-    rules,
-    ['react', 'react-*', 'expo*', 'jotai', ...layers(...views, 'state', 'db', 'services', 'theme', 'i18n')],
-    'Rules are plain TypeScript: no React, storage or phone.',
-  ),
   {
     files: rules,
     ignores: tests,
     rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['react', 'react-*', 'expo*', 'jotai'],
+              message: 'Rules are plain TypeScript: no React, storage or phone.',
+            },
+          ],
+        },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Math', property: 'random', message: 'Take a random source as an argument.' },
@@ -62,11 +61,4 @@ module.exports = defineConfig([
       ],
     },
   },
-  forbidImports(
-    views.map((name) => `src/${name}/**`),
-    layers('db', 'services'),
-    'Only state/ calls storage and services.',
-  ),
-  forbidImports(['src/state/**'], layers(...views), 'State does not know the screens.'),
-  forbidImports(['src/db/**', 'src/services/**'], layers(...views, 'state'), 'Edges do not call back up.'),
 ]);

@@ -1,6 +1,6 @@
 import { countryOf } from '@/countries/catalog';
 import { countriesByName } from '@/countries/names';
-import { emptyCourse } from '@/features/course/state';
+import { emptyCourse } from '@/features/course';
 
 import { restore } from './support/restore';
 import { expect, test } from './support/test';

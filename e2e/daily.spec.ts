@@ -1,5 +1,5 @@
 import { dailyFlag } from '@/features/daily/schedule';
-import { DAY_MS, utcDay } from '@/features/time/calendar';
+import { DAY_MS, utcDay } from '@/lib/calendar';
 
 import { App } from './support/App';
 import { expect, test } from './support/test';

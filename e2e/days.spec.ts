@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { BY_FAMILIARITY } from '@/countries/catalog';
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
 
 import { START } from './support/App';
 import { courseWith, dueCard } from './support/courses';

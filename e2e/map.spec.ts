@@ -1,9 +1,8 @@
 import { COUNTRIES } from '@/countries/catalog';
 import { CONTINENTS } from '@/countries/types';
-import { newCard } from '@/features/course/card';
-import { DEFAULT_PARAMS, TIERS } from '@/features/course/records';
-import { emptyCourse } from '@/features/course/state';
-import { DAY_MS, utcDay } from '@/features/time/calendar';
+import { TIERS } from '@/features/awards/award';
+import { DEFAULT_PARAMS, emptyCourse, newCard } from '@/features/course';
+import { DAY_MS, utcDay } from '@/lib/calendar';
 
 import { START } from './support/App';
 import { restore } from './support/restore';

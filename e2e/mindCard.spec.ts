@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 
 import { SCORES } from '@/features/profile/profile';
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
 
-import { playHistory } from '../tools/bench/course/history';
+import { playHistory } from '../tools/testing/history';
 import { START } from './support/App';
 import { restore } from './support/restore';
 import { expect, test } from './support/test';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
 
-import { playHistory } from '../tools/bench/course/history';
+import { playHistory } from '../tools/testing/history';
 import { App, START } from './support/App';
 import { overwriteDatabase } from './support/overwriteDatabase';
 import { backupOf, pickBackup, restore } from './support/restore';

@@ -7,12 +7,13 @@ import {
   withStringsXml,
   type ConfigPlugin,
 } from 'expo/config-plugins';
+import type { ParseKeys } from 'i18next';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
-import { LANGUAGES, type Language } from '@/countries/types';
-import { MINUTE_MS } from '@/features/time/calendar';
+import { type Language, LANGUAGES } from '@/countries/types';
 import { WIDGET_MODES, WIDGET_NAME } from '@/features/widget/types';
 import { translatorFor } from '@/i18n/translator';
+import { MINUTE_MS } from '@/lib/calendar';
 
 import { withWidgetResources } from './withWidgetResources';
 
@@ -22,7 +23,7 @@ const english = translatorFor('en');
 const ANDROID_DESCRIPTION = `widget_${WIDGET_NAME.toLowerCase()}_description`;
 
 const IOS_TEXT_KEYS = ['name', 'description', 'mode', ...WIDGET_MODES.map((mode) => `modes.${mode}`)].map(
-  (key) => `widget.${key}`,
+  (key) => `widget.${key}` as ParseKeys,
 );
 
 /** What the system shows in its widget gallery and editor. iOS looks each text up by its English wording. */

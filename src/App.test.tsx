@@ -3,8 +3,9 @@ import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import { AccessibilityInfo } from 'react-native';
 
+import { sessionAtom } from '@/state/courseViews';
+
 import { App } from './App';
-import { sessionAtom } from './state/course';
 import { currentDatabase } from './state/storage';
 import { store } from './state/store';
 

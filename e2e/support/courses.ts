@@ -1,5 +1,5 @@
-import { emptyCourse } from '@/features/course/state';
-import { DAY_MS, utcDay } from '@/features/time/calendar';
+import { emptyCourse } from '@/features/course';
+import { DAY_MS, utcDay } from '@/lib/calendar';
 
 import { START } from './App';
 

@@ -1,7 +1,7 @@
 import { dailyFlag } from '@/features/daily/schedule';
-import { DAY_MS, utcDay } from '@/features/time/calendar';
+import { DAY_MS, utcDay } from '@/lib/calendar';
 
-import { playHistory } from '../../tools/bench/course/history';
+import { playHistory } from '../../tools/testing/history';
 import { START } from './App';
 import { courseWith, dueCard } from './courses';
 import { overwriteDatabase } from './overwriteDatabase';

@@ -1,12 +1,5 @@
-import {
-  areNearIdentical,
-  BY_FAMILIARITY,
-  COUNTRIES,
-  countryOf,
-  differOnlyInShade,
-  isIso2,
-  NEAR_IDENTICAL_PAIRS,
-} from './catalog';
+import { areNearIdentical, BY_FAMILIARITY, COUNTRIES, countryOf, differOnlyInShade, isIso2 } from './catalog';
+import { NEAR_IDENTICAL_PAIRS } from './twins';
 import { COLOURS, CONTINENTS, LANGUAGES } from './types';
 
 const codes = COUNTRIES.map(({ iso2 }) => iso2);

@@ -1,8 +1,6 @@
 import rows from './countries.json';
 import { NEAR_IDENTICAL_PAIRS, SHADE_ONLY_PAIRS } from './twins';
-import type { Country, Iso2 } from './types';
-
-export { NEAR_IDENTICAL_PAIRS };
+import type { Continent, Country, Iso2 } from './types';
 
 /** All 195, by code. */
 export const COUNTRIES = rows as Country[];
@@ -42,4 +40,10 @@ export function differOnlyInShade(a: Iso2, b: Iso2): boolean {
 
 export function areNearIdentical(a: Iso2, b: Iso2): boolean {
   return hasPair(NEAR_IDENTICAL_PAIRS, a, b);
+}
+
+const grouped: Partial<Record<Continent, Country[]>> = {};
+
+export function countriesIn(continent: Continent): Country[] {
+  return (grouped[continent] ??= COUNTRIES.filter((country) => country.continent === continent));
 }

@@ -1,4 +1,4 @@
-import { type CourseRecords, type CourseState, emptyCourse } from '@/features/course/state';
+import { type CourseRecords, type CourseState, emptyCourse } from '@/features/course';
 import type { Settings } from '@/features/settings/settings';
 
 import type { Database } from './database';

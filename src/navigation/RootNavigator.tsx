@@ -18,10 +18,10 @@ import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { ParentsScreen } from '@/screens/parents/ParentsScreen';
 import { reducedMotionAtom } from '@/state/appearance';
-import { onboardedAtom } from '@/state/course';
+import { onboardedAtom } from '@/state/courseViews';
 import { useTheme } from '@/theme/theme';
 
-import type { StackRoutes } from './routes';
+import type { StackRoutes } from '@/screens/routes';
 import { Tabs } from './Tabs';
 import { useDeepLinks } from './useDeepLinks';
 

@@ -8,10 +8,10 @@ import { Tappable } from '@/components/button/Tappable';
 import { Pill } from '@/components/stats/Pill';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
-import { planAtom } from '@/state/course';
+import { planAtom } from '@/state/courseViews';
 import { useTheme } from '@/theme/theme';
 
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '@/screens/routes';
 import { useStyles } from './TabBar.styles';
 
 const TABS = [

@@ -7,7 +7,7 @@ import { MapScreen } from '@/screens/map/MapScreen';
 import { MedalsScreen } from '@/screens/medals/MedalsScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 
-import type { TabRoutes } from './routes';
+import type { TabRoutes } from '@/screens/routes';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 import { UntilLanguageChanges } from './UntilLanguageChanges';

@@ -7,7 +7,7 @@ import { Platform } from 'react-native';
 import { store } from '@/state/store';
 
 import { routeFor } from './linkRoutes';
-import type { StackRoutes } from './routes';
+import type { StackRoutes } from '@/screens/routes';
 
 /** It outlives the navigator, so that starting over after a fault does not follow the same link again. */
 const waitingLinkAtom = atom(Linking.getLinkingURL());

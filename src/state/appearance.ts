@@ -2,30 +2,24 @@ import { atom } from 'jotai';
 import { AccessibilityInfo, Appearance, Dimensions } from 'react-native';
 
 import { dressShell, readTextScale } from '@/services/device/shell';
-import { palettes, type Scheme } from '@/theme/palette';
+import { latinAtom, schemeAtom, tabletAtom, textScaleAtom } from '@/theme/look';
+import { palettes } from '@/theme/palette';
 import { size } from '@/theme/tokens';
 
 import { settingsAtom } from './settings';
 import { store } from './store';
-
-const systemSchemeAtom = atom<Scheme>('light');
-
-export const tabletAtom = atom(false);
-export const textScaleAtom = atom(1);
 
 /** A browser cannot tell, so there it is always true. */
 export const screenReaderAtom = atom(false);
 
 export const reducedMotionAtom = atom(false);
 
-export const schemeAtom = atom((get): Scheme => {
-  const { theme } = get(settingsAtom);
-  return theme === 'system' ? get(systemSchemeAtom) : theme;
-});
-
 function readLook(): void {
   const { width, height } = Dimensions.get('window');
-  store.set(systemSchemeAtom, Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+  const { theme, lang } = store.get(settingsAtom);
+  const systemScheme = Appearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+  store.set(schemeAtom, theme === 'system' ? systemScheme : theme);
+  store.set(latinAtom, lang !== 'ja' && lang !== 'ko');
   store.set(tabletAtom, Math.min(width, height) >= size.tabletFrom);
   store.set(textScaleAtom, readTextScale());
 }
@@ -40,6 +34,7 @@ export function followAppearance(): void {
   readLook();
   Appearance.addChangeListener(readLook);
   Dimensions.addEventListener('change', readLook);
+  store.sub(settingsAtom, readLook);
   store.sub(settingsAtom, dress);
   store.sub(schemeAtom, dress);
   AccessibilityInfo.addEventListener('screenReaderChanged', setScreenReader);

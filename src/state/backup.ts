@@ -5,7 +5,7 @@ import { readDailyAttempts } from '@/db/repositories/dailyAttempts';
 import type { Backup } from '@/features/backup/format';
 import { readBackup, type Refusal } from '@/features/backup/read';
 import { backupName, backupText } from '@/features/backup/write';
-import type { AnswerLog } from '@/features/course/records';
+import type { AnswerLog } from '@/features/course';
 import { readClock } from '@/services/device/device';
 import { pickFile, sendJsonFile } from '@/services/files';
 

@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { AppState } from 'react-native';
 
-import { localDay, type Moment, utcDay } from '@/features/time/calendar';
+import { localDay, type Moment, utcDay } from '@/lib/calendar';
 import { readClock } from '@/services/device/device';
 
 import { store } from './store';

@@ -1,40 +1,27 @@
 import { atom } from 'jotai';
 
 import { saveCourseRecords } from '@/db/courseStore';
-import { advance, type CourseEvent } from '@/features/course/advance';
-import { nemesisList } from '@/features/course/nemesis';
-import { currentStreak, dayPlan } from '@/features/course/plan';
-import type { SessionView } from '@/features/course/session';
-import { type CourseRecords, type CourseState, emptyCourse } from '@/features/course/state';
+import {
+  advance,
+  type CourseEvent,
+  type CourseRecords,
+  type CourseState,
+  emptyCourse,
+} from '@/features/course';
 import { i18n } from '@/i18n/translator';
 import { readClock, tickHaptics } from '@/services/device/device';
 
-import { foregroundAtom, nowAtom } from './clock';
+import { nowAtom } from './clock';
 import { showToast } from './overlays';
 import { enqueue, persist } from './storage';
 import { store } from './store';
 
-/** The course as stored. It rests while questions are on screen, so that the tabs beneath don't redraw for each answer. */
+/** The one truth. Screens read what `courseViews.ts` derives from it. */
 export const courseAtom = atom<CourseState>(emptyCourse());
-export const sessionAtom = atom<SessionView | null>(null);
-
-export const cardsAtom = atom((get) => get(courseAtom).cards);
-export const flagsMetAtom = atom((get) => Object.keys(get(cardsAtom)).length);
-export const onboardedAtom = atom((get) => get(courseAtom).progress.onboarded);
-export const planAtom = atom((get) => dayPlan(get(courseAtom), get(nowAtom)));
-export const streakAtom = atom((get) => currentStreak(get(courseAtom), get(nowAtom)));
-export const nemesisAtom = atom((get) => nemesisList(get(courseAtom), get(nowAtom).at));
-
-let course = store.get(courseAtom);
 
 export function showCourse(state: CourseState): void {
-  course = state;
-  // Widgets read it when the app is left, which can be in the middle of a lesson.
-  if (!state.session?.step || !store.get(foregroundAtom)) {
-    store.set(nowAtom, readClock());
-    store.set(courseAtom, state);
-  }
-  store.set(sessionAtom, state.session);
+  if (!state.session?.step) store.set(nowAtom, readClock());
+  store.set(courseAtom, state);
 }
 
 function isEmpty(records: CourseRecords): boolean {
@@ -44,11 +31,12 @@ function isEmpty(records: CourseRecords): boolean {
 /** Resolves once the event is stored and shown. */
 export function send(event: CourseEvent): Promise<void> {
   return enqueue(async () => {
+    const course = store.get(courseAtom);
     const { state, records } = advance(course, event, readClock(), Math.random);
     const feedback = state.session?.feedback;
     if (feedback && feedback !== course.session?.feedback) {
       // Feedback need not wait for the disk. Moving on does, since `next` queues behind this write.
-      store.set(sessionAtom, state.session);
+      showCourse(state);
       tickHaptics(feedback.correct);
     }
     if (!isEmpty(records)) await persist((db) => saveCourseRecords(db, records));

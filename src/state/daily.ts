@@ -4,7 +4,7 @@ import type { Iso2 } from '@/countries/types';
 import { readDailyAttempts, saveDailyAttempts } from '@/db/repositories/dailyAttempts';
 import { attemptFor, type DailyAttempt, guess } from '@/features/daily/attempt';
 import { msUntilNextFlag } from '@/features/daily/schedule';
-import { isoDate, MINUTE_MS, utcDay } from '@/features/time/calendar';
+import { isoDate, MINUTE_MS, utcDay } from '@/lib/calendar';
 import { readClock, tickHaptics } from '@/services/device/device';
 
 import { currentDatabase, enqueue, persist } from './storage';

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { reminders } from '@/services/reminders';
 import { tipService } from '@/services/tips';
 import { publishWidgets } from '@/services/widgets';

@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 
 import { planReminders } from '@/features/reminders/plan';
-import { reconcileReminders } from '@/features/reminders/reconcile';
+import { applyReminderPlan } from '@/features/reminders/reconcile';
 import { i18n, translatorFor } from '@/i18n/translator';
 import { readClock } from '@/services/device/device';
 import { reminders } from '@/services/reminders';
@@ -27,7 +27,7 @@ async function reconcile(): Promise<void> {
   const settings = store.get(settingsAtom);
   const t = translatorFor(settings.lang);
   const plan = planReminders(settings, { at: readClock().at, utcOffsetAt });
-  if ((await reconcileReminders(reminders, plan, t)) === 'inStep') return;
+  if ((await applyReminderPlan(reminders, plan, t)) === 'inStep') return;
   await changeSettings({ reminderOn: false, comebackOn: false });
   store.set(remindersBlockedAtom, true);
   showToast(t('notifications.withdrawn'));

@@ -16,7 +16,7 @@ let underWay = false;
 async function share(open: () => Promise<ShareOutcome>): Promise<void> {
   if (underWay) return;
   underWay = true;
-  const outcome = await open().catch(() => 'failed');
+  const outcome = await open().catch(() => 'failed' as const);
   underWay = false;
   if (outcome !== 'offered') showToast(i18n.t(`sharing.${outcome}`));
 }

@@ -1,18 +1,20 @@
 import { atom } from 'jotai';
 
-import { nemesisList } from '@/features/course/nemesis';
-import { utcDay } from '@/features/time/calendar';
+import { nemesisList } from '@/features/course';
 import { widgetSnapshot } from '@/features/widget/snapshot';
 import { translatorFor } from '@/i18n/translator';
+import { utcDay } from '@/lib/calendar';
 import { readClock } from '@/services/device/device';
 import { publishWidgets } from '@/services/widgets';
 
 import { foregroundAtom, nowAtom } from './clock';
-import { cardsAtom, courseAtom } from './course';
+import { courseAtom } from './course';
 import { recentAttemptsAtom } from './daily';
 import { settingsAtom } from './settings';
 import { store } from './store';
 
+/** The app can be left in the middle of a lesson. */
+const latestCardsAtom = atom((get) => get(courseAtom).cards);
 const utcDayAtom = atom((get) => utcDay(get(nowAtom).at));
 
 /** Widgets are seen once the app is left, so they are written then, and never while questions are answered. */
@@ -39,7 +41,7 @@ export function followWidgets(): void {
   };
 
   store.sub(foregroundAtom, publishIfAway);
-  for (const source of [settingsAtom, cardsAtom, recentAttemptsAtom, utcDayAtom]) {
+  for (const source of [settingsAtom, latestCardsAtom, recentAttemptsAtom, utcDayAtom]) {
     store.sub(source, () => {
       stale = true;
       publishIfAway();

@@ -1,10 +1,8 @@
 import { atom, useAtomValue } from 'jotai';
 import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
-import { schemeAtom, tabletAtom, textScaleAtom } from '@/state/appearance';
-import { languageAtom } from '@/state/settings';
-
 import { fontFace } from './fonts';
+import { latinAtom, schemeAtom, tabletAtom, textScaleAtom } from './look';
 import { type Palette, palettes, type Scheme } from './palette';
 import { type TextVariant, typeScale } from './tokens';
 
@@ -27,8 +25,6 @@ function headlineFor(textScale: number): TextVariant {
   if (textScale >= HUGE_TEXT_FROM) return 'row';
   return textScale >= LARGE_TEXT_FROM ? 'title' : 'display';
 }
-
-const latinAtom = atom((get) => !['ja', 'ko'].includes(get(languageAtom)));
 
 const themeAtom = atom((get): Theme => {
   const scheme = get(schemeAtom);

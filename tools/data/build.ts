@@ -63,9 +63,9 @@ async function writePictures(flags: Flag[]): Promise<void> {
 /** Metro bundles only the assets that a literal `require` names. */
 function imageModule(): string {
   const requires = (folder: string, codes: Iso2[]): string =>
-    codes.map((iso2) => `  ${iso2}: require('../../../${assetPath(folder, iso2)}'),`).join('\n');
+    codes.map((iso2) => `  ${iso2}: require('../../${assetPath(folder, iso2)}'),`).join('\n');
   return `// Written by \`npm run data\`: change tools/data, not this file.
-import type { Iso2 } from '@/countries/types';
+import type { Iso2 } from './types';
 
 export const FLAG_IMAGES: Record<Iso2, number> = {
 ${requires(FLAGS, CODES)}
@@ -85,7 +85,7 @@ async function build(): Promise<void> {
 
   // Nothing is written until every row is made, so a fault in a table leaves the last output whole.
   await writePictures(flags);
-  await writeFile('src/components/flag/flagImages.ts', imageModule());
+  await writeFile('src/countries/flagImages.ts', imageModule());
   // A row per line keeps diffs readable.
   await writeFile(
     'src/countries/countries.json',

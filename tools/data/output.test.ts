@@ -43,7 +43,7 @@ describe('the tables', () => {
 
 describe('the pictures', () => {
   it('are all bundled, in 2 MB at most', () => {
-    const module = readFileSync('src/components/flag/flagImages.ts', 'utf8');
+    const module = readFileSync('src/countries/flagImages.ts', 'utf8');
     expect(module.match(/assets\/[^']+/g).sort()).toEqual([...files].sort());
     expect(files.reduce((bytes, file) => bytes + statSync(file).size, 0)).toBeLessThanOrEqual(2_000_000);
   });

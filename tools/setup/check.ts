@@ -5,6 +5,7 @@ const STEPS = [
   'prettier --check .',
   'tsc --noEmit',
   'eslint --max-warnings 0 .',
+  'depcruise src tools e2e',
   'knip',
   'jest --maxWorkers=100%',
   'tsx tools/native/check.ts',

@@ -6,7 +6,7 @@ import { FlagRow } from '@/components/flag/FlagRow';
 import type { IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import type { Achievement } from '@/features/awards/achievements';
-import type { Award } from '@/features/course/records';
+import type { Award } from '@/features/awards/award';
 
 import { useStyles } from './awards.styles';
 import { Badge } from './Badge';
@@ -44,8 +44,10 @@ export function AwardRow({ award: { id, tier, continent, iso2 }, locked }: Award
       </FlagRow>
     );
   }
-  const title = tier ? t(`awards.tiers.${tier}`) : t(`awards.achievements.${id}.title`);
-  const reason = continent ? t(`continents.${continent}`) : t(`awards.achievements.${id}.description`);
+  const title = tier ? t(`awards.tiers.${tier}`) : t(`awards.achievements.${id as Achievement}.title`);
+  const reason = continent
+    ? t(`continents.${continent}`)
+    : t(`awards.achievements.${id as Achievement}.description`);
   return (
     <View accessible style={styles.row}>
       <Badge icon={ICONS[id] ?? 'medal'} colour={tier ?? 'mint'} locked={locked} />

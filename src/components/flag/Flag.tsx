@@ -8,7 +8,7 @@ import { useTheme } from '@/theme/theme';
 import { line } from '@/theme/tokens';
 
 import { useStyles } from './Flag.styles';
-import { FLAG_IMAGES, NAMELESS_FLAG_IMAGES } from './flagImages';
+import { FLAG_IMAGES, NAMELESS_FLAG_IMAGES } from '@/countries/flagImages';
 import { Picture } from './Picture';
 
 export interface FlagBox {

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/card/Card';
 import { Pill } from '@/components/stats/Pill';
 import { ProgressBar } from '@/components/stats/ProgressBar';
-import { nemesisAtom } from '@/state/course';
+import { nemesisAtom } from '@/state/courseViews';
 
 import { useStyles } from './Flag.styles';
 import { FlagRow } from './FlagRow';

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/button/IconButton';
 import { Mascot } from '@/components/mascot/Mascot';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
-import { streakAtom } from '@/state/course';
+import { streakAtom } from '@/state/courseViews';
 import { tipSheetOpenAtom } from '@/state/overlays';
 import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';

@@ -1,3 +1,4 @@
+import type { ParseKeys } from 'i18next';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { useCountryName } from '@/components/text/useCountryName';
 import { countryOf } from '@/countries/catalog';
 import { describeFlag, flagDifference } from '@/countries/descriptions';
 import type { Iso2 } from '@/countries/types';
-import type { Feedback, Step } from '@/features/course/session';
+import type { Feedback, Step } from '@/features/course';
 import { send } from '@/state/course';
 import { languageAtom } from '@/state/settings';
 import type { Palette } from '@/theme/palette';
@@ -60,7 +61,7 @@ function Compared({ iso2, mark }: { iso2: Iso2; mark: keyof typeof MARKS }): Rea
 const isExcused = ({ reply, untaught }: Feedback): boolean =>
   untaught || ('chosen' in reply && reply.chosen === null);
 
-function verdictKey(feedback: Feedback): string {
+function verdictKey(feedback: Feedback): ParseKeys {
   const { correct, reply } = feedback;
   if (correct) return 'study.closeEnough';
   if (isExcused(feedback)) return 'study.hereItIs';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button/Button';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
-import type { Reply, Step } from '@/features/course/session';
+import type { Reply, Step } from '@/features/course';
 import { send } from '@/state/course';
 import { size } from '@/theme/tokens';
 

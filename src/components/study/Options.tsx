@@ -10,7 +10,7 @@ import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { countryOf } from '@/countries/catalog';
 import { describeFlag } from '@/countries/descriptions';
-import type { ChoiceQuestion, ContinentQuestion, Reply, Step } from '@/features/course/session';
+import type { ChoiceQuestion, ContinentQuestion, Reply, Step } from '@/features/course';
 import { size } from '@/theme/tokens';
 
 import { useStyles } from './study.styles';

@@ -13,7 +13,7 @@ import { useCountryName } from '@/components/text/useCountryName';
 import { countryOf } from '@/countries/catalog';
 import { describeFlag, flagDifference } from '@/countries/descriptions';
 import type { Iso2 } from '@/countries/types';
-import type { Step } from '@/features/course/session';
+import type { Step } from '@/features/course';
 import { languageAtom } from '@/state/settings';
 import { useTheme } from '@/theme/theme';
 import { flagBox, motion } from '@/theme/tokens';

@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Flag } from '@/components/flag/Flag';
 import { useCountryName } from '@/components/text/useCountryName';
-import type { SessionView, Step } from '@/features/course/session';
+import type { Step, Study } from '@/features/course';
 import { send } from '@/state/course';
 import { motion } from '@/theme/tokens';
 
@@ -20,7 +20,7 @@ import { showsFlagOptions } from './wording';
 const ADVANCE_MS = 700;
 
 interface StudySessionProps {
-  session: SessionView;
+  session: Study;
   step: Step;
   bar: ReactNode;
   /** Spoken before each question: "3 of 15". */

@@ -9,7 +9,7 @@ import { TextField } from '@/components/text/TextField';
 import { useCountryName } from '@/components/text/useCountryName';
 import { matchTypedName } from '@/countries/names';
 import type { Iso2 } from '@/countries/types';
-import type { Reply } from '@/features/course/session';
+import type { Reply } from '@/features/course';
 import { showToast } from '@/state/overlays';
 import { languageAtom } from '@/state/settings';
 

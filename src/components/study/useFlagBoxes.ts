@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { FlagBox } from '@/components/flag/Flag';
 import { useColumnWidth } from '@/components/layout/useColumnWidth';
-import type { Step } from '@/features/course/session';
+import type { Step } from '@/features/course';
 import { useTheme } from '@/theme/theme';
 import { flagBox, line, size, space } from '@/theme/tokens';
 

@@ -1,13 +1,12 @@
 import { atom, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 
-import type { SessionView } from '@/features/course/session';
-import { send, sessionAtom } from '@/state/course';
+import type { Study } from '@/features/course';
+import { send } from '@/state/course';
+import { sessionAtom } from '@/state/courseViews';
 
 /** Opens a session for as long as the screen is mounted. Null until its first step is ready. */
-export function useSession(
-  start: 'startLesson' | 'learnMore' | 'startFix' | 'startScan',
-): SessionView | null {
+export function useSession(start: 'startLesson' | 'learnMore' | 'startFix' | 'startScan'): Study | null {
   useEffect(() => {
     void send({ type: start });
     return () => void send({ type: 'leave' });
@@ -16,7 +15,7 @@ export function useSession(
 }
 
 /** Whether the feedback stays until Continue. */
-export function awaitsContinue({ feedback }: SessionView): boolean {
+export function awaitsContinue({ feedback }: Study): boolean {
   return feedback !== null && (!feedback.correct || feedback.contrast !== null);
 }
 

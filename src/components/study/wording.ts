@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Iso2 } from '@/countries/types';
-import type { ChoiceQuestion, Step } from '@/features/course/session';
+import type { ChoiceQuestion, Step } from '@/features/course';
 
 /** The line that says what to do. */
 export function promptOf(step: Step, t: TFunction): string {

@@ -1,3 +1,5 @@
+import type { ParseKeys } from 'i18next';
+
 import type { Iso2 } from '../types';
 
 /** The closest pairs, each in alphabetical order. `hints.<pair>.<iso2>` holds one flag's side of the hint. */
@@ -10,7 +12,7 @@ const HINTED_PAIRS: readonly string[] = [
 ];
 
 /** The translation key of what to remember about `iso2` beside `other`, if the pair has a written hint. */
-export function hintKey(iso2: Iso2, other: Iso2): string | undefined {
+export function hintKey(iso2: Iso2, other: Iso2): ParseKeys | undefined {
   const pair = iso2 < other ? `${iso2}-${other}` : `${other}-${iso2}`;
-  return HINTED_PAIRS.includes(pair) ? `hints.${pair}.${iso2}` : undefined;
+  return HINTED_PAIRS.includes(pair) ? (`hints.${pair}.${iso2}` as ParseKeys) : undefined;
 }

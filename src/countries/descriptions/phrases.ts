@@ -1,4 +1,4 @@
-import type { TFunction } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 
 import type { Design, Part } from './vocabulary';
 
@@ -38,7 +38,9 @@ export function backgroundPhrase(design: Design, t: TFunction): string {
 
 /** "a blue triangle on the left". Each noun's translation picks the form of the colour that agrees with it. */
 export function partPhrase({ kind, colour, count, edge, place }: Part, t: TFunction): string {
-  const bare = colour ? t(`flag.shape.${kind}`, { colour, count }) : t(`flag.picture.${kind}`);
+  const bare = colour
+    ? t(`flag.shape.${kind}` as ParseKeys, { colour, count })
+    : t(`flag.picture.${kind}` as ParseKeys);
   const part = place ? t(`flag.place.${place}`, { part: bare }) : bare;
   return edge ? t(`flag.edge.${edge}`, { part }) : part;
 }

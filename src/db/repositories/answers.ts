@@ -1,4 +1,4 @@
-import type { AnswerLog } from '@/features/course/records';
+import type { AnswerLog } from '@/features/course';
 
 import { BATCH_ROWS, type Database, readNumber, upsert } from '../database';
 

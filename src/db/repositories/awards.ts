@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { type Award, AwardSchema } from '@/features/course/records';
+import { type Award, AwardSchema } from '@/features/awards/award';
 
 import { type Database, upsert } from '../database';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { CardSchema, type CardState } from '@/features/course/records';
+import { CardSchema, type CardState } from '@/features/course';
 
 import { type Database, upsert } from '../database';
 

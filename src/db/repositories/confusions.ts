@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { type ConfusionCount, ConfusionSchema } from '@/features/course/records';
+import { type ConfusionCount, ConfusionSchema } from '@/features/course';
 
 import { type Database, upsert } from '../database';
 

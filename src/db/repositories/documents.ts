@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { ParamsSchema, ProfileSchema, ProgressSchema } from '@/features/course/records';
+import { ParamsSchema, ProgressSchema } from '@/features/course';
+import { ProfileSchema } from '@/features/profile/scores';
 import { SettingsSchema } from '@/features/settings/settings';
 
 import { type Database, upsert } from '../database';

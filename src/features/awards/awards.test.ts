@@ -1,7 +1,8 @@
-import { countriesIn } from '@/features/course/continents';
-import { card, NOON, rightReply, Student, wrongReply } from '@/features/course/__tests__/student';
-import { DAY_MS } from '@/features/time/calendar';
+import { countriesIn } from '@/countries/catalog';
+import { DAY_MS } from '@/lib/calendar';
 
+import { rightReply } from '../../../tools/testing/player';
+import { card, NOON, Student, wrongReply } from '../../../tools/testing/student';
 import { ACHIEVEMENTS } from './achievements';
 import { medalProgress } from './medals';
 

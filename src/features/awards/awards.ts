@@ -1,15 +1,31 @@
 import { COUNTRIES, countryOf } from '@/countries/catalog';
 import type { Iso2 } from '@/countries/types';
-import type { Award, CardState } from '@/features/course/records';
-import { withSummary, type InSession } from '@/features/course/state';
 
 import type { Achievement } from './achievements';
+import type { Award } from './award';
 import { medalId, medalProgress } from './medals';
 
 const PERFECT_LESSON_LENGTH = 10;
 const NEMESIS_LAPSES = 3;
 
-type Prize = Omit<Award, 'earnedAt'>;
+export type Prize = Omit<Award, 'earnedAt'>;
+
+interface Flag {
+  iso2: Iso2;
+  stage: string;
+  learned: boolean;
+  lapses: number;
+}
+type Flags = Record<Iso2, Flag>;
+
+interface AnswerOutcome {
+  cards: Flags;
+  iso2: Iso2;
+  /** The answered flag as it was before. */
+  was: Flag | undefined;
+  streak: number;
+  pairMended: boolean;
+}
 
 function achievements(reached: Partial<Record<Achievement, boolean>>): Prize[] {
   return Object.entries(reached).flatMap(([id, isReached]) =>
@@ -17,18 +33,7 @@ function achievements(reached: Partial<Record<Achievement, boolean>>): Prize[] {
   );
 }
 
-/** An award is earned once, and kept. */
-function grant(state: InSession, prizes: Prize[], earnedAt: number): InSession {
-  const fresh = prizes.filter(({ id }) => !state.awards.some((award) => award.id === id));
-  if (fresh.length === 0) return state;
-  const awards = [...state.awards, ...fresh.map((prize) => ({ ...prize, earnedAt }))];
-  return withSummary(
-    { ...state, awards },
-    { awardIds: [...state.session.summary.awardIds, ...fresh.map(({ id }) => id)] },
-  );
-}
-
-function masteryPrizes({ cards }: InSession, { iso2, lapses }: CardState): Prize[] {
+function masteryPrizes(cards: Flags, { iso2, lapses }: Flag): Prize[] {
   const continents = medalProgress(cards);
   const mastered = continents.reduce((sum, continent) => sum + continent.mastered, 0);
   return [
@@ -46,7 +51,7 @@ function masteryPrizes({ cards }: InSession, { iso2, lapses }: CardState): Prize
   ];
 }
 
-function learningPrizes({ cards }: InSession): Prize[] {
+function learningPrizes(cards: Flags): Prize[] {
   const learned = Object.values(cards).filter((card) => card.learned).length;
   return achievements({
     learned25: learned >= 25,
@@ -55,23 +60,16 @@ function learningPrizes({ cards }: InSession): Prize[] {
   });
 }
 
-export function awardsForAnswer(before: InSession, after: InSession, iso2: Iso2, at: number): InSession {
-  const was = before.cards[iso2];
-  const card = after.cards[iso2];
-  const streak = after.progress.run?.streak ?? 0;
-  const pairMended =
-    before.confusions !== after.confusions &&
-    Object.values(after.confusions).some(({ count }) => count === 0);
-  const prizes = [
-    ...(card?.stage === 'mastered' && was?.stage !== 'mastered' ? masteryPrizes(after, card) : []),
-    ...(card?.learned && !was?.learned ? learningPrizes(after) : []),
+export function prizesForAnswer({ cards, iso2, was, streak, pairMended }: AnswerOutcome): Prize[] {
+  const card = cards[iso2];
+  return [
+    ...(card?.stage === 'mastered' && was?.stage !== 'mastered' ? masteryPrizes(cards, card) : []),
+    ...(card?.learned && !was?.learned ? learningPrizes(cards) : []),
     ...achievements({ streak7: streak >= 7, streak30: streak >= 30, pairMended }),
   ];
-  return grant(after, prizes, at);
 }
 
-export function awardsForLesson(state: InSession, at: number): InSession {
-  const { answered, correct } = state.session.summary;
+export function prizesForLesson({ answered, correct }: { answered: number; correct: number }): Prize[] {
   const perfectLesson = answered >= PERFECT_LESSON_LENGTH && correct === answered;
-  return grant(state, achievements({ firstLesson: true, perfectLesson }), at);
+  return achievements({ firstLesson: true, perfectLesson });
 }

@@ -1,7 +1,7 @@
-import { CONTINENTS, type Continent } from '@/countries/types';
-import { countriesIn } from '@/features/course/continents';
-import { TIERS, type Tier } from '@/features/course/records';
-import type { CourseState } from '@/features/course/state';
+import { countriesIn } from '@/countries/catalog';
+import { type Continent, CONTINENTS, type Iso2 } from '@/countries/types';
+
+import { type Tier, TIERS } from './award';
 
 export interface MedalProgress {
   continent: Continent;
@@ -22,7 +22,7 @@ export function flagsForMedal(tier: Tier, total: number): number {
   return Math.ceil((total * (TIERS.indexOf(tier) + 1)) / TIERS.length);
 }
 
-export function medalProgress(cards: CourseState['cards']): MedalProgress[] {
+export function medalProgress(cards: Record<Iso2, { stage: string }>): MedalProgress[] {
   return CONTINENTS.map((continent) => {
     const flags = countriesIn(continent);
     const total = flags.length;

@@ -1,15 +1,9 @@
 import * as v from 'valibot';
 
-import {
-  type AnswerLog,
-  AwardSchema,
-  CardSchema,
-  ConfusionSchema,
-  ParamsSchema,
-  ProfileSchema,
-  ProgressSchema,
-} from '@/features/course/records';
+import { AwardSchema } from '@/features/awards/award';
+import { type AnswerLog, CardSchema, ConfusionSchema, ParamsSchema, ProgressSchema } from '@/features/course';
 import { DailyAttemptSchema } from '@/features/daily/attempt';
+import { ProfileSchema } from '@/features/profile/scores';
 import { SettingsSchema } from '@/features/settings/settings';
 
 export const BACKUP_APP = 'flag-learning';

@@ -1,6 +1,6 @@
 import { defaultSettings } from '@/features/settings/settings';
 
-import { playHistory } from '../../../tools/bench/course/history';
+import { playHistory } from '../../../tools/testing/history';
 import { readBackup } from './read';
 import { backupName, backupText } from './write';
 

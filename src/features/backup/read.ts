@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { type AnswerLog, AnswerSchema } from '@/features/course/records';
+import { type AnswerLog, AnswerSchema } from '@/features/course';
 
 import { type Backup, BACKUP_APP, FORMAT_VERSION, BackupSchema, MAX_BACKUP_MB } from './format';
 

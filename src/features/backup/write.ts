@@ -1,8 +1,7 @@
-import type { AnswerLog } from '@/features/course/records';
-import type { CourseState } from '@/features/course/state';
+import type { AnswerLog, CourseState } from '@/features/course';
 import type { DailyAttempt } from '@/features/daily/attempt';
 import type { Settings } from '@/features/settings/settings';
-import { isoDate, localDay, type Moment } from '@/features/time/calendar';
+import { isoDate, localDay, type Moment } from '@/lib/calendar';
 
 import { BACKUP_APP, FORMAT_VERSION } from './format';
 

@@ -1,5 +1,24 @@
-import type { AnswerLog } from './records';
-import type { CourseRecords, CourseState } from './state';
+import type { Award } from '@/features/awards/award';
+import type { ProfileScores } from '@/features/profile/scores';
+
+import type { CardState } from './card/card';
+import type { ConfusionCount } from './card/confusion';
+import type { Course, Progress } from './course';
+import type { AnswerLog } from './learner/log';
+import type { CourseParams } from './params/params';
+
+/** What an event changed. Each is an upsert. */
+export interface CourseRecords {
+  cards: CardState[];
+  answers: AnswerLog[];
+  confusions: ConfusionCount[];
+  /** Keys of the confusions to delete. */
+  mendedPairs?: string[];
+  awards: Award[];
+  params?: CourseParams;
+  profile?: ProfileScores;
+  progress?: Progress;
+}
 
 function changedValues<T>(before: Record<string, T>, after: Record<string, T>): T[] {
   const changed: T[] = [];
@@ -15,7 +34,7 @@ function removedKeys(before: object, after: object): string[] {
 }
 
 /** Rules never edit in place, so whatever is a new object is what must be stored. */
-export function changedRecords(before: CourseState, after: CourseState, log?: AnswerLog): CourseRecords {
+export function changedRecords(before: Course, after: Course, log?: AnswerLog): CourseRecords {
   const mendedPairs = removedKeys(before.confusions, after.confusions);
   return {
     cards: changedValues(before.cards, after.cards),

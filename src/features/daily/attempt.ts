@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { isIso2 } from '@/countries/catalog';
 import type { Iso2 } from '@/countries/types';
-import { isoDate, MINUTE_MS, utcDay } from '@/features/time/calendar';
+import { isoDate, MINUTE_MS, utcDay } from '@/lib/calendar';
 
 import { dailyFlag } from './schedule';
 

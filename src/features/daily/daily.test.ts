@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import * as v from 'valibot';
 
 import { COUNTRIES } from '@/countries/catalog';
-import { DAY_MS, isoDate, utcDay } from '@/features/time/calendar';
+import { DAY_MS, isoDate, utcDay } from '@/lib/calendar';
 
 import { attemptFor, DailyAttemptSchema, guess, isFinished, shareGrid } from './attempt';
 import { dailyFlag, msUntilNextFlag } from './schedule';

@@ -1,5 +1,5 @@
 import type { Iso2 } from '@/countries/types';
-import { DAY_MS, utcDay, type Day } from '@/features/time/calendar';
+import { type Day, DAY_MS, utcDay } from '@/lib/calendar';
 
 /** Never edit: a change here gives two releases different flags on one date. */
 const ORDER = `

@@ -1,4 +1,4 @@
-import { utcDay } from '@/features/time/calendar';
+import { utcDay } from '@/lib/calendar';
 
 import { isFinished, type DailyAttempt } from './attempt';
 

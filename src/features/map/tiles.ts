@@ -1,6 +1,6 @@
 import { COUNTRIES } from '@/countries/catalog';
 import type { Continent, Iso2 } from '@/countries/types';
-import type { CardState } from '@/features/course/records';
+import type { CardState } from '@/features/course';
 
 export type Standing = 'unmet' | 'learning' | 'mastered';
 export type Area = Continent | 'world';

@@ -1,5 +1,5 @@
-import { rightReply, Student, wrongReply } from '@/features/course/__tests__/student';
-
+import { rightReply } from '../../../tools/testing/player';
+import { Student, wrongReply } from '../../../tools/testing/student';
 import { profileType } from './profile';
 
 test.each([

@@ -1,10 +1,8 @@
-import { COUNTRIES } from '@/countries/catalog';
-import { CONTINENTS } from '@/countries/types';
-import { countriesIn } from '@/features/course/continents';
-import { chanceKnown } from '@/features/course/knowledge';
-import { clamp, maxBy } from '@/features/course/numbers';
-import type { AnswerLog, ProfileScores, ProfileType, Tallies } from '@/features/course/records';
-import type { CourseState } from '@/features/course/state';
+import { COUNTRIES, countriesIn } from '@/countries/catalog';
+import { CONTINENTS, type Country, type Iso2 } from '@/countries/types';
+import { clamp, maxBy } from '@/lib/math';
+
+import type { ProfileScores, ProfileType, Tallies } from './scores';
 
 /** In the order that breaks ties. */
 export const SCORES = ['detail', 'geography', 'story', 'speed', 'breadth'] as const;
@@ -28,7 +26,7 @@ const SCAN_SHARE = 0.3;
 
 export function tallyAnswer(
   tallies: Tallies,
-  { shownAs, correct, ms }: Pick<AnswerLog, 'shownAs' | 'correct' | 'ms'>,
+  { shownAs, correct, ms }: { shownAs: string; correct: boolean; ms: number },
 ): Tallies {
   const isDetail = shownAs === 'choice6' || shownAs === 'pair';
   const time = Math.min(ms, SLOWEST_MS);
@@ -47,17 +45,23 @@ export function profileType(scores: Record<ScoreName, number>): ProfileType {
   return TYPE_OF_SCORE[maxBy(SCORES, (name) => scores[name]) ?? SCORES[0]];
 }
 
-/** Flags known: those last answered right and, after MindScan, the likely share of those not yet met. */
-function knownShares({ cards, progress }: CourseState): { world: number; continents: number } {
+interface ProfileSource {
+  tallies: Tallies;
+  storiesRead: Iso2[];
+  isKnown: (iso2: Iso2) => boolean;
+  /** The chance that a flag which the course has yet to ask is known all the same. */
+  presumed: (country: Country) => number;
+}
+
+function knownShares({ isKnown, presumed }: ProfileSource): { world: number; continents: number } {
   let known = 0;
   let spread = 0;
   for (const continent of CONTINENTS) {
     const flags = countriesIn(continent);
     let proven = 0;
     for (const country of flags) {
-      const card = cards[country.iso2];
-      if (card) proven += Number(card.lastCorrectStreak > 0);
-      else if (progress.mindScanDone) known += chanceKnown(progress.knowledge, country);
+      proven += Number(isKnown(country.iso2));
+      known += presumed(country);
     }
     known += proven;
     spread += Math.sqrt(proven / flags.length);
@@ -71,9 +75,9 @@ function withScanTask(share: number, passed: boolean | null): number {
 
 const percent = (share: number): number => Math.round(100 * clamp(share, 0, 1));
 
-function profileOf(state: CourseState): ProfileScores {
-  const { tallies, storiesRead } = state.progress;
-  const known = knownShares(state);
+export function profileOf(source: ProfileSource): ProfileScores {
+  const { tallies, storiesRead } = source;
+  const known = knownShares(source);
   const scores = {
     // Two more questions in the divisor keep one lucky answer from scoring 100.
     detail: percent(tallies.detailRight / (tallies.detailAsked + 2)),
@@ -83,9 +87,4 @@ function profileOf(state: CourseState): ProfileScores {
     breadth: percent(known.world),
   };
   return { ...scores, type: profileType(scores) };
-}
-
-export function withProfile<S extends CourseState>(state: S): S {
-  const profile = profileOf(state);
-  return SCORES.every((name) => profile[name] === state.profile?.[name]) ? state : { ...state, profile };
 }

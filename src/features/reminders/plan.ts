@@ -1,6 +1,6 @@
-import { DAY_MS, localDay, MINUTE_MS } from '@/features/time/calendar';
+import { DAY_MS, localDay, MINUTE_MS } from '@/lib/calendar';
 
-import type { ReminderKind, ReminderSettings } from './types';
+import type { ReminderName, ReminderSettings } from './types';
 
 const COMEBACK_DAYS = 3;
 
@@ -14,7 +14,7 @@ export interface ZonedTime {
 }
 
 /** When each reminder is next due, or null if it is off. */
-export type ReminderPlan = Record<ReminderKind, number | null>;
+export type ReminderPlan = Record<ReminderName, number | null>;
 
 function nextClockTime(time: string, { at, utcOffsetAt }: ZonedTime): number {
   const [hour = 0, minute = 0] = time.split(':').map(Number);

@@ -1,7 +1,7 @@
 import type { Settings } from '@/features/settings/settings';
 
-export const REMINDER_KINDS = ['daily', 'comeback'] as const;
-export type ReminderKind = (typeof REMINDER_KINDS)[number];
+export const REMINDER_NAMES = ['daily', 'comeback'] as const;
+export type ReminderName = (typeof REMINDER_NAMES)[number];
 
 export type Permission = 'granted' | 'denied';
 
@@ -22,6 +22,6 @@ export interface Reminders {
   /** Opens the phone's settings for this app: the system asks its question only once or twice. */
   openSettings(): Promise<void>;
   /** Replaces the one of this kind. `time` is the first instant; the daily one then repeats. */
-  schedule(kind: ReminderKind, time: number, words: ReminderWords): Promise<void>;
-  cancel(kind: ReminderKind): Promise<void>;
+  schedule(kind: ReminderName, time: number, words: ReminderWords): Promise<void>;
+  cancel(kind: ReminderName): Promise<void>;
 }

@@ -5,8 +5,8 @@ import type { Iso2, Language } from '@/countries/types';
 import { attemptFor, isFinished, MAX_GUESSES, type DailyAttempt } from '@/features/daily/attempt';
 import { revealedTiles } from '@/features/daily/tiles';
 import { linkTo, linkToCountry } from '@/features/links';
-import { shuffle, type Random } from '@/features/random/random';
-import { DAY_MS, isoDate, utcDay } from '@/features/time/calendar';
+import { DAY_MS, isoDate, utcDay } from '@/lib/calendar';
+import { type Random, shuffle } from '@/lib/random';
 
 import type { WidgetFlag, WidgetFrame, WidgetSnapshot, WidgetState } from './types';
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/card/Card';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
-import { onboardedAtom } from '@/state/course';
+import { onboardedAtom } from '@/state/courseViews';
 
 import { TransferButton } from './TransferButton';
 

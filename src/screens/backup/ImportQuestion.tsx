@@ -7,8 +7,8 @@ import { Button } from '@/components/button/Button';
 import { Dialog } from '@/components/feedback/Dialog';
 import { Text } from '@/components/text/Text';
 import type { Backup } from '@/features/backup/format';
-import type { CardState } from '@/features/course/records';
-import { courseAtom } from '@/state/course';
+import type { CardState } from '@/features/course';
+import { answerCountAtom, cardsAtom, onboardedAtom } from '@/state/courseViews';
 import { unreadableAtom } from '@/state/startup';
 
 import { useStyles } from './backup.styles';
@@ -36,9 +36,11 @@ interface ImportQuestionProps {
 /** Shows what the backup holds beside what it would replace, and asks. */
 export function ImportQuestion({ backup, onConfirm, onDismiss }: ImportQuestionProps): ReactNode {
   const { t, i18n } = useTranslation();
-  const { cards, progress } = useAtomValue(courseAtom);
+  const cards = useAtomValue(cardsAtom);
+  const answerCount = useAtomValue(answerCountAtom);
+  const onboarded = useAtomValue(onboardedAtom);
   const unreadable = useAtomValue(unreadableAtom) !== null;
-  const effect = unreadable ? 'setAside' : progress.onboarded ? 'replace' : 'fresh';
+  const effect = unreadable ? 'setAside' : onboarded ? 'replace' : 'fresh';
   const date = new Intl.DateTimeFormat(i18n.language, { year: 'numeric', month: 'long', day: 'numeric' });
   return (
     <Dialog
@@ -50,14 +52,14 @@ export function ImportQuestion({ backup, onConfirm, onDismiss }: ImportQuestionP
       <Holdings
         title={t('backup.confirm.inBackup', { date: date.format(new Date(backup.exportedAt)) })}
         cards={backup.cards}
-        answers={backup.progress.tallies.answers}
+        answers={backup.answers.length}
         testID="in-backup"
       />
       {effect === 'replace' && (
         <Holdings
           title={t('backup.confirm.onDevice')}
           cards={Object.values(cards)}
-          answers={progress.tallies.answers}
+          answers={answerCount}
           testID="on-device"
         />
       )}

@@ -6,7 +6,7 @@ import { Button } from '@/components/button/Button';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { Text } from '@/components/text/Text';
 import { MAX_BACKUP_MB } from '@/features/backup/format';
-import { FailureDialog } from '@/screens/faults/FailureDialog';
+import { FailureDialog } from '@/components/feedback/FailureDialog';
 
 import { useStyles } from './backup.styles';
 import { ImportQuestion } from './ImportQuestion';

@@ -9,8 +9,9 @@ import { Screen } from '@/components/layout/Screen';
 import { Group } from '@/components/settings/Group';
 import { ChoiceRow, ToggleRow } from '@/components/settings/rows';
 import { CONTINENTS } from '@/countries/types';
-import { PARAM_RANGES, type ParamName } from '@/features/course/records';
-import { courseAtom, send } from '@/state/course';
+import { PARAM_RANGES, type ParamName } from '@/features/course';
+import { send } from '@/state/course';
+import { paramsAtom, preferencesAtom } from '@/state/courseViews';
 import { resetProgress } from '@/state/startup';
 
 import { ParamSlider } from './ParamSlider';
@@ -43,7 +44,8 @@ function ResetProgress(): ReactNode {
 
 export function CourseSettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { params, progress } = useAtomValue(courseAtom);
+  const params = useAtomValue(paramsAtom);
+  const { startContinent } = useAtomValue(preferencesAtom);
   return (
     <Screen bar={<PageBar title={t('more.courseSettings')} />}>
       <Group>
@@ -65,7 +67,7 @@ export function CourseSettingsScreen(): ReactNode {
           <ChoiceRow
             key={continent}
             title={t(`continents.${continent ?? 'world'}`)}
-            chosen={continent === progress.startContinent}
+            chosen={continent === startContinent}
             testID={`start-with-${continent ?? 'world'}`}
             onPress={() => send({ type: 'setStartContinent', continent })}
           />

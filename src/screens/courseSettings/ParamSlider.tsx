@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/button/IconButton';
 import { Text } from '@/components/text/Text';
-import { PARAM_RANGES, type ParamName } from '@/features/course/records';
+import { PARAM_RANGES, type ParamName } from '@/features/course';
 import { send } from '@/state/course';
 import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Headline } from '@/components/feedback/Headline';
 import { Screen } from '@/components/layout/Screen';
 
-import { Detail } from './Detail';
+import { Detail } from '@/components/feedback/Detail';
 import { useStyles } from './FaultPage.styles';
 
 interface FaultPageProps {

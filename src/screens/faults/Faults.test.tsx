@@ -4,7 +4,8 @@ import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { i18n } from '@/i18n/translator';
-import { sessionAtom, send } from '@/state/course';
+import { send } from '@/state/course';
+import { sessionAtom } from '@/state/courseViews';
 import { showSettings } from '@/state/settings';
 import { openStorage } from '@/state/startup';
 import { store } from '@/state/store';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { openStorage, startupAtom, unreadableAtom } from '@/state/startup';
 import { saveFaultAtom } from '@/state/storage';
 
-import { FailureDialog } from './FailureDialog';
+import { FailureDialog } from '@/components/feedback/FailureDialog';
 import { FaultPage } from './FaultPage';
 import { ScreenBoundary } from './ScreenBoundary';
 import { Unreadable } from './Unreadable';

@@ -6,7 +6,7 @@ import { Dialog } from '@/components/feedback/Dialog';
 import { TransferButton } from '@/screens/backup/TransferButton';
 import { replaceProgress } from '@/state/startup';
 
-import { FailureDialog } from './FailureDialog';
+import { FailureDialog } from '@/components/feedback/FailureDialog';
 import { FaultPage } from './FaultPage';
 
 /** The ways on from progress that won't open: try again, import a backup, or start with none. */

@@ -10,7 +10,7 @@ import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Figure } from '@/components/stats/Figure';
 import { useTapGuard } from '@/components/study/useTapGuard';
-import type { Summary } from '@/features/course/session';
+import type { Summary } from '@/features/course';
 
 export function FixResult({ summary: { answered, correct, awardIds } }: { summary: Summary }): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { StudyBar } from '@/components/study/StudyBar';
 import { StudySession } from '@/components/study/StudySession';
 import { useCountdown } from '@/components/study/useCountdown';
 import { awaitsContinue, useSession } from '@/components/study/useSession';
-import type { StackRoutes } from '@/navigation/routes';
+import type { StackRoutes } from '../routes';
 import { foregroundAtom } from '@/state/clock';
 import { send } from '@/state/course';
 

@@ -1,4 +1,5 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +16,7 @@ import { countryOf } from '@/countries/catalog';
 import { describeFlag } from '@/countries/descriptions';
 import { NOTED_COUNTRIES, STORY_COUNTRIES } from '@/countries/stories';
 import type { Iso2 } from '@/countries/types';
-import type { StackRoutes } from '@/navigation/routes';
+import type { StackRoutes } from '../routes';
 import { send } from '@/state/course';
 import { languageAtom } from '@/state/settings';
 import { space } from '@/theme/tokens';
@@ -42,7 +43,7 @@ function Story({ iso2 }: { iso2: Iso2 }): ReactNode {
   useEffect(() => void send({ type: 'storyRead', iso2 }), [iso2]);
   return (
     <Card title={t('detail.story')} testID="story">
-      <Text variant="lead">{t(`stories.${iso2}`)}</Text>
+      <Text variant="lead">{t(`stories.${iso2}` as ParseKeys)}</Text>
     </Card>
   );
 }
@@ -65,7 +66,9 @@ export function FlagDetailScreen(): ReactNode {
           <Fact label={t('detail.capital')} value={country.capital[language]} />
           <Fact label={t('detail.continent')} value={t(`continents.${country.continent}`)} />
         </Row>
-        {NOTED_COUNTRIES.includes(iso2) && <Text variant="caption">{t(`atlasNotes.${iso2}`)}</Text>}
+        {NOTED_COUNTRIES.includes(iso2) && (
+          <Text variant="caption">{t(`atlasNotes.${iso2}` as ParseKeys)}</Text>
+        )}
       </Card>
       {STORY_COUNTRIES.includes(iso2) && <Story iso2={iso2} />}
       <CourseStanding iso2={iso2} />

@@ -5,27 +5,26 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
 import { Text } from '@/components/text/Text';
-import { forecast } from '@/features/course/plan';
-import { localDay, weekday } from '@/features/time/calendar';
+import { DAY_MS, localDay } from '@/lib/calendar';
 import { nowAtom } from '@/state/clock';
-import { courseAtom } from '@/state/course';
+import { forecastAtom } from '@/state/courseViews';
 import { size, space } from '@/theme/tokens';
 
 import { useStyles } from './HomeScreen.styles';
 
 export function Forecast(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const now = useAtomValue(nowAtom);
-  const reviews = forecast(useAtomValue(courseAtom), now);
+  const reviews = useAtomValue(forecastAtom);
   const most = Math.max(...reviews);
   if (most === 0) return null;
+  const weekdays = new Intl.DateTimeFormat(i18n.language, { weekday: 'short', timeZone: 'UTC' });
   return (
     <Card title={t('home.forecast')} testID="forecast">
       <View style={styles.days}>
         {reviews.map((count, index) => {
-          // From the catalog, because setting up Intl.DateTimeFormat would slow every start.
-          const day = t(`weekdays.${weekday(localDay(now) + index + 1)}`);
+          const day = weekdays.format((localDay(now) + index + 1) * DAY_MS);
           return (
             <View
               key={index}

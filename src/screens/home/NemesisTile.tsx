@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Tile } from '@/components/card/Tile';
 import { Flag } from '@/components/flag/Flag';
 import { Icon } from '@/components/text/Icon';
-import { nemesisAtom } from '@/state/course';
+import { nemesisAtom } from '@/state/courseViews';
 import { flagBox } from '@/theme/tokens';
 
 export function NemesisTile(): ReactNode {

@@ -11,9 +11,9 @@ import { Row } from '@/components/layout/Row';
 import { Figure } from '@/components/stats/Figure';
 import { Text } from '@/components/text/Text';
 import { COUNTRIES } from '@/countries/catalog';
-import type { DayPlan } from '@/features/course/plan';
+import type { DayPlan } from '@/features/course';
 import { daysAhead } from '@/i18n/days';
-import { flagsMetAtom, planAtom } from '@/state/course';
+import { flagsMetAtom, planAtom } from '@/state/courseViews';
 import { space } from '@/theme/tokens';
 
 import { useStyles } from './HomeScreen.styles';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StudyBar } from '@/components/study/StudyBar';
 import { StudySession } from '@/components/study/StudySession';
 import { useSession } from '@/components/study/useSession';
-import type { StackRoutes } from '@/navigation/routes';
+import type { StackRoutes } from '../routes';
 
 import { LessonSummary } from './LessonSummary';
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,16 +17,16 @@ import { Pill } from '@/components/stats/Pill';
 import { Text } from '@/components/text/Text';
 import { useTapGuard } from '@/components/study/useTapGuard';
 import { COUNTRIES } from '@/countries/catalog';
-import { daysUntilDue } from '@/features/course/plan';
-import type { Adjustment, Summary } from '@/features/course/session';
+import { type Adjustment, daysUntilDue, type Summary } from '@/features/course';
 import { daysAhead } from '@/i18n/days';
 import { nowAtom } from '@/state/clock';
-import { courseAtom, flagsMetAtom, planAtom, send } from '@/state/course';
+import { send } from '@/state/course';
+import { cardsAtom, flagsMetAtom, planAtom } from '@/state/courseViews';
 import { space } from '@/theme/tokens';
 
 const GREAT_FROM = 0.8;
 
-function adjustmentKey({ param, from, to }: Adjustment): string {
+function adjustmentKey({ param, from, to }: Adjustment): ParseKeys {
   return `summary.adjusted.${param === 'newPerDay' ? (to > from ? 'moreNew' : 'fewerNew') : param}`;
 }
 
@@ -56,7 +57,7 @@ function Adjustments({ summary: { adjustments, offeredLength } }: { summary: Sum
 
 function Returns({ summary: { asked, learned } }: { summary: Summary }): ReactNode {
   const { t } = useTranslation();
-  const { cards } = useAtomValue(courseAtom);
+  const cards = useAtomValue(cardsAtom);
   const now = useAtomValue(nowAtom);
   const soonestFirst = asked.flatMap((iso2) => cards[iso2] ?? []).sort((a, b) => a.dueAt - b.dueAt);
   return (

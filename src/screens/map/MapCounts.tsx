@@ -7,7 +7,7 @@ import { Card } from '@/components/card/Card';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/text/Text';
 import { type Area, type Standing, standingOf, tileGrid } from '@/features/map/tiles';
-import { cardsAtom } from '@/state/course';
+import { cardsAtom } from '@/state/courseViews';
 import { size, space } from '@/theme/tokens';
 
 import { useStyles } from './MapScreen.styles';

@@ -6,9 +6,9 @@ import { ScrollView, View } from 'react-native';
 import { Card } from '@/components/card/Card';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
-import { masteryProgress } from '@/features/course/plan';
+import { masteryProgress } from '@/features/course';
 import { type Area, standingOf, tileGrid } from '@/features/map/tiles';
-import { cardsAtom } from '@/state/course';
+import { cardsAtom } from '@/state/courseViews';
 import { line, size, space } from '@/theme/tokens';
 
 import { useStyles } from './MapScreen.styles';

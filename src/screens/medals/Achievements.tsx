@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { AwardRow } from '@/components/awards/AwardRow';
 import { Card } from '@/components/card/Card';
 import { ACHIEVEMENTS } from '@/features/awards/achievements';
-import { courseAtom } from '@/state/course';
+import { awardsAtom } from '@/state/courseViews';
 
 export function Achievements(): ReactNode {
   const { t } = useTranslation();
-  const { awards } = useAtomValue(courseAtom);
+  const awards = useAtomValue(awardsAtom);
   const earned = ACHIEVEMENTS.filter((id) => awards.some((award) => award.id === id));
   const locked = ACHIEVEMENTS.filter((id) => !earned.includes(id));
   return (

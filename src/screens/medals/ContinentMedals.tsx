@@ -7,16 +7,17 @@ import { Badge } from '@/components/awards/Badge';
 import { Card } from '@/components/card/Card';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { Text } from '@/components/text/Text';
+import { TIERS } from '@/features/awards/award';
 import { flagsForMedal, medalId, medalProgress } from '@/features/awards/medals';
-import { TIERS } from '@/features/course/records';
-import { courseAtom } from '@/state/course';
+import { awardsAtom, cardsAtom } from '@/state/courseViews';
 
 import { useStyles } from './MedalsScreen.styles';
 
 export function ContinentMedals(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { cards, awards } = useAtomValue(courseAtom);
+  const cards = useAtomValue(cardsAtom);
+  const awards = useAtomValue(awardsAtom);
   return medalProgress(cards).map(({ continent, mastered, total, tiers }) => {
     // A medal outlasts a lapse, so the next one is the first not yet won.
     const open = TIERS.filter(

@@ -11,7 +11,7 @@ import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { COUNTRIES } from '@/countries/catalog';
 import { dateFormat } from '@/i18n/dates';
-import { courseAtom } from '@/state/course';
+import { awardsAtom } from '@/state/courseViews';
 import { languageAtom } from '@/state/settings';
 import { flagBox, motion } from '@/theme/tokens';
 
@@ -27,8 +27,8 @@ export function Passport(): ReactNode {
   const nameOf = useCountryName();
   const dates = dateFormat(useAtomValue(languageAtom));
   const [turns, setTurns] = useState(0);
-  const stamps = useAtomValue(courseAtom)
-    .awards.flatMap(({ kind, iso2, earnedAt }) => (kind === 'stamp' && iso2 ? [{ iso2, earnedAt }] : []))
+  const stamps = useAtomValue(awardsAtom)
+    .flatMap(({ kind, iso2, earnedAt }) => (kind === 'stamp' && iso2 ? [{ iso2, earnedAt }] : []))
     .sort((a, b) => b.earnedAt - a.earnedAt);
   if (stamps.length === 0) {
     return <Headline mood="calm" title={t('medals.noStamps')} message={t('medals.noStampsHelp')} />;

@@ -11,7 +11,7 @@ import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { SCORES } from '@/features/profile/profile';
-import { courseAtom, planAtom } from '@/state/course';
+import { planAtom, profileAtom } from '@/state/courseViews';
 import { shareMindCard } from '@/state/sharing';
 
 import { useStyles } from './MindCardScreen.styles';
@@ -22,7 +22,7 @@ export function MindCardScreen(): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const picture = useRef<ComponentRef<typeof View>>(null);
-  const { profile } = useAtomValue(courseAtom);
+  const profile = useAtomValue(profileAtom);
   const { done } = useAtomValue(planAtom);
   const bar = <PageBar title={t('more.mindCard')} />;
   if (!profile) {

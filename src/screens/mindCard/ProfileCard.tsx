@@ -7,8 +7,8 @@ import { Mascot } from '@/components/mascot/Mascot';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { Icon, type IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
-import type { ProfileScores, ProfileType } from '@/features/course/records';
 import { SCORES } from '@/features/profile/profile';
+import type { ProfileScores, ProfileType } from '@/features/profile/scores';
 import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';
 

@@ -8,8 +8,9 @@ import { Group } from '@/components/settings/Group';
 import { LinkRow, ToggleRow } from '@/components/settings/rows';
 import type { IconName } from '@/components/text/Icon';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
-import type { PlainRoute } from '@/navigation/routes';
-import { courseAtom, send } from '@/state/course';
+import type { PlainRoute } from '../routes';
+import { send } from '@/state/course';
+import { preferencesAtom } from '@/state/courseViews';
 import { settingsAtom } from '@/state/settings';
 
 interface PageRowProps {
@@ -27,7 +28,7 @@ function PageRow({ route, ...row }: PageRowProps): ReactNode {
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const { lang, theme } = useAtomValue(settingsAtom);
-  const { typingEnabled } = useAtomValue(courseAtom).progress;
+  const { typingEnabled } = useAtomValue(preferencesAtom);
   return (
     <TabScreen title={t('tabs.more')}>
       <Group title={t('more.learning')}>

@@ -10,7 +10,7 @@ import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { screenReaderAtom } from '@/state/appearance';
-import { nemesisAtom } from '@/state/course';
+import { nemesisAtom } from '@/state/courseViews';
 
 export function NemesisScreen(): ReactNode {
   const { t } = useTranslation();

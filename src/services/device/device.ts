@@ -1,6 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
-import type { Moment } from '@/features/time/calendar';
+import type { Moment } from '@/lib/calendar';
 
 export function readClock(): Moment {
   const date = new Date();

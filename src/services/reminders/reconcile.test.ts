@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
 import { planReminders } from '@/features/reminders/plan';
-import { reconcileReminders } from '@/features/reminders/reconcile';
-import { DAY_MS } from '@/features/time/calendar';
+import { applyReminderPlan } from '@/features/reminders/reconcile';
+import { DAY_MS } from '@/lib/calendar';
 
 import { RecordingReminders } from './recordingReminders';
 
@@ -31,7 +31,7 @@ const BOTH = { ...DAILY, comebackOn: true };
 
 function open(phone, settings, utc, zone = 'Europe/Prague', language = 'en') {
   const plan = planReminders(settings, zoned(zone, Date.parse(utc)));
-  return reconcileReminders(phone, plan, (key) => `${language}:${key}`);
+  return applyReminderPlan(phone, plan, (key) => `${language}:${key}`);
 }
 
 test('18:00 across a clock change, travel and a change of language is exactly one reminder, at 18:00 local', async () => {

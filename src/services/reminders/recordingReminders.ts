@@ -1,4 +1,4 @@
-import type { Permission, ReminderKind, Reminders, ReminderWords } from '@/features/reminders/types';
+import type { Permission, ReminderName, Reminders, ReminderWords } from '@/features/reminders/types';
 import type { StandInSwitch } from '@/features/standIn';
 
 /** Stands in for the phone in tests and in the browser: it records, and shows nothing. */
@@ -8,7 +8,7 @@ export class RecordingReminders implements Reminders, StandInSwitch<Permission> 
   outcome: Permission = 'granted';
 
   readonly calls: string[] = [];
-  readonly scheduled = new Map<ReminderKind, ReminderWords & { time: number }>();
+  readonly scheduled = new Map<ReminderName, ReminderWords & { time: number }>();
 
   choose(outcome: Permission): void {
     this.outcome = outcome;
@@ -27,12 +27,12 @@ export class RecordingReminders implements Reminders, StandInSwitch<Permission> 
     this.calls.push('openSettings');
   }
 
-  async schedule(kind: ReminderKind, time: number, words: ReminderWords): Promise<void> {
+  async schedule(kind: ReminderName, time: number, words: ReminderWords): Promise<void> {
     this.calls.push(`schedule ${kind}`);
     this.scheduled.set(kind, { ...words, time });
   }
 
-  async cancel(kind: ReminderKind): Promise<void> {
+  async cancel(kind: ReminderName): Promise<void> {
     this.calls.push(`cancel ${kind}`);
     this.scheduled.delete(kind);
   }

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import * as v from 'valibot';
 
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
 
 /** The stores send no word when a parent declines, so the app stops looking after this long. */
 const WATCH_MS = 30 * DAY_MS;

@@ -4,7 +4,7 @@ import { EventEmitter } from 'node:events';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
 
 import { StoreTips } from './storeTips';
 

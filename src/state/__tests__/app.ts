@@ -5,12 +5,12 @@ import { join } from 'node:path';
 
 import { readCourse } from '@/db/courseStore';
 import { backupText } from '@/features/backup/write';
-import { emptyCourse } from '@/features/course/state';
-import { seededRandom } from '@/features/random/seeded';
+import { emptyCourse } from '@/features/course';
 import { defaultSettings } from '@/features/settings/settings';
+import { seededRandom } from '@/lib/seeded';
 
-import { playHistory } from '../../../tools/bench/course/history';
-import { START_AT } from '../../../tools/bench/course/player';
+import { playHistory } from '../../../tools/testing/history';
+import { START_AT } from '../../../tools/testing/player';
 import { chooseBackup, exportBackup, importBackup } from '../backup';
 import { showCourse } from '../course';
 import { showSettings } from '../settings';

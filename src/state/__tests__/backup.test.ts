@@ -8,11 +8,12 @@ import { LANGUAGES } from '@/countries/types';
 import { contentsOf } from '@/db/__tests__/inspect';
 import { MIGRATIONS } from '@/db/migrations';
 import { FORMAT_VERSION } from '@/features/backup/format';
-import { pick } from '@/features/random/random';
-import { seededRandom } from '@/features/random/seeded';
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
+import { pick } from '@/lib/random';
+import { seededRandom } from '@/lib/seeded';
 
-import { courseAtom, send, sessionAtom } from '../course';
+import { courseAtom, send } from '../course';
+import { sessionAtom } from '../courseViews';
 import { changeSettings, settingsAtom } from '../settings';
 import { resetProgress } from '../startup';
 import { store } from '../store';

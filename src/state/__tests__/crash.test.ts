@@ -7,9 +7,9 @@ import { build } from 'esbuild';
 import { close, restart, storedCourse } from './app';
 
 import { countAnswers } from '@/db/repositories/answers';
-import { advance } from '@/features/course/advance';
-import { seededRandom } from '@/features/random/seeded';
-import { DAY_MS } from '@/features/time/calendar';
+import { advance } from '@/features/course';
+import { DAY_MS } from '@/lib/calendar';
+import { seededRandom } from '@/lib/seeded';
 
 import { send } from '../course';
 import { currentDatabase } from '../storage';

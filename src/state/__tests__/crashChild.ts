@@ -1,9 +1,10 @@
 // Answers through the real actions until it is killed, and prints a dot for each event that was confirmed.
 import { readFileSync, writeSync } from 'node:fs';
 
-import { seededRandom } from '@/features/random/seeded';
+import { seededRandom } from '@/lib/seeded';
 
-import { send, sessionAtom } from '../course';
+import { send } from '../course';
+import { sessionAtom } from '../courseViews';
 import { openStorage } from '../startup';
 import { store } from '../store';
 import { nextEvent } from './script';

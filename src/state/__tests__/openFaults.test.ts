@@ -5,9 +5,10 @@ import { backupAfter, close, exportText, importText, restart, settled, storedCou
 
 import { contentsOf, failAfter } from '@/db/__tests__/inspect';
 import { MIGRATIONS } from '@/db/migrations';
-import { seededRandom } from '@/features/random/seeded';
+import { seededRandom } from '@/lib/seeded';
 
-import { courseAtom, onboardedAtom, send, sessionAtom } from '../course';
+import { courseAtom, send } from '../course';
+import { onboardedAtom, sessionAtom } from '../courseViews';
 import { changeSettings } from '../settings';
 import { openStorage, replaceProgress, startupAtom, unreadableAtom } from '../startup';
 import { store } from '../store';

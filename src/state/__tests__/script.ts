@@ -1,6 +1,6 @@
-import { pick } from '@/features/random/random';
+import { pick } from '@/lib/random';
 
-import { possibleReplies, rightReply } from '../../../tools/bench/course/player';
+import { possibleReplies, rightReply } from '../../../tools/testing/player';
 
 /** What a learner who is mostly right does next. */
 export function nextEvent(session, random) {

@@ -2,10 +2,11 @@ import { backupAfter, exportText, importText, restart, settled, storedCourse } f
 
 import { contentsOf, failAfter } from '@/db/__tests__/inspect';
 import { readNumber } from '@/db/database';
-import { seededRandom } from '@/features/random/seeded';
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
+import { seededRandom } from '@/lib/seeded';
 
-import { courseAtom, onboardedAtom, send, sessionAtom } from '../course';
+import { courseAtom, send } from '../course';
+import { onboardedAtom, sessionAtom } from '../courseViews';
 import { changeSettings, settingsAtom } from '../settings';
 import { resetProgress } from '../startup';
 import { currentDatabase, saveFaultAtom } from '../storage';

@@ -1,8 +1,9 @@
 import { translatorFor } from '@/i18n/translator';
 
-import { COUNTRIES, countryOf, NEAR_IDENTICAL_PAIRS } from '../../catalog';
-import { LANGUAGES } from '../../types';
 import { describeFlag, flagDifference } from '..';
+import { COUNTRIES, countryOf } from '../../catalog';
+import { NEAR_IDENTICAL_PAIRS } from '../../twins';
+import { LANGUAGES } from '../../types';
 import { hintKey } from '../hints';
 
 const CODES = COUNTRIES.map((country) => country.iso2);

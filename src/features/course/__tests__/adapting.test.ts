@@ -1,12 +1,13 @@
 import { countryOf } from '@/countries/catalog';
-import { MINUTE_MS } from '@/features/time/calendar';
+import { MINUTE_MS } from '@/lib/calendar';
 
-import { chanceKnown, firstKnowledge } from '../knowledge';
-import { valuesForTaught } from '../memory';
-import { nextFlagToAsk, nextNewFlag } from '../newFlags';
-import { DEFAULT_PARAMS } from '../records';
-import { withProgress } from '../state';
-import { card, FLAGS, knowing, questionsOf, rightReply, Student, wrongReply } from './student';
+import { rightReply } from '../../../../tools/testing/player';
+import { card, FLAGS, knowing, questionsOf, Student, wrongReply } from '../../../../tools/testing/student';
+import { withProgress } from '../course';
+import { nextFlagToAsk, nextNewFlag } from '../day/newFlags';
+import { chanceKnown, firstKnowledge } from '../learner/knowledge';
+import { valuesForTaught } from '../learner/memory';
+import { DEFAULT_PARAMS } from '../params/params';
 
 const count = (screens, kind) => screens.filter((screen) => screen.kind === kind).length;
 

@@ -2,20 +2,17 @@ import * as fc from 'fast-check';
 import * as v from 'valibot';
 
 import { CONTINENTS } from '@/countries/types';
-import { pick } from '@/features/random/random';
+import { AwardSchema } from '@/features/awards/award';
+import { ProfileSchema } from '@/features/profile/scores';
+import { pick } from '@/lib/random';
 
-import {
-  AnswerSchema,
-  AwardSchema,
-  CardSchema,
-  ConfusionSchema,
-  PARAM_RANGES,
-  ParamsSchema,
-  ProfileSchema,
-  ProgressSchema,
-} from '../records';
-import { emptyCourse } from '../state';
-import { card, FLAGS, possibleReplies, rightReply, Student, wrongReply } from './student';
+import { possibleReplies, rightReply } from '../../../../tools/testing/player';
+import { card, FLAGS, Student, wrongReply } from '../../../../tools/testing/student';
+import { CardSchema } from '../card/card';
+import { ConfusionSchema } from '../card/confusion';
+import { emptyCourse, ProgressSchema } from '../course';
+import { AnswerSchema } from '../learner/log';
+import { PARAM_RANGES, ParamsSchema } from '../params/params';
 
 function deepFreeze(value) {
   if (typeof value !== 'object' || value === null || Object.isFrozen(value)) return;

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
-import { DAY_MS, localDay } from '@/features/time/calendar';
+import { DAY_MS, localDay } from '@/lib/calendar';
 
-import { afterAnswer, masteryProgress } from '../card';
-import { card, NOON } from './student';
+import { card, NOON } from '../../../../tools/testing/student';
+import { afterAnswer } from '../card/afterAnswer';
+import { masteryProgress } from '../card/mastery';
 
 const timeAt = (at) => ({ at, utcOffset: 0, day: localDay({ at, utcOffset: 0 }) });
 const RULES = { targetRetention: 0.9, typingEnabled: false };

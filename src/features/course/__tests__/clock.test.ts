@@ -1,7 +1,9 @@
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
 
-import { currentStreak, dayPlan } from '../plan';
-import { card, FLAGS, knowing, NOON, rightReply, Student } from './student';
+import { rightReply } from '../../../../tools/testing/player';
+import { card, FLAGS, knowing, NOON, Student } from '../../../../tools/testing/student';
+import { dayPlan } from '../day/plan';
+import { currentStreak } from '../day/streak';
 
 const streakOf = (student) => currentStreak(student.state, student.now);
 

@@ -1,9 +1,10 @@
 import { countryOf, differOnlyInShade } from '@/countries/catalog';
-import { pick } from '@/features/random/random';
-import { seededRandom } from '@/features/random/seeded';
+import { pick } from '@/lib/random';
+import { seededRandom } from '@/lib/seeded';
 
-import { choiceQuestion, swipeQuestion } from '../questions';
-import { card, FLAGS, possibleReplies, questionsOf, Student } from './student';
+import { possibleReplies } from '../../../../tools/testing/player';
+import { card, FLAGS, questionsOf, Student } from '../../../../tools/testing/student';
+import { choiceQuestion, swipeQuestion } from '../questions/questions';
 
 /** Players who know no flags, each with a trick. `met` are the flags that they have been shown. */
 const TRICKS = {

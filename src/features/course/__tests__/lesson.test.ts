@@ -1,11 +1,20 @@
 import * as fc from 'fast-check';
 
 import { areNearIdentical, countryOf } from '@/countries/catalog';
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
 
-import { isNearMastery } from '../card';
-import { forecast } from '../plan';
-import { card, FLAGS, knowing, NOON, questionsOf, rightReply, Student, wrongReply } from './student';
+import { rightReply } from '../../../../tools/testing/player';
+import {
+  card,
+  FLAGS,
+  knowing,
+  NOON,
+  questionsOf,
+  Student,
+  wrongReply,
+} from '../../../../tools/testing/student';
+import { isNearMastery } from '../card/mastery';
+import { forecast } from '../day/plan';
 
 const introduced = (screens) => screens.filter(({ kind }) => kind === 'introduction').map(({ iso2 }) => iso2);
 const notDue = { dueAt: NOON + 4 * DAY_MS };

@@ -1,8 +1,9 @@
 import { countryOf } from '@/countries/catalog';
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
 
-import { nemesisList } from '../nemesis';
-import { card, FLAGS, NOON, rightReply, Student, wrongReply } from './student';
+import { rightReply } from '../../../../tools/testing/player';
+import { card, FLAGS, NOON, Student, wrongReply } from '../../../../tools/testing/student';
+import { nemesisList } from '../card/nemesis';
 
 const notDue = { dueAt: NOON + 9 * DAY_MS };
 const others = (count, fields) =>

@@ -3,7 +3,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { AppRegistry } from 'react-native';
 
-import { DAY_MS } from '@/features/time/calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { publishWidgets, registerWidgets } from '@/services/widgets/index.android';
 import { palettes } from '@/theme/palette';
 
@@ -19,7 +19,7 @@ jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   },
 }));
 // Jest gives every picture the same number; here each is its code.
-jest.mock('@/components/flag/flagImages', () => ({ FLAG_IMAGES: new Proxy({}, { get: (_, iso2) => iso2 }) }));
+jest.mock('@/countries/flagImages', () => ({ FLAG_IMAGES: new Proxy({}, { get: (_, iso2) => iso2 }) }));
 jest.mock('expo-sqlite', () => {
   throw new Error('A widget must not load the database');
 });

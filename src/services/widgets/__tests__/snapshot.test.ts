@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { countryOf } from '@/countries/catalog';
 import { guess } from '@/features/daily/attempt';
-import { DAY_MS } from '@/features/time/calendar';
 import { frameAt } from '@/features/widget/snapshot';
+import { DAY_MS } from '@/lib/calendar';
 
 import { NEMESES, NOW, snapshotWith, TODAY, TWO_WRONG } from './snapshots';
 

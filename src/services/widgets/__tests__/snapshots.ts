@@ -1,7 +1,7 @@
 import { attemptFor, guess } from '@/features/daily/attempt';
-import { seededRandom } from '@/features/random/seeded';
 import { widgetSnapshot } from '@/features/widget/snapshot';
 import { translatorFor } from '@/i18n/translator';
+import { seededRandom } from '@/lib/seeded';
 
 export const NOW = Date.parse('2027-01-06T09:00Z');
 export const TODAY = attemptFor([], NOW);

@@ -11,7 +11,7 @@ import {
 } from 'react-native-android-widget';
 
 // eslint-disable-next-line no-restricted-imports -- a table of pictures, with no view in it
-import { FLAG_IMAGES } from '@/components/flag/flagImages';
+import { FLAG_IMAGES } from '@/countries/flagImages';
 import type { WidgetFrame, WidgetMode, WidgetPicture } from '@/features/widget/types';
 import type { Palette } from '@/theme/palette';
 import { line, radius, size, space, typeScale, type TextVariant } from '@/theme/tokens';

@@ -1,0 +1,96 @@
+import * as v from 'valibot';
+
+import { COUNTRIES } from '@/countries/catalog';
+import { CONTINENTS, type Country } from '@/countries/types';
+import { clamp, sigmoid } from '@/lib/math';
+import { between } from '@/lib/schemas';
+
+const BeliefSchema = v.object({ mean: between(-20, 20), variance: between(0, 20) });
+type Belief = v.InferOutput<typeof BeliefSchema>;
+
+export const KnowledgeSchema = v.object({
+  skill: BeliefSchema,
+  /** What each continent adds to the skill. */
+  continents: v.object(v.entriesFromList(CONTINENTS, BeliefSchema)),
+});
+export type Knowledge = v.InferOutput<typeof KnowledgeSchema>;
+
+// What the learner knew before the course: log-odds of knowing a flag are
+// skill + the continent's share + the flag's fame. Each belief is a mean and a variance.
+
+/** Log-odds between the best-known flag and the least-known. */
+const FAME_SPAN = 5;
+const MAX_RATING = 8;
+
+/** A beginner, who may well turn out to be an expert. */
+const FIRST_SKILL: Belief = { mean: -2.6, variance: 6 };
+const FIRST_CONTINENT: Belief = { mean: 0, variance: 1.5 };
+
+export function firstKnowledge(): Knowledge {
+  const continents = Object.fromEntries(CONTINENTS.map((continent) => [continent, FIRST_CONTINENT]));
+  return { skill: FIRST_SKILL, continents: continents as Knowledge['continents'] };
+}
+
+/** No flag has been asked before it was taught, in MindScan or in a lesson. */
+export function isUntested({ skill }: Knowledge): boolean {
+  return skill.mean === FIRST_SKILL.mean && skill.variance === FIRST_SKILL.variance;
+}
+
+function logOdds({ skill, continents }: Knowledge, { continent, familiarity }: Country): number {
+  return skill.mean + continents[continent].mean + FAME_SPAN * (0.5 - familiarity / COUNTRIES.length);
+}
+
+export function chanceKnown(knowledge: Knowledge, country: Country): number {
+  return sigmoid(logOdds(knowledge, country));
+}
+
+/** The chance if the learner is one standard deviation better than they have shown so far. */
+export function hopefulChanceKnown(knowledge: Knowledge, country: Country): number {
+  const doubt = Math.sqrt(knowledge.skill.variance + knowledge.continents[country.continent].variance);
+  return sigmoid(logOdds(knowledge, country) + doubt);
+}
+
+export function expectedFlagsKnown(knowledge: Knowledge): number {
+  return COUNTRIES.reduce((sum, country) => sum + chanceKnown(knowledge, country), 0);
+}
+
+/** `guess` is the chance of a lucky answer: 1/k among k options. */
+export function chanceRight(known: number, guess: number): number {
+  return guess + (1 - guess) * known;
+}
+
+/** Bayes' rule for an answer on a flag that the course has not taught, summed over a grid of ratings. */
+export function learnFromFirstSight(
+  knowledge: Knowledge,
+  country: Country,
+  correct: boolean,
+  guess: number,
+): Knowledge {
+  const continent = knowledge.continents[country.continent];
+  const variance = knowledge.skill.variance + continent.variance;
+  const centre = logOdds(knowledge, country);
+  let total = 0;
+  let first = 0;
+  let second = 0;
+  for (let z = -4; z <= 4; z += 0.5) {
+    const right = chanceRight(sigmoid(centre + z * Math.sqrt(variance)), guess);
+    const weight = Math.exp((-z * z) / 2) * (correct ? right : 1 - right);
+    total += weight;
+    first += weight * z;
+    second += weight * z * z;
+  }
+  if (total === 0 || variance === 0) return knowledge;
+  const shift = (first / total) * Math.sqrt(variance);
+  const narrowing = Math.max(0, 1 - (second / total - (first / total) ** 2));
+  const revise = (belief: Belief): Belief => {
+    const share = belief.variance / variance;
+    return {
+      mean: clamp(belief.mean + share * shift, -MAX_RATING, MAX_RATING),
+      variance: belief.variance * (1 - share * narrowing),
+    };
+  };
+  return {
+    skill: revise(knowledge.skill),
+    continents: { ...knowledge.continents, [country.continent]: revise(continent) },
+  };
+}
