@@ -26,3 +26,6 @@ export interface Country {
   /** Rank: 0 is the flag that people are likeliest to know, 194 the least. */
   familiarity: number;
 }
+
+/** A box on a flag, as fractions of its picture. */
+export type FlagPart = [left: number, top: number, width: number, height: number];

@@ -24,7 +24,6 @@ import { size, space } from '@/theme/tokens';
 
 import { useStyles } from './study.styles';
 import { useFlagBoxes } from './useFlagBoxes';
-import { useTapGuard } from './useTapGuard';
 
 const MARKS = {
   answer: { icon: 'checkmark-circle', colour: 'mintText' },
@@ -74,7 +73,6 @@ export function MissStep({ step, feedback }: { step: Step; feedback: Feedback })
   const styles = useStyles();
   const nameOf = useCountryName();
   const language = useAtomValue(languageAtom);
-  const locked = useTapGuard();
   const { correct, contrast } = feedback;
   // Typing a flag that differs only in shade is no miss.
   const gentle = correct || isExcused(feedback);
@@ -88,7 +86,6 @@ export function MissStep({ step, feedback }: { step: Step; feedback: Feedback })
       tone="yellow"
       label={t('common.continue')}
       testID="continue"
-      disabled={locked}
       onPress={() => send({ type: 'next', stepId: step.id })}
     />
   );

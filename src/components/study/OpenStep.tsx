@@ -12,7 +12,6 @@ import { Options } from './Options';
 import { StudyCard } from './StudyCard';
 import { Swipeable } from './Swipeable';
 import { TypedAnswer } from './TypedAnswer';
-import { useTapGuard } from './useTapGuard';
 
 interface OpenStepProps {
   step: Step;
@@ -22,7 +21,6 @@ interface OpenStepProps {
 /** An introduction, or a question up to the end of its flash. */
 export function OpenStep({ step, spokenFirst }: OpenStepProps): ReactNode {
   const { t } = useTranslation();
-  const locked = useTapGuard();
   const shownAt = useRef(0);
   useEffect(() => {
     shownAt.current = performance.now();
@@ -37,12 +35,11 @@ export function OpenStep({ step, spokenFirst }: OpenStepProps): ReactNode {
         tone="yellow"
         label={t('study.gotIt')}
         testID="introduction-next"
-        disabled={locked}
         onPress={() => send({ type: 'next', stepId: step.id })}
       />
     );
   } else if (step.kind === 'swipe') {
-    const shared = { testID: 'answer', disabled: locked };
+    const shared = { testID: 'answer' };
     dock = (
       <Row neverStacks>
         <Button
@@ -66,7 +63,6 @@ export function OpenStep({ step, spokenFirst }: OpenStepProps): ReactNode {
         tone="plain"
         label={t('study.dontKnow')}
         testID="dont-know"
-        disabled={locked}
         onPress={() => onReply({ chosen: null })}
       />
     );
@@ -80,8 +76,8 @@ export function OpenStep({ step, spokenFirst }: OpenStepProps): ReactNode {
       ) : (
         card
       )}
-      {'options' in step && <Options step={step} locked={locked} onReply={onReply} />}
-      {step.kind === 'typing' && <TypedAnswer asked={step.iso2} locked={locked} onReply={onReply} />}
+      {'options' in step && <Options step={step} onReply={onReply} />}
+      {step.kind === 'typing' && <TypedAnswer asked={step.iso2} onReply={onReply} />}
     </Screen>
   );
 }

@@ -20,11 +20,10 @@ import { showsFlagOptions } from './wording';
 
 interface OptionsProps {
   step: Step & (ChoiceQuestion | ContinentQuestion);
-  locked: boolean;
   onReply: (reply: Reply) => void;
 }
 
-interface OptionProps extends Pick<OptionsProps, 'locked' | 'onReply'> {
+interface OptionProps extends Pick<OptionsProps, 'onReply'> {
   code: string;
   name: string;
   label: string;
@@ -34,7 +33,7 @@ interface OptionProps extends Pick<OptionsProps, 'locked' | 'onReply'> {
   ticked?: boolean;
 }
 
-function Option({ code, name, label, reply, box, ticked, locked, onReply }: OptionProps): ReactNode {
+function Option({ code, name, label, reply, box, ticked, onReply }: OptionProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -43,7 +42,6 @@ function Option({ code, name, label, reply, box, ticked, locked, onReply }: Opti
       label={label}
       hint={box && describeFlag(code, t)}
       style={[styles.option, !box && styles.wordOption, ticked && styles.ticked]}
-      disabled={locked}
       onPress={() => onReply(reply)}
     >
       {box ? (
@@ -67,7 +65,7 @@ function RightOption(props: OptionProps): ReactNode {
 }
 
 /** Flags, names or continents, two to a row. */
-export function Options({ step, locked, onReply }: OptionsProps): ReactNode {
+export function Options({ step, onReply }: OptionsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const nameOf = useCountryName();
@@ -98,7 +96,6 @@ export function Options({ step, locked, onReply }: OptionsProps): ReactNode {
             {...option}
             label={t('study.option', { name: option.name, position: index + 1, total })}
             box={flags ? box : undefined}
-            locked={locked}
             onReply={onReply}
           />
         );

@@ -15,12 +15,11 @@ import { languageAtom } from '@/state/settings';
 
 interface TypedAnswerProps {
   asked: Iso2;
-  locked: boolean;
   onReply: (reply: Reply) => void;
 }
 
 /** Text that names no country, or several, spends no answer. */
-export function TypedAnswer({ asked, locked, onReply }: TypedAnswerProps): ReactNode {
+export function TypedAnswer({ asked, onReply }: TypedAnswerProps): ReactNode {
   const { t } = useTranslation();
   const language = useAtomValue(languageAtom);
   const nameOf = useCountryName();
@@ -78,7 +77,6 @@ export function TypedAnswer({ asked, locked, onReply }: TypedAnswerProps): React
           tone="plain"
           label={t('study.dontKnow')}
           testID="check-typed"
-          disabled={locked}
           onPress={() => onReply({ chosen: null })}
         />
       ) : (

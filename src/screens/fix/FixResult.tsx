@@ -9,21 +9,12 @@ import { NemesisList } from '@/components/flag/NemesisList';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Figure } from '@/components/stats/Figure';
-import { useTapGuard } from '@/components/study/useTapGuard';
 import type { Summary } from '@/features/course';
 
 export function FixResult({ summary: { answered, correct, awardIds } }: { summary: Summary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const locked = useTapGuard();
-  const dock = (
-    <Button
-      label={t('common.done')}
-      testID="fix-done"
-      disabled={locked}
-      onPress={() => navigation.goBack()}
-    />
-  );
+  const dock = <Button label={t('common.done')} testID="fix-done" onPress={() => navigation.goBack()} />;
   return (
     <Screen dock={dock} testID="fix-result">
       <Headline mood={2 * correct > answered ? 'happy' : 'calm'} title={t('fix.over')} />

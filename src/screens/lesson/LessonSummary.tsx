@@ -15,7 +15,6 @@ import { Screen } from '@/components/layout/Screen';
 import { Figure } from '@/components/stats/Figure';
 import { Pill } from '@/components/stats/Pill';
 import { Text } from '@/components/text/Text';
-import { useTapGuard } from '@/components/study/useTapGuard';
 import { COUNTRIES } from '@/countries/catalog';
 import { type Adjustment, daysUntilDue, type Summary } from '@/features/course';
 import { daysAhead } from '@/i18n/days';
@@ -80,7 +79,6 @@ function Returns({ summary: { asked, learned } }: { summary: Summary }): ReactNo
 export function LessonSummary({ summary }: { summary: Summary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const locked = useTapGuard();
   const { done } = useAtomValue(planAtom);
   const accuracy = summary.correct / Math.max(1, summary.answered);
   const great = accuracy >= GREAT_FROM;
@@ -90,14 +88,12 @@ export function LessonSummary({ summary }: { summary: Summary }): ReactNode {
         tone={done ? 'mint' : 'plain'}
         label={t('common.done')}
         testID="summary-done"
-        disabled={locked}
         onPress={() => navigation.goBack()}
       />
       {!done && (
         <Button
           label={t('summary.nextLesson')}
           testID="next-lesson"
-          disabled={locked}
           onPress={() => send({ type: 'startLesson' })}
         />
       )}
