@@ -35,6 +35,7 @@ export const unreadableAtom = atom((get): string | null => {
   return fault?.damaged ? fault.cause : null;
 });
 
+let started = false;
 let following = false;
 
 const isReady = (): boolean => store.get(startupAtom).status === 'ready';
@@ -78,7 +79,10 @@ export function openStorage(): Promise<void> {
   });
 }
 
+/** Runs once in a process: Android mounts `App` anew after Back, while JavaScript and its state live on. */
 export function startApp(): void {
+  if (started) return;
+  started = true;
   followAppearance();
   showSettings();
   void openStorage();
