@@ -19,11 +19,22 @@ const textOn = {
   mint: ['onAccent'],
   yellow: ['onAccent'],
   coral: ['onCoral'],
+  tileLit: ['onTileLit'],
 };
 
 describe.each(Object.entries(palettes))('the %s palette', (_, colours) => {
   test.each(Object.entries(textOn))('text on %s meets WCAG AA', (ground, inks) => {
     for (const ink of inks) expect(contrast(colours[ink], colours[ground])).toBeGreaterThanOrEqual(4.5);
+  });
+
+  test.each([
+    ['track', 'tileLit', 3],
+    ['tileStarted', 'tileLit', 3],
+    ['tileStarted', 'tileLevel', 2],
+    ['tileLevel', 'tileLit', 2],
+    ['track', 'tileLevel', 1.75],
+  ])('on the map, %s and %s differ in greyscale', (a, b, least) => {
+    expect(contrast(colours[a], colours[b])).toBeGreaterThanOrEqual(least);
   });
 
   test.each(['page', 'card'])('outlines can be seen on the %s', (ground) => {

@@ -20,6 +20,11 @@ const light = {
   outline: '#76849A',
   /** The empty part of a bar, and map tiles not yet started. */
   track: '#D9DEE6',
+  /** A learning tile's empty part and its level, then a mastered tile and its tick. */
+  tileStarted: '#FFF0BF',
+  tileLevel: '#E59500',
+  tileLit: '#007F6B',
+  onTileLit: PAPER,
   scrim: 'rgba(0, 21, 52, 0.6)',
   bronze: '#E0A070',
   silver: '#C9D2DE',
@@ -44,6 +49,10 @@ const dark: Palette = {
   yellowText: '#EBD247',
   hairline: NAVY,
   track: '#3A4C66',
+  tileStarted: '#4A3F22',
+  tileLevel: '#CC8A14',
+  tileLit: '#4DFFDF',
+  onTileLit: NAVY,
   scrim: 'rgba(0, 0, 0, 0.7)',
   gold: '#EBD247',
 };

@@ -20,6 +20,9 @@ export const size = {
   tabletFrom: 600,
   column: 500,
   studyColumn: 630,
+  /** For a tab that spreads out on a tablet. */
+  wideColumn: 1000,
+  largestTile: 96,
 } as const;
 
 /** Boxes that a flag is fitted into. */
