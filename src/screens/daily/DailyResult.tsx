@@ -8,7 +8,6 @@ import { Headline } from '@/components/feedback/Headline';
 import { FlagRow } from '@/components/flag/FlagRow';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
-import { useTapGuard } from '@/components/study/useTapGuard';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
@@ -30,7 +29,6 @@ export function DailyResult({ attempt, newFlag }: { attempt: DailyAttempt; newFl
   const { largeText } = useTheme();
   const nameOf = useCountryName();
   const width = useBoardWidth();
-  const locked = useTapGuard();
   const nextFlagIn = useAtomValue(nextFlagInAtom);
   const { iso2, guesses, solved } = attempt;
   const ink = solved ? 'onAccent' : 'onCoral';
@@ -41,7 +39,6 @@ export function DailyResult({ attempt, newFlag }: { attempt: DailyAttempt; newFl
         icon="share-social"
         label={t('common.share')}
         testID="share-daily"
-        disabled={locked}
         onPress={() => shareDaily(attempt)}
       />
     </>
