@@ -6,6 +6,7 @@ export const useStyles = themedStyles(({ colours }) => ({
   pressed: { transform: [{ scale: motion.pressedScale }], opacity: 0.85 },
   dimmed: { opacity: motion.dimmed },
   unseen: { display: 'none' },
+  shieldLayer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   button: {
     minHeight: size.button,
     flexDirection: 'row',

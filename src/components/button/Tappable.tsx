@@ -2,17 +2,28 @@ import { type ComponentProps, type ReactNode, useId } from 'react';
 import { Platform, Pressable, type StyleProp, Text, type ViewStyle } from 'react-native';
 
 import { useStyles } from './Button.styles';
+import { shielded } from './TapShield';
 
 export interface TappableProps extends Omit<ComponentProps<typeof Pressable>, 'style' | 'children'> {
   label: string;
   /** Spoken after the label. */
   hint?: string;
+  /** Quick taps add up, as on plus and minus. On any other control a double tap counts once. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The base of every control: a role, a label, a thumb's size and a pressed state. */
-export function Tappable({ label, hint, style, children, ...rest }: TappableProps): ReactNode {
+export function Tappable({
+  label,
+  hint,
+  repeats,
+  style,
+  children,
+  onPress,
+  ...rest
+}: TappableProps): ReactNode {
   const styles = useStyles();
   const hintId = useId();
   // Browsers have no hints, only descriptions that point at an element.
@@ -24,6 +35,7 @@ export function Tappable({ label, hint, style, children, ...rest }: TappableProp
       accessibilityHint={hint}
       {...(described && { 'aria-describedby': hintId })}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPress={onPress && !repeats ? shielded(onPress) : onPress}
       {...rest}
     >
       {children}

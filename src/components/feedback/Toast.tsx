@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TapShield } from '@/components/button/TapShield';
 import { Mascot } from '@/components/mascot/Mascot';
 import { Text } from '@/components/text/Text';
 import { toastAtom } from '@/state/overlays';
@@ -26,13 +27,16 @@ export function Toast(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast, setToast]);
   return (
-    <View role="status" style={[styles.toastLayer, { top: top + size.bar + space.sm }]}>
-      {toast && (
-        <View style={styles.bubble} testID="toast">
-          <Mascot size={size.iconLarge} />
-          <Text variant="row">{toast.message}</Text>
-        </View>
-      )}
-    </View>
+    <>
+      <View role="status" style={[styles.toastLayer, { top: top + size.bar + space.sm }]}>
+        {toast && (
+          <View style={styles.bubble} testID="toast">
+            <Mascot size={size.iconLarge} />
+            <Text variant="row">{toast.message}</Text>
+          </View>
+        )}
+      </View>
+      <TapShield />
+    </>
   );
 }

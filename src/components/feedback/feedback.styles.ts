@@ -2,7 +2,7 @@ import { themedStyles } from '@/theme/theme';
 import { line, radius, size, space } from '@/theme/tokens';
 
 export const useStyles = themedStyles(({ colours, largeText }) => ({
-  scrim: { backgroundColor: colours.scrim },
+  scrim: { flex: 1, backgroundColor: colours.scrim },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
   dialog: {
     width: '100%',

@@ -35,7 +35,13 @@ function ResetProgress(): ReactNode {
       {asking && (
         <Dialog title={t('course.resetTitle')} message={t('course.resetMessage')} onDismiss={dismiss}>
           <Button tone="plain" label={t('common.cancel')} testID="cancel-reset" onPress={dismiss} />
-          <Button tone="coral" label={t('course.resetConfirm')} testID="confirm-reset" onPress={reset} />
+          <Button
+            destructive
+            tone="coral"
+            label={t('course.resetConfirm')}
+            testID="confirm-reset"
+            onPress={reset}
+          />
         </Dialog>
       )}
     </>

@@ -48,6 +48,7 @@ export function ParamSlider({ param, stored }: { param: ParamName; stored: numbe
       <View style={styles.line}>
         <IconButton
           outlined
+          repeats
           icon="remove"
           label={t('course.less', { title })}
           disabled={value <= min}
@@ -75,6 +76,7 @@ export function ParamSlider({ param, stored }: { param: ParamName; stored: numbe
         />
         <IconButton
           outlined
+          repeats
           icon="add"
           label={t('course.more', { title })}
           disabled={value >= max}
