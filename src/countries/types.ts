@@ -20,8 +20,10 @@ export interface Country {
   /** Width over height. */
   aspect: number;
   flagAsset: string;
-  /** Nearest first. */
+  /** The 24 nearest, nearest first, however far off: questions draw their options from them. */
   lookAlikes: Iso2[];
+  /** Only those that really look alike, nearest first. There may be none. */
+  closeLookAlikes: Iso2[];
   tilePos: { x: number; y: number };
   /** Rank: 0 is the flag that people are likeliest to know, 194 the least. */
   familiarity: number;

@@ -41,7 +41,7 @@ async function rowOf({ iso2, webp, aspect, appearance }: Flag, all: Map<Iso2, Ap
     colours: await coloursOf(iso2, webp),
     aspect: Number(aspect.toFixed(4)),
     flagAsset: assetPath(FLAGS, iso2),
-    lookAlikes: lookAlikesOf(iso2, appearance, all),
+    ...lookAlikesOf(iso2, appearance, all),
     tilePos: tileOf(iso2),
     familiarity: FAMILIARITY_ORDER.indexOf(iso2),
   };

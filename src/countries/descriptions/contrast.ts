@@ -35,7 +35,7 @@ function appearsOn(design: Design, part: Part): boolean {
 }
 
 /** The most noticeable part that the other flag lacks. */
-function ownPart(design: Design, other: Design): Part | undefined {
+export function ownPart(design: Design, other: Design): Part | undefined {
   return emblems(design).find((part) => !appearsOn(other, part));
 }
 

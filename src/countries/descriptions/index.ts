@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import { countryOf } from '../catalog';
-import type { Iso2, Language } from '../types';
-import { contrast } from './contrast';
+import type { FlagPart, Iso2, Language } from '../types';
+import { contrast, ownPart } from './contrast';
 import { designOf } from './designs';
 import { hintKey } from './hints';
 import { backgroundPhrase, partPhrase } from './phrases';
@@ -29,4 +29,14 @@ export function flagDifference(a: Iso2, b: Iso2, t: TFunction, language: Languag
     });
   };
   return `${side(a, b)} ${side(b, a)}`;
+}
+
+/** The box on `iso2` that its side of that line is about, or null when it is about the whole flag. */
+export function differingPart(iso2: Iso2, other: Iso2): FlagPart | null {
+  return ownPart(designOf(iso2), designOf(other))?.box ?? null;
+}
+
+/** The flags that really look like this one, nearest first. There may be none. */
+export function closeLookAlikes(iso2: Iso2): Iso2[] {
+  return countryOf(iso2).closeLookAlikes;
 }

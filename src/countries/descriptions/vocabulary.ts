@@ -1,4 +1,4 @@
-import type { Colour } from '../types';
+import type { Colour, FlagPart } from '../types';
 
 export type Shade = Colour | 'darkRed' | 'lightBlue' | 'darkBlue' | 'turquoise';
 
@@ -63,6 +63,8 @@ export interface Part {
   count?: number;
   edge?: Edge;
   place?: Place;
+  /** Where it is, with whatever is inside, beside or below it. None if it spans the flag. */
+  box?: FlagPart;
 }
 
 export interface Design {

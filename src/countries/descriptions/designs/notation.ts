@@ -1,3 +1,4 @@
+import type { FlagPart } from '../../types';
 import type { Design, Edge, Layout, Part, Picture, Place, Remark, Shade, Shape } from '../vocabulary';
 
 type Detail = Part | Remark;
@@ -24,13 +25,18 @@ export const inTurn = (stripes: number, colours: Design['colours'], ...details: 
   stripes,
 });
 
-export const shape = (colour: Shade, kind: Shape, place?: Place): Part => ({ kind, colour, place });
+export const shape = (colour: Shade, kind: Shape, place?: Place, box?: FlagPart): Part => ({
+  kind,
+  colour,
+  place,
+  box,
+});
 
-export const stars = (count: number, colour: Shade, place?: Place): Part => ({
-  ...shape(colour, 'stars', place),
+export const stars = (count: number, colour: Shade, place?: Place, box?: FlagPart): Part => ({
+  ...shape(colour, 'stars', place, box),
   count,
 });
 
-export const picture = (kind: Picture, place?: Place): Part => ({ kind, place });
+export const picture = (kind: Picture, place?: Place, box?: FlagPart): Part => ({ kind, place, box });
 
 export const edged = (edge: Edge, part: Part): Part => ({ ...part, edge });
