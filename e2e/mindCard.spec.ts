@@ -19,17 +19,21 @@ async function restoreLearner(app) {
   return state.profile;
 }
 
-test('with no answers it says how to earn a card, and a lesson earns it', async ({ app, page }) => {
+test('until a card means something it says what is still needed, and leads to a lesson', async ({
+  app,
+  page,
+}) => {
   await app.openHome();
   await openMindCard(app);
   await expect(page.getByText('No Mind Card yet')).toBeVisible();
-  await expect(app.id('share-mind-card')).toHaveCount(0);
+  await expect(app.id('mind-card-needs')).toContainText('Questions answered: 0 of 30');
 
   await app.tap('earn-mind-card');
   await app.id('counter').waitFor();
   await app.answer(await app.nextQuestion());
   await page.getByRole('button', { name: 'Stop for now' }).click();
-  await expect(app.id('mind-type')).toBeVisible();
+  await expect(app.id('mind-card-needs')).toContainText('Questions answered: 1 of 30');
+  await expect(app.id('mind-type').or(app.id('share-mind-card'))).toHaveCount(0);
 });
 
 test('it shows the five scores, and Share downloads a picture of them', async ({ app, page }) => {

@@ -1,6 +1,9 @@
-import { rightReply } from '../../../tools/testing/player';
+import { pick } from '@/lib/random';
+import { seededRandom } from '@/lib/seeded';
+
+import { possibleReplies, rightReply } from '../../../tools/testing/player';
 import { Student, wrongReply } from '../../../tools/testing/student';
-import { profileType } from './profile';
+import { cardNeeds, profileOf, profileType, tallyAnswer } from './profile';
 
 test.each([
   [[50, 50, 50, 50, 50], 'detailDetective'],
@@ -25,7 +28,7 @@ test('there is no profile before an answer, and then the scores follow the answe
   expect(profileAfter(rightReply)).toMatchObject({
     detail: 83,
     story: 4,
-    speed: 71,
+    speed: 38,
     breadth: 8,
     type: 'detailDetective',
   });
@@ -37,4 +40,51 @@ test("a story counts once, on top of MindScan's recall", () => {
   expect(student.state.profile).toMatchObject({ story: 30, geography: 30 });
   expect(student.send({ type: 'storyRead', iso2: 'NP' }).profile.story).toBe(33);
   expect(student.send({ type: 'storyRead', iso2: 'NP' }).progress).toBeUndefined();
+});
+
+function speedAfter(answers) {
+  const tallies = answers.reduce(tallyAnswer, new Student().state.progress.tallies);
+  return profileOf({ tallies, storiesRead: [], isKnown: () => false, presumed: () => 0 }).speed;
+}
+const answers = (length, ms, isRight, shownAs = 'choice4') =>
+  Array.from({ length }, (_, index) => ({ shownAs, ms, correct: isRight(index) }));
+
+test('speed is earned by being quick and right, again and again', () => {
+  expect(speedAfter(answers(1, 300, () => true))).toBe(5);
+  expect(speedAfter(answers(100, 1000, () => true))).toBe(99);
+  expect(speedAfter(answers(100, 8000, () => true))).toBe(0);
+  expect(speedAfter(answers(100, 1500, (index) => index % 10 !== 5))).toBeGreaterThan(60);
+  expect(speedAfter(answers(100, 1000, () => true, 'typing'))).toBe(0);
+});
+
+test.each([2, 4, 6, 15])('quick guesses that hit one time in %i earn no speed', (odds) => {
+  expect(speedAfter(answers(4 * odds, 400, (index) => index % odds === odds - 1))).toBe(0);
+});
+
+const needsOf = ({ state }) => cardNeeds(state.profile, state.progress.tallies.answers);
+function playLessons(student, count, replyTo) {
+  for (let day = 0; day < count; day++) student.play(replyTo) && student.wait(1);
+  return student;
+}
+
+test('MindScan writes the scores, but a card takes more answers', () => {
+  const student = new Student({ skip: false });
+  student.play(rightReply, { type: 'startScan' });
+  expect(student.state.profile).not.toBeNull();
+  expect(needsOf(student)[0]).toMatchObject({ name: 'answers', needed: 30 });
+  expect(needsOf(playLessons(student, 3, rightReply))).toEqual([]);
+});
+
+test('five zeros earn no card, however many the answers', () => {
+  expect(needsOf(playLessons(new Student(), 4, wrongReply))).toEqual([
+    { name: 'score', have: 0, needed: 40 },
+  ]);
+});
+
+test('guessing through four lessons earns no card', () => {
+  for (let seed = 1; seed <= 20; seed++) {
+    const random = seededRandom(seed + 100);
+    const student = playLessons(new Student({ seed }), 4, (step) => pick(possibleReplies(step), random));
+    expect(needsOf(student)).toMatchObject([{ name: 'score' }]);
+  }
 });

@@ -1,4 +1,5 @@
 import { COUNTRIES, countriesIn } from '@/countries/catalog';
+import { STORY_COUNTRIES } from '@/countries/stories';
 import { CONTINENTS, type Country, type Iso2 } from '@/countries/types';
 import { clamp, maxBy } from '@/lib/math';
 
@@ -16,29 +17,49 @@ const TYPE_OF_SCORE: Record<ScoreName, ProfileType> = {
   breadth: 'collector',
 };
 
-const STORY_COUNT = 23;
 const FASTEST_MS = 1000;
 const SLOWEST_MS = 8000;
 /** The weight of each new time in the moving average. */
-const SPEED_WEIGHT = 0.1;
+const SPEED_WEIGHT = 0.05;
+/** A quick miss takes back what this many right answers as quick have earned, so guessing earns nothing. */
+const MISS_COST = 2;
 /** MindScan's one task is worth this share of the Geography and Story scores. */
 const SCAN_SHARE = 0.3;
+/** What a Mind Card needs before it says anything true: this many answers, and one score this high. */
+const CARD_NEEDS = { answers: 30, score: 40 };
 
 export function tallyAnswer(
   tallies: Tallies,
   { shownAs, correct, ms }: { shownAs: string; correct: boolean; ms: number },
 ): Tallies {
   const isDetail = shownAs === 'choice6' || shownAs === 'pair';
-  const time = Math.min(ms, SLOWEST_MS);
-  const average = tallies.rightMs ?? time;
+  const spare = SLOWEST_MS - clamp(ms, FASTEST_MS, SLOWEST_MS);
+  const time = SLOWEST_MS + (correct ? -spare : MISS_COST * spare);
+  const average = tallies.rightMs ?? SLOWEST_MS;
   return {
     ...tallies,
     answers: tallies.answers + 1,
     detailAsked: tallies.detailAsked + Number(isDetail),
     detailRight: tallies.detailRight + Number(isDetail && correct),
     // Typing takes as long as the name is, so it says nothing of speed.
-    rightMs: correct && shownAs !== 'typing' ? average + SPEED_WEIGHT * (time - average) : tallies.rightMs,
+    rightMs: shownAs === 'typing' ? tallies.rightMs : average + SPEED_WEIGHT * (time - average),
   };
+}
+
+export interface CardNeed {
+  name: keyof typeof CARD_NEEDS;
+  have: number;
+  needed: number;
+}
+
+/** What the Mind Card still lacks. It is offered when nothing is left. */
+export function cardNeeds(profile: ProfileScores | null, answers: number): CardNeed[] {
+  const best = Math.max(...SCORES.map((name) => profile?.[name] ?? 0));
+  const needs: CardNeed[] = [
+    { name: 'answers', have: answers, needed: CARD_NEEDS.answers },
+    { name: 'score', have: best, needed: CARD_NEEDS.score },
+  ];
+  return needs.filter(({ have, needed }) => have < needed);
 }
 
 export function profileType(scores: Record<ScoreName, number>): ProfileType {
@@ -78,11 +99,12 @@ const percent = (share: number): number => Math.round(100 * clamp(share, 0, 1));
 export function profileOf(source: ProfileSource): ProfileScores {
   const { tallies, storiesRead } = source;
   const known = knownShares(source);
+  const detailMissed = tallies.detailAsked - tallies.detailRight;
   const scores = {
-    // Two more questions in the divisor keep one lucky answer from scoring 100.
-    detail: percent(tallies.detailRight / (tallies.detailAsked + 2)),
+    // A miss takes back a right answer, and two more questions in the divisor keep luck from scoring high.
+    detail: percent((tallies.detailRight - detailMissed) / (tallies.detailAsked + 2)),
     geography: percent(withScanTask(known.continents, tallies.scanContinent)),
-    story: percent(withScanTask(storiesRead.length / STORY_COUNT, tallies.scanRecall)),
+    story: percent(withScanTask(storiesRead.length / STORY_COUNTRIES.length, tallies.scanRecall)),
     speed: percent((SLOWEST_MS - (tallies.rightMs ?? SLOWEST_MS)) / (SLOWEST_MS - FASTEST_MS)),
     breadth: percent(known.world),
   };

@@ -22,7 +22,7 @@ export const TalliesSchema = v.object({
   /** Questions among six or side by side. */
   detailAsked: Count,
   detailRight: Count,
-  /** A moving average of the time to a right answer. */
+  /** A moving average of the time to answer, in which a quick miss counts as a very slow answer. */
   rightMs: v.nullable(between(0, DAY_MS)),
   scanContinent: v.nullable(v.boolean()),
   scanRecall: v.nullable(v.boolean()),

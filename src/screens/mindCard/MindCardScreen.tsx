@@ -5,17 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button/Button';
-import { Card } from '@/components/card/Card';
 import { Headline } from '@/components/feedback/Headline';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
-import { Text } from '@/components/text/Text';
-import { SCORES } from '@/features/profile/profile';
-import { planAtom, profileAtom } from '@/state/courseViews';
+import { cardNeeds } from '@/features/profile/profile';
+import { answerCountAtom, planAtom, profileAtom } from '@/state/courseViews';
 import { shareMindCard } from '@/state/sharing';
 
+import { CardNeeds } from './CardNeeds';
 import { useStyles } from './MindCardScreen.styles';
 import { ProfileCard } from './ProfileCard';
+import { ScoreHelp } from './ScoreHelp';
 
 export function MindCardScreen(): ReactNode {
   const { t } = useTranslation();
@@ -23,9 +23,10 @@ export function MindCardScreen(): ReactNode {
   const navigation = useNavigation();
   const picture = useRef<ComponentRef<typeof View>>(null);
   const profile = useAtomValue(profileAtom);
+  const needs = cardNeeds(profile, useAtomValue(answerCountAtom));
   const { done } = useAtomValue(planAtom);
   const bar = <PageBar title={t('more.mindCard')} />;
-  if (!profile) {
+  if (!profile || needs.length > 0) {
     const start = (
       <Button
         icon="play"
@@ -37,6 +38,8 @@ export function MindCardScreen(): ReactNode {
     return (
       <Screen bar={bar} dock={start}>
         <Headline mood="calm" title={t('mindCard.none')} message={t('mindCard.noneHelp')} />
+        <CardNeeds needs={needs} />
+        <ScoreHelp />
       </Screen>
     );
   }
@@ -53,14 +56,7 @@ export function MindCardScreen(): ReactNode {
       <View ref={picture} collapsable={false} style={styles.picture} testID="mind-card">
         <ProfileCard profile={profile} />
       </View>
-      <Card title={t('mindCard.helpTitle')}>
-        {SCORES.map((name) => (
-          <View key={name} accessible>
-            <Text variant="group">{t(`mindCard.scores.${name}.title`)}</Text>
-            <Text>{t(`mindCard.scores.${name}.help`)}</Text>
-          </View>
-        ))}
-      </Card>
+      <ScoreHelp />
     </Screen>
   );
 }
