@@ -4,24 +4,38 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/text/Icon';
 import type { Palette } from '@/theme/palette';
 import { useTheme } from '@/theme/theme';
+import { size } from '@/theme/tokens';
 
 import { useStyles } from './awards.styles';
 
-/** A round badge; grey, with a padlock, until it is earned. */
-export function Badge({
-  icon,
-  colour,
-  locked,
-}: {
+interface BadgeProps {
   icon: IconName;
   colour: keyof Palette;
   locked?: boolean;
-}): ReactNode {
+  large?: boolean;
+  /** Leave it out where words beside the badge speak for it. */
+  label?: string;
+}
+
+/** A round badge; grey, with a padlock, until it is earned. */
+export function Badge({ icon, colour, locked, large, label }: BadgeProps): ReactNode {
   const styles = useStyles();
   const { colours } = useTheme();
+  const speech = label !== undefined && ({ accessible: true, role: 'img', 'aria-label': label } as const);
   return (
-    <View style={[styles.badge, { backgroundColor: colours[locked ? 'track' : colour] }]}>
-      <Icon name={locked ? 'lock-closed-outline' : icon} colour={locked ? 'body' : 'onAccent'} />
+    <View
+      style={[
+        styles.badge,
+        large && styles.largeBadge,
+        { backgroundColor: colours[locked ? 'track' : colour] },
+      ]}
+      {...speech}
+    >
+      <Icon
+        name={locked ? 'lock-closed-outline' : icon}
+        size={large ? size.iconLarge : size.icon}
+        colour={locked ? 'body' : 'onAccent'}
+      />
     </View>
   );
 }

@@ -11,4 +11,5 @@ export const useStyles = themedStyles(() => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  largeBadge: { width: size.picture, height: size.picture },
 }));

@@ -3,6 +3,14 @@ import { line, radius, space } from '@/theme/tokens';
 
 export const useStyles = themedStyles(({ colours, largeText }) => ({
   medalCard: { gap: space.sm },
+  nearest: { gap: space.sm, borderWidth: line.thick, borderColor: colours.mintText },
+  prize: {
+    flexDirection: largeText ? 'column' : 'row',
+    alignItems: largeText ? 'stretch' : 'center',
+    gap: space.md,
+    marginBottom: space.xs,
+  },
+  prizeWords: { flexShrink: 1, gap: space.xxs },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
