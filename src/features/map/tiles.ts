@@ -1,6 +1,7 @@
 import { COUNTRIES } from '@/countries/catalog';
 import type { Continent, Iso2 } from '@/countries/types';
 import type { CardState } from '@/features/course';
+import { maxBy } from '@/lib/math';
 
 export type Standing = 'unmet' | 'learning' | 'mastered';
 export type Area = Continent | 'world';
@@ -15,6 +16,31 @@ export interface TileGrid {
 export function standingOf(card: CardState | undefined): Standing {
   if (!card) return 'unmet';
   return card.stage === 'mastered' ? 'mastered' : 'learning';
+}
+
+const MASTERY = { stability: 21, streak: 3 };
+/** Never so empty that it looks unmet, nor so full that it looks lit. */
+const LEARNING_FILL = { least: 0.3, most: 0.7 };
+const REACH_IN_CELLS = 1.25;
+
+/** How full a flag's tile is, from 0 to 1. Mastery takes both stability and a streak, so the fill does too. */
+export function fillOf(card: CardState | undefined): number {
+  if (!card) return 0;
+  if (card.stage === 'mastered') return 1;
+  const lasting = Math.min(1, Math.log1p(card.stability) / Math.log1p(MASTERY.stability));
+  const running = Math.min(1, card.lastCorrectStreak / MASTERY.streak);
+  return LEARNING_FILL.least + (LEARNING_FILL.most - LEARNING_FILL.least) * lasting * running;
+}
+
+/** The tile meant by a touch, given in cells from the grid's corner. One that lands just offshore counts. */
+export function tileAt<Tile extends { x: number; y: number }>(
+  tiles: Tile[],
+  x: number,
+  y: number,
+): Tile | undefined {
+  const distance = (tile: Tile): number => Math.hypot(tile.x + 0.5 - x, tile.y + 0.5 - y);
+  const nearest = maxBy(tiles, (tile) => -distance(tile));
+  return nearest && distance(nearest) <= REACH_IN_CELLS ? nearest : undefined;
 }
 
 /** Lines of open sea are left out, so that a continent needs as little sliding as it can. */

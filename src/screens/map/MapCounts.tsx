@@ -6,29 +6,35 @@ import { View } from 'react-native';
 import { Card } from '@/components/card/Card';
 import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/text/Text';
-import { type Area, type Standing, standingOf, tileGrid } from '@/features/map/tiles';
+import { COUNTRIES, countriesIn } from '@/countries/catalog';
+import { type Area, type Standing, standingOf } from '@/features/map/tiles';
 import { cardsAtom } from '@/state/courseViews';
+import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
 
 import { useStyles } from './MapScreen.styles';
-import { TileMark } from './TileMark';
+import { TileDrawing } from './TileDrawing';
 
-function Count({ area, standing }: { area: Area; standing: Standing }): ReactNode {
+const SAMPLE_FILL: Record<Standing, number> = { unmet: 0, learning: 0.5, mastered: 1 };
+
+function Count({ standing, value, hero }: { standing: Standing; value: number; hero?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const cards = useAtomValue(cardsAtom);
-  const value = tileGrid(area).tiles.filter(({ iso2 }) => standingOf(cards[iso2]) === standing).length;
-  const hero = standing === 'mastered';
   return (
     <Card accessible style={hero ? styles.hero : styles.count}>
       <Text variant={hero ? 'hero' : 'title'} testID={`map-${standing}`}>
         {value}
       </Text>
       <View style={styles.key}>
-        <View style={[styles.tile, styles.sample, styles[standing]]}>
-          {standing !== 'unmet' && <TileMark standing={standing} share={0.5} side={size.iconSmall} />}
-        </View>
-        <Text variant={hero ? 'row' : 'caption'}>{t(`map.standing.${standing}`)}</Text>
+        <TileDrawing
+          tiles={[{ left: 0, top: 0, fill: SAMPLE_FILL[standing] }]}
+          side={size.iconSmall}
+          width={size.iconSmall}
+          height={size.iconSmall}
+        />
+        <Text variant={hero ? 'row' : 'caption'} style={styles.keyWords}>
+          {t(`map.standing.${standing}`)}
+        </Text>
       </View>
     </Card>
   );
@@ -37,13 +43,18 @@ function Count({ area, standing }: { area: Area; standing: Standing }): ReactNod
 /** How many of the area's tiles there are of each kind. The samples are the map's key. */
 export function MapCounts({ area }: { area: Area }): ReactNode {
   const styles = useStyles();
+  const { tablet } = useTheme();
+  const cards = useAtomValue(cardsAtom);
+  const counts: Record<Standing, number> = { mastered: 0, learning: 0, unmet: 0 };
+  for (const { iso2 } of area === 'world' ? COUNTRIES : countriesIn(area))
+    counts[standingOf(cards[iso2])] += 1;
+  const others = (['learning', 'unmet'] as const).map((standing) => (
+    <Count key={standing} standing={standing} value={counts[standing]} />
+  ));
   return (
     <Row gap={space.sm}>
-      <Count area={area} standing="mastered" />
-      <View style={styles.counts}>
-        <Count area={area} standing="learning" />
-        <Count area={area} standing="unmet" />
-      </View>
+      <Count hero={!tablet} standing="mastered" value={counts.mastered} />
+      {tablet ? others : <View style={styles.counts}>{others}</View>}
     </Row>
   );
 }

@@ -16,11 +16,12 @@ const AREAS: Area[] = ['world', ...CONTINENTS];
 
 export function MapScreen(): ReactNode {
   const { t } = useTranslation();
-  const { largeText } = useTheme();
+  const { largeText, tablet } = useTheme();
   const [area, setArea] = useState<Area>('world');
-  const width = useColumnWidth(size.studyColumn);
+  const widest = tablet ? size.wideColumn : size.studyColumn;
+  const width = useColumnWidth(widest);
   return (
-    <TabScreen title={t('tabs.map')} widest={size.studyColumn}>
+    <TabScreen title={t('tabs.map')} widest={widest}>
       <MapCounts area={area} />
       <Chips
         few={!largeText}
