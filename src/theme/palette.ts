@@ -21,9 +21,9 @@ const light = {
   /** The empty part of a bar, and map tiles not yet started. */
   track: '#D9DEE6',
   /** A learning tile's empty part and its level, then a mastered tile and its tick. */
-  tileStarted: '#FFF0BF',
+  tileStarted: '#FFE9A8',
   tileLevel: '#E59500',
-  tileLit: '#007F6B',
+  tileLit: '#007563',
   onTileLit: PAPER,
   scrim: 'rgba(0, 21, 52, 0.6)',
   bronze: '#E0A070',

@@ -22,6 +22,7 @@ export const size = {
   studyColumn: 630,
   /** For a tab that spreads out on a tablet. */
   wideColumn: 1000,
+  sideColumn: 270,
   largestTile: 96,
 } as const;
 

@@ -9,7 +9,6 @@ import { Text } from '@/components/text/Text';
 import { COUNTRIES, countriesIn } from '@/countries/catalog';
 import { type Area, type Standing, standingOf } from '@/features/map/tiles';
 import { cardsAtom } from '@/state/courseViews';
-import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
 
 import { useStyles } from './MapScreen.styles';
@@ -41,9 +40,8 @@ function Count({ standing, value, hero }: { standing: Standing; value: number; h
 }
 
 /** How many of the area's tiles there are of each kind. The samples are the map's key. */
-export function MapCounts({ area }: { area: Area }): ReactNode {
+export function MapCounts({ area, inOneRow }: { area: Area; inOneRow: boolean }): ReactNode {
   const styles = useStyles();
-  const { tablet } = useTheme();
   const cards = useAtomValue(cardsAtom);
   const counts: Record<Standing, number> = { mastered: 0, learning: 0, unmet: 0 };
   for (const { iso2 } of area === 'world' ? COUNTRIES : countriesIn(area))
@@ -53,8 +51,8 @@ export function MapCounts({ area }: { area: Area }): ReactNode {
   ));
   return (
     <Row gap={space.sm}>
-      <Count hero={!tablet} standing="mastered" value={counts.mastered} />
-      {tablet ? others : <View style={styles.counts}>{others}</View>}
+      <Count hero={!inOneRow} standing="mastered" value={counts.mastered} />
+      {inOneRow ? others : <View style={styles.counts}>{others}</View>}
     </Row>
   );
 }

@@ -1,7 +1,10 @@
 import { themedStyles } from '@/theme/theme';
-import { line, radius, space } from '@/theme/tokens';
+import { line, radius, size, space } from '@/theme/tokens';
 
 export const useStyles = themedStyles(({ colours }) => ({
+  stack: { gap: space.md },
+  beside: { flexDirection: 'row', gap: space.md },
+  sideColumn: { width: size.sideColumn },
   counts: { flexGrow: 1, gap: space.sm },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 0, padding: space.sm },
   count: { flexGrow: 1, justifyContent: 'center', gap: 0, paddingVertical: space.sm },

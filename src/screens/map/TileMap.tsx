@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
 import { Text } from '@/components/text/Text';
@@ -26,7 +26,7 @@ export function TileMap({ area, width }: { area: Area; width: number }): ReactNo
   );
   const closeUpHelp = layout.slides ? 'map.slideHelp' : 'map.tapHelp';
   return (
-    <>
+    <View style={[styles.stack, { width }]}>
       {layout.slides ? (
         <Card style={styles.slidingSea}>
           <ScrollView horizontal persistentScrollbar contentContainerStyle={styles.slider}>
@@ -37,6 +37,6 @@ export function TileMap({ area, width }: { area: Area; width: number }): ReactNo
         <Card style={styles.sea}>{tiles}</Card>
       )}
       <Text centred>{t(area === 'world' ? 'map.zoomHelp' : closeUpHelp)}</Text>
-    </>
+    </View>
   );
 }

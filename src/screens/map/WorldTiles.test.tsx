@@ -14,7 +14,7 @@ test('on a phone the world is a handful of views, and a touch opens the country 
 
   const touch = async (locationX, locationY) => {
     await fireEvent(world, 'pressIn', { nativeEvent: { locationX, locationY } });
-    await fireEvent.press(world);
+    await fireEvent.press(world, { nativeEvent: {} });
   };
   const { left, top } = layout.tiles.find(({ iso2 }) => iso2 === 'TD');
   await touch(left + 1, top + layout.side - 1);

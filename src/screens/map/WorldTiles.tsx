@@ -1,6 +1,7 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { type GestureResponderEvent, Pressable, View } from 'react-native';
 
+import { shielded } from '@/components/button/TapShield';
 import type { Iso2 } from '@/countries/types';
 import { tileAt } from '@/features/map/tiles';
 import { space } from '@/theme/tokens';
@@ -26,6 +27,7 @@ export function WorldTiles({
     aimedAt.current = tileAt(tiles, locationX / pitch, locationY / pitch);
     setHeld(aimedAt.current);
   };
+  const open = (): void => aimedAt.current && onOpen(aimedAt.current.iso2);
   const ring = side + 2 * space.xs;
   return (
     <Pressable
@@ -36,7 +38,7 @@ export function WorldTiles({
       testID="tile-map"
       onPressIn={aim}
       onPressOut={() => setHeld(undefined)}
-      onPress={() => aimedAt.current && onOpen(aimedAt.current.iso2)}
+      onPress={(event) => shielded(open)(event)}
     >
       <TileDrawing tiles={tiles} side={side} width={width} height={height} />
       {held && (

@@ -26,7 +26,7 @@ export function NearestMedal({ progress }: { progress: MedalProgress }): ReactNo
           <Text variant={largeText ? 'row' : 'title'}>{t(`continents.${progress.continent}`)}</Text>
         </View>
       </View>
-      <NextMedal progress={progress} variant="row" />
+      <NextMedal progress={progress} variant={largeText ? 'body' : 'row'} />
       <Text variant="caption">{t('medals.howToMaster')}</Text>
     </Card>
   );

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/button/IconButton';
 import { Card } from '@/components/card/Card';
 import { Headline } from '@/components/feedback/Headline';
 import { Flag } from '@/components/flag/Flag';
+import { LiveText } from '@/components/text/LiveText';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { COUNTRIES } from '@/countries/catalog';
@@ -43,16 +44,18 @@ export function Passport(): ReactNode {
             outlined
             icon="chevron-back"
             label={t('medals.previousPage')}
+            repeats
             testID="previous-page"
             onPress={() => setTurns(page - 1)}
           />
-          <Text aria-live="polite" centred style={styles.fill}>
+          <LiveText centred style={styles.fill}>
             {t('medals.page', { page: page + 1, total: pages })}
-          </Text>
+          </LiveText>
           <IconButton
             outlined
             icon="chevron-forward"
             label={t('medals.nextPage')}
+            repeats
             testID="next-page"
             onPress={() => setTurns(page + 1)}
           />
