@@ -14,7 +14,7 @@ async function openMindCard(app) {
 }
 
 async function restoreLearner(app) {
-  const { state } = playHistory({ days: 5, startAt: START.getTime() - 5 * DAY_MS });
+  const { state } = playHistory({ days: 20, startAt: START.getTime() - 20 * DAY_MS });
   await restore(app, state);
   return state.profile;
 }

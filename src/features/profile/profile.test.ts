@@ -37,8 +37,8 @@ test('there is no profile before an answer, and then the scores follow the answe
 test("a story counts once, on top of MindScan's recall", () => {
   const student = new Student({ skip: false });
   student.play(rightReply, { type: 'startScan' });
-  expect(student.state.profile).toMatchObject({ story: 30, geography: 30 });
-  expect(student.send({ type: 'storyRead', iso2: 'NP' }).profile.story).toBe(33);
+  expect(student.state.profile).toMatchObject({ story: 10, geography: 10 });
+  expect(student.send({ type: 'storyRead', iso2: 'NP' }).profile.story).toBe(14);
   expect(student.send({ type: 'storyRead', iso2: 'NP' }).progress).toBeUndefined();
 });
 
@@ -81,10 +81,12 @@ test('five zeros earn no card, however many the answers', () => {
   ]);
 });
 
-test('guessing through four lessons earns no card', () => {
+test('guessing through MindScan and four lessons earns no card', () => {
   for (let seed = 1; seed <= 20; seed++) {
     const random = seededRandom(seed + 100);
-    const student = playLessons(new Student({ seed }), 4, (step) => pick(possibleReplies(step), random));
-    expect(needsOf(student)).toMatchObject([{ name: 'score' }]);
+    const guess = (step) => pick(possibleReplies(step), random);
+    const student = new Student({ seed, skip: false });
+    student.play(guess, { type: 'startScan' });
+    expect(needsOf(playLessons(student, 4, guess))).toMatchObject([{ name: 'score' }]);
   }
 });

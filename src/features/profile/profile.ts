@@ -23,8 +23,8 @@ const SLOWEST_MS = 8000;
 const SPEED_WEIGHT = 0.05;
 /** A quick miss takes back what this many right answers as quick have earned, so guessing earns nothing. */
 const MISS_COST = 2;
-/** MindScan's one task is worth this share of the Geography and Story scores. */
-const SCAN_SHARE = 0.3;
+/** MindScan's one task is worth this share of the Geography and Story scores: little, as it may be luck. */
+const SCAN_SHARE = 0.1;
 /** What a Mind Card needs before it says anything true: this many answers, and one score this high. */
 const CARD_NEEDS = { answers: 30, score: 40 };
 
