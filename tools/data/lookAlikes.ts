@@ -6,7 +6,7 @@ import { CONFUSED_PAIRS, FAMILIES, RECOLOURINGS } from './tables/confusions';
 const LOOK_ALIKES_KEPT = 24;
 
 /** The score from which two flags really look alike. Less will do for those known to be mixed up. */
-const CLOSE = { any: 0.8, confused: 0.7 };
+const CLOSE = { any: 0.85, confused: 0.7 };
 
 /** Added to the pictures' score, for what people confuse beyond what pixels show. */
 const BONUSES: [groups: Iso2[][], bonus: number][] = [

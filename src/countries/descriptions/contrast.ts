@@ -1,101 +1,113 @@
 import type { TFunction } from 'i18next';
 
-import type { Colour } from '../types';
-import { colourPhrase, partPhrase } from './phrases';
-import { colourOf, type Design, type Part, type Place } from './vocabulary';
+import { byBackground, haveSameBackground, onlyStripes, runCrosswise } from './backgrounds';
+import { appearsOn, featuresOf, groundOf, isSamePart, type Feature } from './features';
+import { layoutPhrase, partPhrase } from './phrases';
+import { colourOf, isStriped, type Design, type Part, type Place, type Side } from './vocabulary';
 
-/** Shapes large enough to change a flag's whole look. */
-const BOLD_KINDS: readonly Part['kind'][] = ['triangle', 'longTriangle', 'trapezoid', 'box', 'band', 'fork'];
+/** A part that covers less of the flag than this is a speck beside a difference in the stripes. */
+const SMALL = 0.085;
 
-/** In a line about one part, these add nothing or refer to a part that goes unmentioned. */
-const UNSAID_PLACES: readonly Part['place'][] = ['centre', 'leftOfCentre', 'inside', 'beside', 'below'];
+const isCentral = (place?: Place): boolean => place === 'centre' || place === 'leftOfCentre';
 
-/** What each stripe is called, by the number of stripes. */
-const STRIPE_PLACES: Partial<Record<Design['layout'], Record<number, Place[]>>> = {
-  flat: { 2: ['top', 'bottom'], 3: ['top', 'centre', 'bottom'] },
-  upright: { 2: ['left', 'right'], 3: ['left', 'centre', 'right'] },
-};
+const isSmall = ({ box }: Part): boolean => box !== undefined && box[2] * box[3] < SMALL;
 
-/** The background as it looks, with any thin lines between the stripes. */
-function seenColours({ colours, parts }: Design): Colour[] {
-  const line = parts.find((part) => part.kind === 'lines')?.colour;
-  return colours.flatMap((colour, index) => (line && index > 0 ? [line, colour] : [colour])).map(colourOf);
+/** The most striking feature that the other flag lacks. */
+export function ownFeature(design: Design, other: Design): Feature | undefined {
+  return featuresOf(design).find((feature) => !appearsOn(other, feature));
 }
 
-const emblems = (design: Design): Part[] => design.parts.filter((part) => part.kind !== 'lines');
-
-const isOnlyStripes = (design: Design): boolean => design.layout in STRIPE_PLACES && !emblems(design).length;
-
-function appearsOn(design: Design, part: Part): boolean {
-  const colour = part.colour && colourOf(part.colour);
-  return design.parts.some(
-    (own) =>
-      own.kind === part.kind && own.count === part.count && (own.colour && colourOf(own.colour)) === colour,
-  );
+/** "a red triangle with a white star", "a white crescent moon and 5 white stars". */
+function featurePhrase({ part, inner, companion }: Feature, place: Place | undefined, t: TFunction): string {
+  const name = (named: Part, at?: Place) => partPhrase({ ...named, edge: undefined, place: at }, t);
+  if (inner) return t('flag.holding', { part: name(part, place), inner: name(inner) });
+  return companion ? t('flag.list', { first: name(part), last: name(companion) }) : name(part, place);
 }
 
-/** The most noticeable part that the other flag lacks. */
-export function ownPart(design: Design, other: Design): Part | undefined {
-  return emblems(design).find((part) => !appearsOn(other, part));
+/** An emblem is looked for in the middle of the free space, and a triangle that holds one on the left. */
+function placeWorthSaying({ part: { kind, place }, inner }: Feature): Place | undefined {
+  if (inner) return kind === 'box' ? place : undefined;
+  return kind !== 'band' && (isCentral(place) || place === 'right') ? undefined : place;
 }
 
-/** "upright stripes", or for a plain background "a red circle on white". */
-function byLayout(design: Design, other: Design, t: TFunction): string {
+function onGround(feature: Feature, design: Design): Side {
+  const colour = groundOf(design, feature.part);
+  return {
+    box: feature.part.box,
+    say: (t) => t('flag.onBackground', { part: featurePhrase(feature, undefined, t), colour }),
+  };
+}
+
+function withLayout(feature: Feature, design: Design): Side {
+  const name = (t: TFunction) => featurePhrase(feature, placeWorthSaying(feature), t);
+  return {
+    box: feature.part.box,
+    say: (t) => t('flag.list', { first: layoutPhrase(design, t), last: name(t) }),
+  };
+}
+
+function at(place: Place | undefined, feature: Feature): Side {
+  return { box: feature.part.box, say: (t) => featurePhrase(feature, place, t) };
+}
+
+/** Names the feature, and the background too where that differs as plainly. */
+function byFeature(feature: Feature, design: Design, other: Design): Side {
+  const { part, inner, companion } = feature;
   const { layout, colours, parts } = design;
-  const [lead] = parts;
-  if (layout !== 'plain' || !lead || appearsOn(other, lead)) {
-    return t(`flag.layout.${layout}`, { colour: colours[0] });
+  const isShape = !inner && part.colour !== undefined && (!companion || companion.colour !== undefined);
+  if (layout === 'plain' && !inner && (other.layout !== 'plain' || colours[0] !== other.colours[0])) {
+    if (isShape || isSamePart(parts[0], other.parts[0])) return onGround(feature, design);
   }
-  const part = partPhrase({ ...lead, edge: undefined, place: undefined }, t);
-  return t('flag.onBackground', { part, colour: colours[0] });
+
+  const layoutStandsOut = runCrosswise(design, other)
+    ? isShape || isSmall(part)
+    : !inner && layout !== other.layout && (layout === 'quarters' || layout === 'triangles');
+  return layoutStandsOut ? withLayout(feature, design) : at(placeWorthSaying(feature), feature);
 }
 
-function byPart(design: Design, other: Design, t: TFunction): string {
-  const part = ownPart(design, other);
-  if (!part) return t('flag.onlyStripes');
-  const place = UNSAID_PLACES.includes(part.place) ? undefined : part.place;
-  return partPhrase({ ...part, edge: undefined, place }, t);
+/** The other flag has this one's leading part too, but as a lesser one: say what sets it apart here. */
+function byLesserTwin(feature: Feature, design: Design, other: Design): Side | undefined {
+  if (design.layout === 'plain') return onGround(feature, design);
+  if (design.layout !== other.layout) return withLayout(feature, design);
+  const { place } = feature.part;
+  const twin = other.parts.find((part) => isSamePart(part, feature.part));
+  return twin?.place === place ? undefined : at(place, feature);
 }
 
-/** Names the one stripe that differs, or else all the colours in order. */
-function byColour(design: Design, other: Design, t: TFunction): string {
-  const { layout, colours } = design;
-  const comparable = !design.stripes && !other.stripes && colours.length === other.colours.length;
-  const places = comparable && STRIPE_PLACES[layout]?.[colours.length];
-  const theirs = other.colours.map(colourOf);
-  const [stripe, ...more] = colours.flatMap((colour, index): Part[] =>
-    places && colourOf(colour) !== theirs[index] ? [{ kind: 'stripe', colour, place: places[index] }] : [],
-  );
-  return stripe && more.length === 0 ? partPhrase(stripe, t) : colourPhrase(design, t);
-}
+/** With no feature of its own, a flag's leading part may be empty, on another colour, or elsewhere. */
+function bySharedPart(design: Design, other: Design): Side | undefined {
+  const [[feature], [theirs]] = [featuresOf(design), featuresOf(other)];
+  if (!feature || !theirs || feature.inner) return undefined;
+  if (!isSamePart(feature.part, theirs.part)) return byLesserTwin(feature, design, other);
 
-/** Whether what is drawn on two backgrounds of one layout stands out more than their colours do. */
-function partsStandOut(a: Design, b: Design): boolean {
-  const [ownA, ownB] = [ownPart(a, b), ownPart(b, a)];
-  // Each side needs something to say: a part of its own, or that it has none at all.
-  if (!(ownA || ownB) || !(ownA || isOnlyStripes(a)) || !(ownB || isOnlyStripes(b))) return false;
-
-  const [coloursA, coloursB] = [seenColours(a), seenColours(b)];
-  const listed = ({ colours }: Design) => colours.map(colourOf).join();
-  if (listed(a) === listed(b) || coloursA.join() === coloursB.join()) return true;
-
-  const shared = new Set(coloursA.filter((colour) => coloursB.includes(colour))).size;
-  if (shared < 2 || ownA?.kind === ownB?.kind) return false;
-  const samePalette = shared === new Set([...coloursA, ...coloursB]).size;
-  return samePalette || [ownA, ownB].some((part) => !part || BOLD_KINDS.includes(part.kind));
-}
-
-/** Fiji beside Australia: one leading part, on a light and on a dark background. */
-function shadeStandsOut(a: Design, b: Design): boolean {
-  return a.colours[0] !== b.colours[0] && a.parts[0]?.kind === b.parts[0]?.kind;
-}
-
-/** One flag's side of the most noticeable difference. Swapping the two gives the other side of the same one. */
-export function contrast(design: Design, other: Design, t: TFunction): string {
-  if (design.layout !== other.layout) return byLayout(design, other, t);
-  if (design.layout === 'plain') {
-    const partsDecide = partsStandOut(design, other) && !shadeStandsOut(design, other);
-    return partsDecide ? byPart(design, other, t) : byLayout(design, other, t);
+  const { box, place } = feature.part;
+  if (theirs.inner) {
+    return { box, say: (t) => t('flag.holdingNothing', { part: featurePhrase(feature, undefined, t) }) };
   }
-  return partsStandOut(design, other) ? byPart(design, other, t) : byColour(design, other, t);
+  const [ground, theirGround] = [groundOf(design, feature.part), groundOf(other, theirs.part)];
+  if (ground && theirGround && colourOf(ground) !== colourOf(theirGround)) return onGround(feature, design);
+
+  const samePlace = place === theirs.part.place || (isCentral(place) && isCentral(theirs.part.place));
+  return samePlace ? undefined : at(place, feature);
+}
+
+const isBare = (design: Design): boolean => isStriped(design.layout) && featuresOf(design).length === 0;
+
+/** Stripes with at most a small coat of arms, which is hard to tell from any other. */
+function isNearlyBare(design: Design): boolean {
+  const isSmallArms = ({ part }: Feature) => part.kind.startsWith('arms') && isSmall(part);
+  return isStriped(design.layout) && featuresOf(design).every(isSmallArms);
+}
+
+/** What stands out on one flag beside another. Swapping the two gives the other side of the line. */
+export function contrast(design: Design, other: Design): Side {
+  const stripesDecide = isNearlyBare(design) && isNearlyBare(other) && !haveSameBackground(design, other);
+  // Nothing drawn on a flag is as striking as not being a rectangle.
+  if (stripesDecide || design.layout === 'pennants') return byBackground(design, other);
+  if (isBare(design) && featuresOf(other).length > 0) return onlyStripes(design, other);
+
+  const feature = ownFeature(design, other);
+  return feature
+    ? byFeature(feature, design, other)
+    : (bySharedPart(design, other) ?? byBackground(design, other));
 }

@@ -1,6 +1,6 @@
 import type { ParseKeys, TFunction } from 'i18next';
 
-import type { Design, Part } from './vocabulary';
+import { isStriped, type Design, type Part } from './vocabulary';
 
 function colourList({ colours }: Design, t: TFunction): string {
   const names = colours.map((colour) => t(`flag.colour.${colour}.name`));
@@ -15,6 +15,9 @@ export function colourPhrase(design: Design, t: TFunction): string {
     case 'plain':
     case 'pennants':
       return t(`flag.layout.${design.layout}`, { colour: first });
+    case 'slanting':
+      return t('flag.order.upright', { colours: colourList(design, t) });
+    case 'parted':
     case 'diagonal':
     case 'triangles':
       return t(`flag.order.${design.layout}`, { first, second });
@@ -23,15 +26,20 @@ export function colourPhrase(design: Design, t: TFunction): string {
   }
 }
 
+/** How the background is divided: "flat stripes", "a red background". */
+export function layoutPhrase(design: Design, t: TFunction): string {
+  const { layout, colours } = design;
+  return layout === 'parted' ? colourPhrase(design, t) : t(`flag.layout.${layout}`, { colour: colours[0] });
+}
+
 /** The background in full: "3 flat stripes: red, white and green from the top". */
 export function backgroundPhrase(design: Design, t: TFunction): string {
   const { layout, stripes, colours } = design;
-  if (colours.length === 1) return colourPhrase(design, t);
-  const striped = layout === 'flat' || layout === 'upright';
+  if (colours.length === 1 || layout === 'parted') return colourPhrase(design, t);
   return t('flag.background', {
-    layout: striped
+    layout: isStriped(layout)
       ? t(`flag.stripes.${layout}`, { count: stripes ?? colours.length })
-      : t(`flag.layout.${layout}`),
+      : layoutPhrase(design, t),
     colours: colourPhrase(design, t),
   });
 }

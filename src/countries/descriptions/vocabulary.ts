@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type { Colour, FlagPart } from '../types';
 
 export type Shade = Colour | 'darkRed' | 'lightBlue' | 'darkBlue' | 'turquoise';
@@ -13,11 +15,16 @@ export type Layout =
   | 'plain'
   | 'flat' // from the top
   | 'upright' // from the left
+  | 'slanting' // from the left
+  | 'parted' // top, then bottom, of a flag that does not look striped
   | 'diagonal' // left, then right
   | 'triangles' // top and bottom, then the sides
   | 'quarters' // clockwise from the top left
   | 'fan' // clockwise
   | 'pennants';
+
+export const isStriped = (layout: Layout): layout is 'flat' | 'upright' =>
+  layout === 'flat' || layout === 'upright';
 
 /** Shapes that come in any colour. */
 // prettier-ignore
@@ -39,7 +46,7 @@ export type Picture =
   | 'parrot' | 'peaks' | 'redPattern' | 'rifle' | 'sixPointStar' | 'smallCrosses' | 'spears' | 'starArc'
   | 'starRing' | 'starRow' | 'stoneBird' | 'sunRays' | 'swirl' | 'sword' | 'temple' | 'threeBars'
   | 'trapezoid' | 'trident' | 'tripleCross' | 'tulip' | 'tusk' | 'twinBands' | 'twinRays' | 'twoBars'
-  | 'waves' | 'wedge' | 'wheel' | 'wreath';
+  | 'twoStars' | 'waves' | 'wedge' | 'wheel' | 'wreath';
 
 /** The last three are relative to the part listed before. */
 // prettier-ignore
@@ -75,4 +82,11 @@ export interface Design {
   /** The most noticeable first. */
   parts: readonly Part[];
   remarks: readonly Remark[];
+}
+
+/** One flag's side of a line on what differs. */
+export interface Side {
+  say: (t: TFunction) => string;
+  /** None when it is about the whole flag. */
+  box?: FlagPart;
 }

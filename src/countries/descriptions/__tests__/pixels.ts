@@ -44,6 +44,18 @@ export async function readFlag(iso2) {
       const region = rows.slice(cell(top), cell(bottom)).flatMap((row) => row.slice(cell(left), cell(right)));
       return region.filter((name) => name === colour).length / region.length;
     },
+    /** The share of the flag that has none of the colours, lies in none of the regions, and is no blended edge. */
+    strayShare(colours, regions) {
+      const isStray = (x, y) =>
+        rows[y][x] &&
+        !colours.includes(rows[y][x]) &&
+        rows[y + 1]?.[x + 1] === rows[y][x] &&
+        !regions.some(
+          ([left, top, right, bottom]) =>
+            x >= cell(left) && x <= cell(right) && y >= cell(top) && y <= cell(bottom),
+        );
+      return steps.flatMap((y) => steps.filter((x) => isStray(x, y))).length / SIZE ** 2;
+    },
   };
 }
 

@@ -7,23 +7,19 @@ export const AFRICA: Record<string, Design> = {
   BI: divided(
     'triangles',
     ['red', 'green'],
-    shape('white', 'saltire'),
     shape('white', 'disc', 'centre', [0.33, 0.21, 0.34, 0.58]),
     stars(3, 'red', 'inside'),
+    shape('white', 'saltire'),
   ),
   BJ: flat(['yellow', 'red'], shape('green', 'band', 'left', [0, 0, 0.4, 1])),
   BW: flat(['lightBlue', 'black', 'lightBlue'], shape('white', 'lines'), 'thinMiddle'),
-  CD: plain(
-    'lightBlue',
-    edged('yellow', shape('red', 'risingBand')),
-    shape('yellow', 'star', 'topLeft', [0.03, 0.05, 0.29, 0.38]),
-  ),
+  CD: plain('lightBlue', edged('yellow', shape('red', 'risingBand')), shape('yellow', 'star', 'beside')),
   CF: flat(
     ['blue', 'white', 'green', 'yellow'],
     shape('red', 'band', 'centre', [0.42, 0, 0.16, 1]),
     shape('yellow', 'star', 'topLeft', [0.08, 0.01, 0.17, 0.23]),
   ),
-  CG: divided('diagonal', ['green', 'red'], shape('yellow', 'risingBand')),
+  CG: divided('slanting', ['green', 'yellow', 'red']),
   CI: upright(['orange', 'white', 'green']),
   CM: upright(['green', 'red', 'yellow'], shape('yellow', 'star', 'centre', [0.41, 0.36, 0.18, 0.26])),
   CV: flat(
@@ -38,7 +34,7 @@ export const AFRICA: Record<string, Design> = {
   ),
   DZ: upright(['green', 'white'], shape('red', 'crescentStar', 'centre', [0.33, 0.25, 0.33, 0.5])),
   EG: flat(['red', 'white', 'black'], shape('yellow', 'eagle', 'centre', [0.41, 0.34, 0.18, 0.32])),
-  ER: flat(['green', 'lightBlue'], shape('red', 'longTriangle'), picture('wreath', 'inside')),
+  ER: divided('parted', ['green', 'lightBlue'], shape('red', 'longTriangle'), picture('wreath', 'inside')),
   ET: flat(
     ['green', 'yellow', 'red'],
     shape('blue', 'disc', 'centre', [0.33, 0.16, 0.34, 0.68]),
@@ -101,7 +97,7 @@ export const AFRICA: Record<string, Design> = {
     'diagonal',
     ['blue', 'green'],
     edged('white', shape('red', 'risingBand')),
-    shape('yellow', 'sun', 'topLeft', [0.08, 0.1, 0.23, 0.34]),
+    shape('yellow', 'sun', 'beside'),
   ),
   NE: flat(['orange', 'white', 'green'], shape('orange', 'disc', 'centre', [0.37, 0.35, 0.26, 0.3])),
   NG: upright(['green', 'white', 'green']),
@@ -123,8 +119,8 @@ export const AFRICA: Record<string, Design> = {
   ),
   ST: flat(
     ['green', 'yellow', 'green'],
-    shape('red', 'triangle', 'left', [0, 0, 0.25, 1]),
     stars(2, 'black', 'centre', [0.42, 0.34, 0.41, 0.3]),
+    shape('red', 'triangle', 'left', [0, 0, 0.25, 1]),
     'wideMiddle',
   ),
   SZ: flat(
@@ -147,15 +143,16 @@ export const AFRICA: Record<string, Design> = {
   ),
   TZ: divided('diagonal', ['green', 'lightBlue'], edged('yellow', shape('black', 'risingBand'))),
   UG: inTurn(6, ['black', 'yellow', 'red'], picture('crane', 'centre', [0.39, 0.34, 0.22, 0.32])),
-  ZA: flat(
+  ZA: divided(
+    'parted',
     ['red', 'blue'],
     edged('white', shape('green', 'fork')),
     edged('yellow', shape('black', 'triangle', 'left', [0, 0.12, 0.38, 0.76])),
   ),
   ZM: plain(
     'green',
-    picture('threeBars', 'bottomRight', [0.64, 0.36, 0.36, 0.64]),
     shape('orange', 'eagle', 'topRight', [0.67, 0.07, 0.31, 0.22]),
+    picture('threeBars', 'bottomRight', [0.64, 0.36, 0.36, 0.64]),
   ),
   ZW: flat(
     ['green', 'yellow', 'red', 'black', 'red', 'yellow', 'green'],

@@ -2,7 +2,7 @@ import type { Design } from '../vocabulary';
 import { divided, edged, flat, inTurn, picture, plain, shape, stars, upright } from './notation';
 
 export const AMERICAS: Record<string, Design> = {
-  AG: plain('red', picture('wedge'), shape('yellow', 'risingSun', 'top', [0.24, 0.06, 0.52, 0.35])),
+  AG: plain('red', picture('wedge')),
   AR: flat(['lightBlue', 'white', 'lightBlue'], shape('yellow', 'sun', 'centre', [0.41, 0.35, 0.18, 0.3])),
   BB: upright(['blue', 'yellow', 'blue'], picture('trident', 'centre', [0.35, 0.25, 0.3, 0.5])),
   BO: flat(['red', 'yellow', 'green'], picture('armsCondor', 'centre', [0.36, 0.32, 0.28, 0.37])),
@@ -35,7 +35,7 @@ export const AMERICAS: Record<string, Design> = {
     shape('red', 'triangle', 'left', [0, 0, 0.43, 1]),
     shape('white', 'star', 'inside'),
   ),
-  DM: plain('green', picture('tripleCross'), picture('parrot', 'centre', [0.37, 0.25, 0.26, 0.5])),
+  DM: plain('green', picture('parrot', 'centre', [0.37, 0.25, 0.26, 0.5]), picture('tripleCross')),
   DO: divided(
     'quarters',
     ['darkBlue', 'red', 'darkBlue', 'red'],
@@ -46,9 +46,9 @@ export const AMERICAS: Record<string, Design> = {
   GD: divided(
     'triangles',
     ['yellow', 'green'],
+    picture('nutmeg', 'left', [0.11, 0.39, 0.1, 0.22]),
     shape('red', 'border'),
     stars(7, 'yellow'),
-    picture('nutmeg', 'left', [0.11, 0.39, 0.1, 0.22]),
   ),
   GT: upright(['lightBlue', 'white', 'lightBlue'], picture('armsBird', 'centre', [0.38, 0.33, 0.24, 0.34])),
   GY: plain(
@@ -68,12 +68,7 @@ export const AMERICAS: Record<string, Design> = {
   LC: plain('lightBlue', picture('peaks', 'centre', [0.33, 0.08, 0.34, 0.84])),
   MX: upright(['green', 'white', 'red'], picture('eagleSnake', 'centre', [0.36, 0.29, 0.28, 0.43])),
   NI: flat(['blue', 'white', 'blue'], picture('armsRainbow', 'centre', [0.39, 0.33, 0.22, 0.34])),
-  PA: divided(
-    'quarters',
-    ['white', 'red', 'white', 'blue'],
-    shape('blue', 'star', 'topLeft', [0.16, 0.12, 0.18, 0.25]),
-    shape('red', 'star', 'bottomRight', [0.66, 0.62, 0.18, 0.25]),
-  ),
+  PA: divided('quarters', ['white', 'red', 'white', 'blue'], picture('twoStars')),
   PE: upright(['red', 'white', 'red']),
   PY: flat(['red', 'white', 'blue'], picture('armsStar', 'centre', [0.42, 0.36, 0.16, 0.28])),
   SR: flat(

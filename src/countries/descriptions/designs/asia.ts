@@ -7,12 +7,12 @@ export const ASIA: Record<string, Design> = {
   AM: flat(['red', 'blue', 'orange']),
   AZ: flat(['lightBlue', 'red', 'green'], shape('white', 'crescentStar', 'centre', [0.4, 0.34, 0.22, 0.32])),
   BD: plain('green', shape('red', 'disc', 'leftOfCentre', [0.25, 0.17, 0.4, 0.66])),
-  BH: upright(['white', 'red'], picture('fiveTeeth'), 'wideRight'),
-  BN: plain('yellow', picture('twinBands'), picture('hands', 'centre', [0.33, 0.2, 0.34, 0.61])),
+  BH: upright(['white', 'red'], picture('fiveTeeth', 'leftOfCentre', [0.25, 0, 0.15, 1]), 'wideRight'),
+  BN: plain('yellow', picture('hands', 'centre', [0.33, 0.2, 0.34, 0.61]), picture('twinBands')),
   BT: divided('diagonal', ['yellow', 'orange'], picture('dragon', 'centre', [0.18, 0.14, 0.66, 0.76])),
   CN: plain('red', stars(5, 'yellow', 'topLeft', [0.06, 0.05, 0.38, 0.46])),
   CY: plain('white', picture('island', 'centre', [0.26, 0.17, 0.55, 0.67])),
-  GE: plain('white', shape('red', 'cross'), picture('smallCrosses')),
+  GE: plain('white', shape('red', 'cross'), picture('smallCrosses', 'beside')),
   ID: flat(['red', 'white'], 'brightRed'),
   IL: flat(
     ['white', 'blue', 'white', 'blue', 'white'],
@@ -52,9 +52,10 @@ export const ASIA: Record<string, Design> = {
   ),
   LB: flat(['red', 'white', 'red'], picture('cedar', 'centre', [0.33, 0.25, 0.34, 0.5]), 'wideMiddle'),
   LK: plain(
-    'yellow',
+    'darkRed',
     picture('lion', 'right', [0.36, 0.07, 0.61, 0.86]),
     picture('twoBars', 'left', [0.04, 0.07, 0.28, 0.86]),
+    shape('yellow', 'border'),
   ),
   MM: flat(['yellow', 'green', 'red'], shape('white', 'star', 'centre', [0.26, 0.16, 0.48, 0.68])),
   MN: upright(['red', 'blue', 'red'], picture('flameSymbol', 'left', [0.05, 0.1, 0.23, 0.8])),
@@ -72,8 +73,8 @@ export const ASIA: Record<string, Design> = {
   NP: divided('pennants', ['red'], shape('white', 'crescent', 'top'), shape('white', 'sun', 'bottom')),
   OM: flat(
     ['white', 'red', 'green'],
-    shape('red', 'band', 'left', [0, 0, 0.25, 1]),
     picture('dagger', 'topLeft', [0.06, 0.04, 0.17, 0.31]),
+    shape('red', 'band', 'left', [0, 0, 0.25, 1]),
   ),
   PH: flat(
     ['blue', 'red'],
@@ -87,7 +88,12 @@ export const ASIA: Record<string, Design> = {
     'wideRight',
   ),
   PS: flat(['black', 'white', 'green'], shape('red', 'triangle', 'left', [0, 0, 0.34, 1])),
-  QA: upright(['white', 'darkRed'], picture('nineTeeth'), 'wideRight', 'veryLong'),
+  QA: upright(
+    ['white', 'darkRed'],
+    picture('nineTeeth', 'leftOfCentre', [0.28, 0, 0.08, 1]),
+    'wideRight',
+    'veryLong',
+  ),
   SA: plain(
     'green',
     shape('white', 'writing', 'centre', [0.23, 0.22, 0.54, 0.56]),
