@@ -2,9 +2,11 @@ import * as Haptics from 'expo-haptics';
 
 import type { Moment } from '@/lib/calendar';
 
+import { utcOffsetAt } from './timeZone';
+
 export function readClock(): Moment {
-  const date = new Date();
-  return { at: date.getTime(), utcOffset: -date.getTimezoneOffset() };
+  const at = Date.now();
+  return { at, utcOffset: utcOffsetAt(at) };
 }
 
 export function tickHaptics(correct: boolean): void {
