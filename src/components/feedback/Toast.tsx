@@ -3,7 +3,6 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { TapShield } from '@/components/button/TapShield';
 import { Mascot } from '@/components/mascot/Mascot';
 import { Text } from '@/components/text/Text';
 import { toastAtom } from '@/state/overlays';
@@ -27,16 +26,13 @@ export function Toast(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast, setToast]);
   return (
-    <>
-      <View role="status" style={[styles.toastLayer, { top: top + size.bar + space.sm }]}>
-        {toast && (
-          <View style={styles.bubble} testID="toast">
-            <Mascot size={size.iconLarge} />
-            <Text variant="row">{toast.message}</Text>
-          </View>
-        )}
-      </View>
-      <TapShield />
-    </>
+    <View role="status" style={[styles.toastLayer, { top: top + size.bar + space.sm }]}>
+      {toast && (
+        <View style={styles.bubble} testID="toast">
+          <Mascot size={size.iconLarge} />
+          <Text variant="row">{toast.message}</Text>
+        </View>
+      )}
+    </View>
   );
 }

@@ -1,27 +1,29 @@
 import type { TFunction } from 'i18next';
 
 import type { ReminderPlan } from './plan';
-import { REMINDER_NAMES, type Reminders } from './types';
+import { type Permission, REMINDER_NAMES, type ReminderName, type Reminders } from './types';
 
-/** Makes the phone hold exactly the plan. Without permission it holds nothing, and the result says so. */
+/** Makes the phone hold exactly the plan, or nothing without permission. Returns those that it failed to set. */
 export async function applyReminderPlan(
   reminders: Reminders,
   plan: ReminderPlan,
+  permission: Permission,
   t: TFunction,
-): Promise<'inStep' | 'permissionMissing'> {
-  const wanted = REMINDER_NAMES.some((kind) => plan[kind] !== null);
-  const blocked = wanted && (await reminders.checkPermission()) === 'denied';
+): Promise<ReminderName[]> {
+  const failed: ReminderName[] = [];
   for (const kind of REMINDER_NAMES) {
     const time = plan[kind];
-    if (time === null || blocked) {
-      await reminders.cancel(kind);
+    if (time === null || permission !== 'granted') {
+      // The next open cancels it again.
+      await reminders.cancel(kind).catch(console.warn);
     } else {
-      await reminders.schedule(kind, time, {
+      const words = {
         title: t(`reminders.${kind}.title`),
         body: t(`reminders.${kind}.body`),
         channel: t('reminders.channel'),
-      });
+      };
+      await reminders.schedule(kind, time, words).catch(() => failed.push(kind));
     }
   }
-  return blocked ? 'permissionMissing' : 'inStep';
+  return failed;
 }

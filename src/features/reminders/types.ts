@@ -3,7 +3,8 @@ import type { Settings } from '@/features/settings/settings';
 export const REMINDER_NAMES = ['daily', 'comeback'] as const;
 export type ReminderName = (typeof REMINDER_NAMES)[number];
 
-export type Permission = 'granted' | 'denied';
+/** `unasked`: the phone has not put its question yet, as on a new phone that a backup was brought to. */
+export type Permission = 'granted' | 'denied' | 'unasked';
 
 export type ReminderSettings = Pick<Settings, 'reminderOn' | 'reminderTime' | 'comebackOn'>;
 

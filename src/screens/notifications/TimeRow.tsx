@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { LinkRow } from '@/components/settings/rows';
+import { MINUTE_MS } from '@/lib/calendar';
+import { utcOffsetAt } from '@/state/reminders';
 import { useTheme } from '@/theme/theme';
 
 export interface TimeRowProps {
@@ -22,21 +24,23 @@ export function TimeRow({ title, time, onChange }: TimeRowProps): ReactNode {
   const [open, setOpen] = useState(false);
   const inline = Platform.OS === 'ios';
   const is24Hour = uses24hourClock ?? true;
-  // Any date without a clock change will do.
-  const value = new Date(`2025-01-15T${time}`);
+  // Any date without a clock change will do. The picker is in the phone's time zone, and `Date` may not be.
+  const inUtc = Date.parse(`2025-01-15T${time}Z`);
+  const offsetMs = (instant: number): number => utcOffsetAt(instant) * MINUTE_MS;
   const clock = new Intl.DateTimeFormat(i18n.language, {
     hour: 'numeric',
     minute: '2-digit',
     hourCycle: is24Hour ? 'h23' : 'h12',
+    timeZone: 'UTC',
   });
   return (
     <>
-      <LinkRow title={title} description={clock.format(value)} onPress={() => setOpen(!open)} />
+      <LinkRow title={title} description={clock.format(inUtc)} onPress={() => setOpen(!open)} />
       {open && (
         <DateTimePicker
           mode="time"
           display={inline ? 'spinner' : 'default'}
-          value={value}
+          value={new Date(inUtc - offsetMs(inUtc))}
           is24Hour={is24Hour}
           themeVariant={scheme}
           positiveButton={{ label: t('common.done') }}
@@ -44,7 +48,8 @@ export function TimeRow({ title, time, onChange }: TimeRowProps): ReactNode {
           onDismiss={() => setOpen(false)}
           onValueChange={(_, picked) => {
             setOpen(inline);
-            onChange(picked.toTimeString().slice(0, 5));
+            const at = picked.getTime();
+            onChange(new Date(at + offsetMs(at)).toISOString().slice(11, 16));
           }}
         />
       )}

@@ -45,6 +45,12 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     expect(native.requestPermission).not.toHaveBeenCalled();
   });
 
+  test('a reminder makes the phone’s usual sound', async () => {
+    const { native, reminders } = phoneOn(os);
+    await reminders.schedule('daily', Date.now() + 60_000, WORDS);
+    expect(native.createTriggerNotification.mock.lastCall[0][os].sound).toBe('default');
+  });
+
   test('cancelling names the reminder', async () => {
     const { native, reminders } = phoneOn(os);
     await reminders.cancel('daily');
@@ -56,7 +62,7 @@ describe.each(['ios', 'android'])('on %s', (os) => {
   });
 
   test.each([
-    [-1, 'denied'],
+    [-1, 'unasked'],
     [0, 'denied'],
     [1, 'granted'],
     [2, 'granted'],
@@ -83,7 +89,7 @@ test('on Android a reminder has a named channel, launches the app, and a silence
   const { native, reminders } = phoneOn('android');
   await reminders.schedule('daily', Date.now() + 60_000, WORDS);
   const [channel] = native.createChannel.mock.lastCall;
-  expect(channel.name).toBe('Reminders');
+  expect(channel).toMatchObject({ name: 'Reminders', sound: 'default' });
   expect(native.createTriggerNotification.mock.lastCall[0].android).toMatchObject({
     channelId: channel.id,
     pressAction: { launchActivity: 'default' },

@@ -17,7 +17,11 @@ import { NOTIFICATION_ICON } from './icon';
 
 const CHANNEL_ID = 'reminders';
 
+/** The library plays none unless it is named: on iOS, on an Android channel, and before Android had channels. */
+const sound = 'default';
+
 async function permissionIn({ authorizationStatus }: NotificationSettings): Promise<Permission> {
+  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'unasked';
   // Android lets people silence one channel and leave the app's permission on.
   const allowed =
     authorizationStatus >= AuthorizationStatus.AUTHORIZED && !(await notifee.isChannelBlocked(CHANNEL_ID));
@@ -31,9 +35,15 @@ export const reminders: Reminders | null = {
   checkPermission: async () => permissionIn(await notifee.getNotificationSettings()),
   openSettings,
   async schedule(kind, time, { title, body, channel }) {
-    await notifee.createChannel({ id: CHANNEL_ID, name: channel });
+    await notifee.createChannel({ id: CHANNEL_ID, name: channel, sound });
     await notifee.createTriggerNotification(
-      { id: kind, title, body, android: { channelId: CHANNEL_ID, smallIcon: NOTIFICATION_ICON } },
+      {
+        id: kind,
+        title,
+        body,
+        ios: { sound },
+        android: { channelId: CHANNEL_ID, smallIcon: NOTIFICATION_ICON, sound },
+      },
       {
         type: TriggerType.TIMESTAMP,
         timestamp: time,

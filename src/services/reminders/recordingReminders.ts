@@ -1,26 +1,32 @@
 import type { Permission, ReminderName, Reminders, ReminderWords } from '@/features/reminders/types';
 import type { StandInSwitch } from '@/features/standIn';
 
+type Answer = Exclude<Permission, 'unasked'>;
+
 /** Stands in for the phone in tests and in the browser: it records, and shows nothing. */
-export class RecordingReminders implements Reminders, StandInSwitch<Permission> {
-  readonly label = 'Stand-in for the phone: permission is';
+export class RecordingReminders implements Reminders, StandInSwitch<Answer> {
+  readonly label = 'Stand-in for the phone: once asked, permission is';
   readonly outcomes = ['granted', 'denied'] as const;
-  outcome: Permission = 'granted';
+  outcome: Answer = 'granted';
 
   readonly calls: string[] = [];
   readonly scheduled = new Map<ReminderName, ReminderWords & { time: number }>();
 
-  choose(outcome: Permission): void {
+  /** `phone` remembers that it has put its question. */
+  constructor(readonly phone = { asked: false }) {}
+
+  choose(outcome: Answer): void {
     this.outcome = outcome;
   }
 
   async requestPermission(): Promise<Permission> {
     this.calls.push('requestPermission');
+    this.phone.asked = true;
     return this.outcome;
   }
 
   async checkPermission(): Promise<Permission> {
-    return this.outcome;
+    return this.phone.asked ? this.outcome : 'unasked';
   }
 
   async openSettings(): Promise<void> {

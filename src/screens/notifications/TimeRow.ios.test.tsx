@@ -9,6 +9,8 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [],
   useCalendars: () => [{ uses24hourClock: false }],
 }));
+// The phone has travelled to Nepal, and `Date` has not.
+jest.mock('@/state/reminders', () => ({ utcOffsetAt: () => 345 }));
 
 test('the row shows the time on the phone’s clock, and the native picker’s choice comes back as HH:mm', async () => {
   const onChange = jest.fn();
@@ -19,6 +21,6 @@ test('the row shows the time on the phone’s clock, and the native picker’s c
   );
   await fireEvent.press(screen.getByText(/^6:00\sPM$/));
   const [picker] = screen.container.queryAll(({ props }) => 'onDateChange' in props);
-  await fireEvent(picker, 'dateChange', { nativeEvent: { date: new Date(2025, 0, 15, 7, 5).toISOString() } });
+  await fireEvent(picker, 'dateChange', { nativeEvent: { date: '2025-01-15T07:05+05:45' } });
   expect(onChange).toHaveBeenCalledWith('07:05');
 });
