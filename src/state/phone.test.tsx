@@ -10,7 +10,7 @@ import { switchReminder } from './reminders';
 import { changeSettings, settingsAtom } from './settings';
 import { openStorage, resetProgress } from './startup';
 import { store } from './store';
-import { buyTip, closeTipSheet, loadTips, tipOfferAtom } from './tips';
+import { buyTip, closeTipSheet, loadTips, purchaseAtom, tipOfferAtom } from './tips';
 
 jest.mock('@/services/reminders', () => jest.requireActual('@/services/reminders/standIn'));
 jest.mock('@/services/tips', () => jest.requireActual('@/services/tips/standIn'));
@@ -55,12 +55,14 @@ test('permission is asked only on switching on, each open moves the comeback not
   expect(reminders.calls.filter((call) => call === 'requestPermission')).toHaveLength(2);
 });
 
-test('a reminder that the phone fails to set is reported, and set on the next open', async () => {
+test('a reminder that the phone fails to set goes off and says so, and can be switched on again', async () => {
   jest.spyOn(reminders, 'schedule').mockRejectedValueOnce(new Error('Busy'));
   await switchReminder('reminderOn', true);
   await settle();
   expect(store.get(toastAtom).message).toMatch(/could not be set/);
-  await leaveAndReturn();
+  expect(store.get(settingsAtom).reminderOn).toBe(false);
+  await switchReminder('reminderOn', true);
+  await settle();
   expect([...reminders.scheduled.keys()]).toEqual(['daily']);
 });
 
@@ -77,7 +79,7 @@ test('widgets are written on leaving, and only after a change', async () => {
   await changeSettings({ lang: 'en' });
 });
 
-test('a double tap buys once, and a tip paid after the spinner gave up is thanked for but changes nothing', async () => {
+test('one purchase at a time, also after the spinner gave up; paid late, it is thanked for but changes nothing', async () => {
   const before = [store.get(settingsAtom), store.get(courseAtom)];
   const slowly = () => new Promise((resolve) => setTimeout(resolve, 40_000, 'success'));
   jest.spyOn(tipService, 'buy').mockImplementation(slowly);
@@ -86,12 +88,41 @@ test('a double tap buys once, and a tip paid after the spinner gave up is thanke
   void buyTip('small');
   void buyTip('small');
   await jest.advanceTimersByTimeAsync(14_999);
-  expect(store.get(tipOfferAtom).status).toBe('waiting');
+  expect(store.get(purchaseAtom)).toBe('waiting');
   await jest.advanceTimersByTimeAsync(1);
-  expect(store.get(tipOfferAtom).status).toBe('ready');
+  expect(store.get(purchaseAtom)).toBe('slow');
+  closeTipSheet();
+  store.set(tipSheetOpenAtom, true);
+  await loadTips();
+  await buyTip('large');
+  expect(store.get(toastAtom).message).toMatch(/hasn’t answered/);
   await jest.advanceTimersByTimeAsync(25_000);
   expect(store.get(tipOfferAtom).status).toBe('thanked');
+  expect(store.get(toastAtom)).toBeNull();
   expect(tipService.buy).toHaveBeenCalledTimes(1);
   expect([store.get(settingsAtom), store.get(courseAtom)]).toEqual(before);
   closeTipSheet();
+});
+
+test('the thank-you never shows beside “Nothing was paid”', async () => {
+  tipService.buy.mockRestore();
+  const shown = () => [store.get(tipOfferAtom).status, store.get(toastAtom)?.message];
+  store.set(tipSheetOpenAtom, true);
+  await loadTips();
+  tipService.choose('pending');
+  await buyTip('small');
+
+  // The first tip is approved while a second is open.
+  jest
+    .spyOn(tipService, 'buy')
+    .mockReturnValueOnce(new Promise((end) => setTimeout(end, 12_000, 'cancelled')));
+  void buyTip('large');
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(shown()).toEqual(['ready', 'Thank you for your tip!']);
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(shown()).toEqual(['ready', 'Tip cancelled. Nothing was paid.']);
+
+  tipService.choose('success');
+  await buyTip('small');
+  expect(shown()).toEqual(['thanked', undefined]);
 });

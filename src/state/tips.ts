@@ -5,7 +5,7 @@ import { i18n } from '@/i18n/translator';
 import { tipService } from '@/services/tips';
 
 import { foregroundAtom } from './clock';
-import { showToast, tipSheetOpenAtom } from './overlays';
+import { showToast, tipSheetOpenAtom, toastAtom } from './overlays';
 import { store } from './store';
 
 export { tipStandIn } from '@/services/tips';
@@ -23,6 +23,9 @@ export const hasTips = tipService !== null;
 
 export const tipOfferAtom = atom(LOADING);
 
+/** It outlives the sheet. `slow`: the spinner has given up, but the store still has the purchase. */
+export const purchaseAtom = atom<'none' | 'waiting' | 'slow'>('none');
+
 function orTimeout<T>(work: Promise<T>): Promise<T | 'timeout'> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => resolve('timeout'), GIVE_UP_MS);
@@ -30,15 +33,10 @@ function orTimeout<T>(work: Promise<T>): Promise<T | 'timeout'> {
   });
 }
 
-/** Shows the spinner, and returns a way to ask whether the sheet is still open on this very wait. */
-function startWaiting(tips: Tip[]): () => boolean {
-  const waiting: TipOffer = { status: 'waiting', tips };
-  store.set(tipOfferAtom, waiting);
-  return () => store.get(tipOfferAtom) === waiting;
-}
-
+/** One message at a time: the thank-you replaces a toast, and does not hide a purchase that is still open. */
 function announce(outcome: TipOutcome | 'timeout'): void {
-  if (outcome === 'success' && store.get(tipSheetOpenAtom)) {
+  if (outcome === 'success' && store.get(tipSheetOpenAtom) && store.get(purchaseAtom) === 'none') {
+    store.set(toastAtom, null);
     store.set(tipOfferAtom, { status: 'thanked', tips: [] });
   } else {
     showToast(i18n.t(`tip.outcomes.${outcome}`));
@@ -47,24 +45,29 @@ function announce(outcome: TipOutcome | 'timeout'): void {
 
 export async function loadTips(): Promise<void> {
   if (!tipService) return;
-  const stillWaiting = startWaiting([]);
+  const thisWait = { ...LOADING };
+  store.set(tipOfferAtom, thisWait);
   const tips = await orTimeout(tipService.loadTips()).catch(() => 'refused');
-  if (!stillWaiting()) return;
+  if (store.get(tipOfferAtom) !== thisWait) return;
   if (Array.isArray(tips)) return store.set(tipOfferAtom, { status: 'ready', tips });
   store.set(tipOfferAtom, { status: 'unreachable', tips: [] });
   showToast(i18n.t('tip.unreachable'));
 }
 
 export async function buyTip(size: TipSize): Promise<void> {
-  const offer = store.get(tipOfferAtom);
-  if (!tipService || offer.status !== 'ready') return;
-  const stillWaiting = startWaiting(offer.tips);
-  const purchase = tipService.buy(size);
-  const outcome = await orTimeout(purchase);
-  if (stillWaiting()) store.set(tipOfferAtom, offer);
-  announce(outcome);
+  if (store.get(purchaseAtom) === 'slow') return announce('timeout');
+  if (!tipService || store.get(purchaseAtom) === 'waiting') return;
+  store.set(purchaseAtom, 'waiting');
+  store.set(toastAtom, null);
   // Typing a password takes longer than the spinner waits, and the purchase goes on without it.
-  if (outcome === 'timeout') announce(await purchase);
+  const giveUp = setTimeout(() => {
+    store.set(purchaseAtom, 'slow');
+    announce('timeout');
+  }, GIVE_UP_MS);
+  const outcome = await tipService.buy(size).catch(() => 'failed' as const);
+  clearTimeout(giveUp);
+  store.set(purchaseAtom, 'none');
+  announce(outcome);
 }
 
 export function closeTipSheet(): void {

@@ -9,7 +9,7 @@ import { Headline } from '@/components/feedback/Headline';
 import { Icon, type IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import type { TipSize } from '@/features/tips/types';
-import { buyTip, closeTipSheet, loadTips, tipOfferAtom } from '@/state/tips';
+import { buyTip, closeTipSheet, loadTips, purchaseAtom, tipOfferAtom } from '@/state/tips';
 import { useTheme } from '@/theme/theme';
 
 import { useStyles } from './TipSheet.styles';
@@ -22,6 +22,8 @@ export function TipOffer(): ReactNode {
   const styles = useStyles();
   const { colours, largeText } = useTheme();
   const { status, tips } = useAtomValue(tipOfferAtom);
+  const purchase = useAtomValue(purchaseAtom);
+  const spinning = status === 'waiting' || purchase === 'waiting';
   useEffect(() => void loadTips(), []);
 
   if (status === 'thanked') {
@@ -41,8 +43,8 @@ export function TipOffer(): ReactNode {
           <Tappable
             key={id}
             label={`${t(`tip.sizes.${id}`)}, ${price}`}
-            aria-busy={status === 'waiting'}
-            style={[styles.tip, status === 'waiting' && styles.dimmed]}
+            aria-busy={purchase !== 'none'}
+            style={[styles.tip, purchase !== 'none' && styles.dimmed]}
             testID={`tip-${id}`}
             onPress={() => buyTip(id)}
           >
@@ -57,10 +59,15 @@ export function TipOffer(): ReactNode {
             </View>
           </Tappable>
         ))}
-        {status === 'waiting' && (
+        {spinning && (
           <View style={styles.waiting} testID="tip-spinner">
             <ActivityIndicator aria-label={t('tip.waiting')} color={colours.mintText} />
             <Text aria-hidden>{t('tip.waiting')}</Text>
+          </View>
+        )}
+        {purchase === 'slow' && status === 'ready' && (
+          <View style={styles.waiting} testID="tip-open">
+            <Text>{t('tip.waiting')}</Text>
           </View>
         )}
         {status === 'unreachable' && (

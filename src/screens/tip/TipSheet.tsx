@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/button/IconButton';
+import { shielded } from '@/components/button/TapShield';
 import { StandInPanel } from '@/components/settings/StandInPanel';
 import { FocusedHeading } from '@/components/text/FocusedHeading';
 import { Text } from '@/components/text/Text';
@@ -41,7 +42,12 @@ export function TipSheet(): ReactNode {
       testID="tip-sheet"
     >
       <GestureHandlerRootView>
-        <Pressable aria-hidden tabIndex={-1} style={[styles.layer, styles.scrim]} onPress={closeTipSheet} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={[styles.layer, styles.scrim]}
+          onPress={shielded(closeTipSheet)}
+        />
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
