@@ -23,6 +23,7 @@ import { useTheme } from '@/theme/theme';
 
 import type { StackRoutes } from '@/screens/routes';
 import { Tabs } from './Tabs';
+import { useBrowserBack } from './useBrowserBack';
 import { useDeepLinks } from './useDeepLinks';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -36,6 +37,7 @@ export function RootNavigator(): ReactNode {
   const { scheme, colours } = useTheme();
   const reducedMotion = useAtomValue(reducedMotionAtom);
   const container = useDeepLinks(onboarded);
+  useBrowserBack(container);
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
@@ -43,7 +45,14 @@ export function RootNavigator(): ReactNode {
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: colours.page, card: colours.card } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: reducedMotion ? 'none' : 'default',
+          // From iOS 26 a swipe anywhere would go back, also one that is meant for a slider.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" getComponent={() => Tabs} />

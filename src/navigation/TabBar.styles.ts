@@ -16,5 +16,6 @@ export const useStyles = themedStyles(({ colours }) => ({
     borderRadius: radius.pill,
     backgroundColor: colours.coralText,
   },
-  due: { position: 'absolute', top: -space.xs, left: '58%' },
+  // It starts where the icon ends, however wide the tab and the number are.
+  due: { position: 'absolute', top: -space.xs, left: '50%', marginLeft: size.icon / 2 },
 }));

@@ -56,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               )}
               {showsDue && !labelled && <View style={styles.dueDot} />}
               {showsDue && labelled && (
-                <View style={styles.due}>
+                <View style={styles.due} testID="due-badge">
                   <Pill label={String(due)} tone="coral" />
                 </View>
               )}
