@@ -30,6 +30,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/app/favicon.png' },
   experiments: { reactCompiler: true },
   plugins: [
+    './plugins/withPhotoPermission.ts',
     ['./plugins/withPrivacy.ts', APP_GROUP],
     ['./plugins/withWidgets.ts', APP_GROUP],
     'expo-font',

@@ -10,11 +10,12 @@ import {
 import type { ParseKeys } from 'i18next';
 import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
-import { type Language, LANGUAGES } from '@/countries/types';
+import type { Language } from '@/countries/types';
 import { WIDGET_MODES, WIDGET_NAME } from '@/features/widget/types';
 import { translatorFor } from '@/i18n/translator';
 import { MINUTE_MS } from '@/lib/calendar';
 
+import { type SystemTexts, withLocales } from './withLocales';
 import { withWidgetResources } from './withWidgetResources';
 
 const english = translatorFor('en');
@@ -27,7 +28,7 @@ const IOS_TEXT_KEYS = ['name', 'description', 'mode', ...WIDGET_MODES.map((mode)
 );
 
 /** What the system shows in its widget gallery and editor. iOS looks each text up by its English wording. */
-function systemText(language: Language): object {
+function systemText(language: Language): SystemTexts {
   const t = translatorFor(language);
   return {
     android: { [ANDROID_DESCRIPTION]: t('widget.description') },
@@ -42,6 +43,7 @@ const IOS_WIDGET = {
   ios: {
     supportedFamilies: ['systemSmall', 'systemMedium'],
     contentMarginsDisabled: true,
+    initialLayout: './src/services/widgets/ios/initialLayout.ios.ts',
     configuration: {
       title: english('widget.name'),
       parameters: {
@@ -104,10 +106,9 @@ const withExpoWidgetsOnIosOnly: ConfigPlugin = (config) =>
   });
 
 export default function withWidgets(config: ExpoConfig, groupIdentifier: string): ExpoConfig {
-  const locales = Object.fromEntries(LANGUAGES.map((language) => [language, systemText(language)]));
   const bundleIdentifier = `${config.ios?.bundleIdentifier}.widgets`;
   // Expo runs the last plugin first, so those that build on a library's work come before it.
-  return withPlugins({ ...config, locales }, [
+  return withPlugins(withLocales(config, systemText), [
     withWidgetResources,
     ['expo-widgets', { bundleIdentifier, groupIdentifier, widgets: [IOS_WIDGET] }],
     withExpoWidgetsOnIosOnly,

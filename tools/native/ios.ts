@@ -1,19 +1,37 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { IOSConfig } from 'expo/config-plugins';
 
 import { COUNTRIES } from '@/countries/catalog';
 import { LANGUAGES } from '@/countries/types';
-import { LINK_SCHEME } from '@/features/links';
+import { LINK_SCHEME, linkTo } from '@/features/links';
 import { WIDGET_MODES, WIDGET_NAME } from '@/features/widget/types';
+import { palettes } from '@/theme/palette';
+
+import { ROOT } from './expo';
 
 const APP = 'FlagLearning';
 const WIDGET = 'ExpoWidgetsTarget';
 
 const tagged = (tag: string, plist: string): string[] =>
   [...plist.matchAll(new RegExp(`<${tag}>(.*?)</${tag}>`, 'g'))].map((match) => match[1]!);
+
+/** Runs the script with which Xcode builds the widget's initial layout. */
+function checkInitialLayout(folder: string): void {
+  const script = join(
+    dirname(require.resolve('expo-widgets/package.json')),
+    'scripts/build-layout-registry.mjs',
+  );
+  const registry = join(folder, 'layouts.json');
+  const config = join(folder, WIDGET, 'ExpoWidgetsLayoutRegistry.config.json');
+  execFileSync(process.execPath, [script, ROOT, 'ios', registry, config], { stdio: 'pipe' });
+  const { layout, initialProps } = JSON.parse(readFileSync(registry, 'utf8')).widgets[WIDGET_NAME];
+  assert.match(layout, /welcome/);
+  assert.deepEqual([initialProps.colours, initialProps.welcome.link], [palettes, linkTo('home')]);
+}
 
 export function checkIosProject(projectRoot: string): void {
   const folder = join(projectRoot, 'ios');
@@ -49,6 +67,12 @@ export function checkIosProject(projectRoot: string): void {
     tagged('string', read(`${APP}/Info.plist`)).includes(LINK_SCHEME),
     'Deep links do not open the app',
   );
+  for (const plist of [
+    `${APP}/Info.plist`,
+    ...LANGUAGES.map((language) => `${APP}/Supporting/${language}.lproj/InfoPlist.strings`),
+  ]) {
+    assert.match(read(plist), /NSPhotoLibraryAddUsageDescription/, `Save Image would end the app: ${plist}`);
+  }
   const delegate = read(`${APP}/AppDelegate.swift`);
   assert.match(
     delegate,
@@ -65,4 +89,5 @@ export function checkIosProject(projectRoot: string): void {
     const picture = `${WIDGET}/Flags.xcassets/flag-${iso2}.imageset/flag.png`;
     assert.ok(existsSync(join(folder, picture)), `${picture} is missing`);
   }
+  checkInitialLayout(folder);
 }

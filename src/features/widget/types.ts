@@ -46,6 +46,11 @@ export interface WidgetFrame extends WidgetState {
   };
 }
 
+/** What an iOS widget shows, in any mode, before the app has written its first frames. */
+export interface WidgetWelcome {
+  welcome: { title: string; link: string; rows: WidgetPicture[][] };
+}
+
 export interface WidgetSnapshot {
   language: Settings['lang'];
   theme: Settings['theme'];

@@ -15,8 +15,8 @@ jest.mock('expo-widgets/build/ExpoWidgets', () => ({
   __esModule: true,
   default: {
     Widget: class {
-      constructor(name, layout) {
-        Object.assign(mockStored, { name, layout });
+      constructor(name, layout, initialProps) {
+        Object.assign(mockStored, { name, layout, initialProps });
       }
       updateTimeline(timeline) {
         mockStored.timeline = timeline;
@@ -107,4 +107,13 @@ test('the timeline holds only what UserDefaults can store', async () => {
   JSON.stringify(mockStored.timeline, (key, value) => (value == null ? void unstorable.push(key) : value));
   expect(unstorable).toEqual([]);
   expect(mockStored.timeline.every(({ timestamp }) => Number.isInteger(timestamp))).toBe(true);
+});
+
+test('before the app has written anything, the widget shows flags and opens the app', () => {
+  jest.requireActual('../ios/initialLayout.ios');
+  runInContext(`__expoWidgetLayout = (${mockStored.layout})`, extension);
+  const tree = extension.__expoWidgetRender(mockStored.initialProps, { widgetFamily: 'systemSmall' });
+  expect(textsOf(tree)).toEqual(['Flag Learning']);
+  expect(picturesOf(tree)).toHaveLength(6);
+  expect(modifier(tree, 'widgetURL').url).toBe('flaglearning://home');
 });

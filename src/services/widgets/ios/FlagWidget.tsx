@@ -26,7 +26,7 @@ import {
 import type { WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 
-import type { WidgetFrame, WidgetMode, WidgetPicture } from '@/features/widget/types';
+import type { WidgetFrame, WidgetMode, WidgetPicture, WidgetWelcome } from '@/features/widget/types';
 import type { Palette, Scheme } from '@/theme/palette';
 
 /**
@@ -34,7 +34,7 @@ import type { Palette, Scheme } from '@/theme/palette';
  * arguments and @expo/ui, but nothing else from this file or the app, and no syntax that needs a Babel helper.
  */
 export function FlagWidget(
-  props: WidgetFrame & { colours: Record<Scheme, Palette> },
+  props: (WidgetFrame | WidgetWelcome) & { colours: Record<Scheme, Palette> },
   environment: WidgetEnvironment<{ mode: WidgetMode }>,
 ): JSX.Element {
   'widget';
@@ -69,6 +69,19 @@ export function FlagWidget(
       )}
     />
   );
+
+  if ('welcome' in props) {
+    return (
+      <VStack spacing={8} modifiers={page(props.welcome.link)}>
+        {props.welcome.rows.map((flags, row) => (
+          <HStack key={row} spacing={6}>
+            {flags.map((flag) => picture(flag, FILL, FILL))}
+          </HStack>
+        ))}
+        <Text modifiers={lettering(colours.heading, 'footnote', 1)}>{props.welcome.title}</Text>
+      </VStack>
+    );
+  }
 
   const random = () => {
     const flag = props.random.deck[props.currentIso2]!;
