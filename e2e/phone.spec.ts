@@ -1,5 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
+import { courseWith, dueCard } from './support/courses';
+import { restore } from './support/restore';
 import { expect, test } from './support/test';
 
 const pretend = (app, outcome) => app.id('stand-in').getByRole('radio', { name: outcome }).click();
@@ -141,4 +143,18 @@ test('the released web build has no stand-in, and points to the phone app', asyn
   await app.tap('close-tip', 'tab-more', 'open-Notifications');
   await expect(page.getByText('Reminders are in the phone app.')).toBeVisible();
   await expect(app.id('stand-in')).toHaveCount(0);
+});
+
+test('“I have a backup” is in view on a small phone', async ({ app, page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await app.open();
+  await expect(app.id('open-restore')).toBeInViewport({ ratio: 1 });
+});
+
+test('on a tablet the due badge stays clear of the Home icon', async ({ app, page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await restore(app, courseWith([dueCard('JP')]));
+  const icon = await app.id('tab-home').locator('[aria-hidden="true"]').boundingBox();
+  const badge = await app.id('due-badge').boundingBox();
+  expect(badge.x).toBeGreaterThanOrEqual(Math.floor(icon.x + icon.width));
 });

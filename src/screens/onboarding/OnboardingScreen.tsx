@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Headline } from '@/components/feedback/Headline';
+import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
-import { Group } from '@/components/settings/Group';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
-import { LinkRow } from '@/components/settings/rows';
 import { Text } from '@/components/text/Text';
 import { send } from '@/state/course';
 
@@ -22,12 +21,21 @@ export function OnboardingScreen(): ReactNode {
         testID="take-mindscan"
         onPress={() => navigation.navigate('MindScan')}
       />
-      <Button
-        tone="plain"
-        label={t('onboarding.skip')}
-        testID="skip-mindscan"
-        onPress={() => send({ type: 'skipScan' })}
-      />
+      <Row>
+        <Button
+          tone="plain"
+          label={t('onboarding.skip')}
+          testID="skip-mindscan"
+          onPress={() => send({ type: 'skipScan' })}
+        />
+        <Button
+          tone="plain"
+          label={t('onboarding.restore')}
+          hint={t('onboarding.restoreHelp')}
+          testID="open-restore"
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </Row>
     </>
   );
   return (
@@ -37,15 +45,6 @@ export function OnboardingScreen(): ReactNode {
         {t('more.language')}
       </Text>
       <LanguageChoice />
-      <Group>
-        <LinkRow
-          icon="download-outline"
-          title={t('onboarding.restore')}
-          description={t('onboarding.restoreHelp')}
-          testID="open-restore"
-          onPress={() => navigation.navigate('Restore')}
-        />
-      </Group>
     </Screen>
   );
 }

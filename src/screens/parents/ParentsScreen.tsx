@@ -12,14 +12,13 @@ import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
 import { tipSheetOpenAtom } from '@/state/overlays';
 
-const SOURCES = ['flags', 'countries', 'stories', 'font', 'icons', 'texts'] as const;
-
 export function ParentsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const setTipSheetOpen = useSetAtom(tipSheetOpenAtom);
   // The statement says exactly what holds, and that differs in a browser.
   const build = Platform.OS === 'web' ? 'web' : 'phone';
+  const { title, ...sources } = t('parents.sources', { returnObjects: true });
   return (
     <Screen bar={<PageBar title={t('more.parents')} />}>
       <Card title={t('parents.privacy.title')}>
@@ -34,9 +33,9 @@ export function ParentsScreen(): ReactNode {
         <Text>{t('parents.support.text')}</Text>
         <Button icon="cafe-outline" label={t('bar.tip')} onPress={() => setTipSheetOpen(true)} />
       </Card>
-      <Card title={t('parents.sources.title')}>
-        {SOURCES.map((source) => (
-          <Text key={source}>{t(`parents.sources.${source}`)}</Text>
+      <Card title={title}>
+        {Object.entries(sources).map(([source, credit]) => (
+          <Text key={source}>{credit}</Text>
         ))}
       </Card>
       <Text variant="caption" centred>
