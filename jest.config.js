@@ -4,7 +4,20 @@ const shared = {
 };
 const esModules = 'jotai|uuid|fast-check|pure-rand';
 
+// Whatever imports React Native or Expo runs as each phone's code.
+const phone = {
+  ...shared,
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['<rootDir>/tools/setup/jestPhone.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@gorhom|${esModules}))`,
+  ],
+};
+
 module.exports = {
+  // Jest reads this only here, not in a project.
+  testTimeout: 60_000,
   projects: [
     {
       // Rules and storage: plain Node, which starts much faster than the React Native preset.
@@ -14,18 +27,13 @@ module.exports = {
       transform: { '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
       transformIgnorePatterns: [`/node_modules/(?!(${esModules}|expo/virtual)/)`],
     },
+    { ...phone, displayName: 'ios', preset: 'jest-expo', testPathIgnorePatterns: ['\\.android\\.test\\.'] },
     {
-      // Whatever imports React Native or Expo, run as the phone's code.
-      ...shared,
-      displayName: 'phone',
-      preset: 'jest-expo',
-      testMatch: ['**/*.test.tsx'],
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['<rootDir>/tools/setup/jestPhone.js'],
-      transformIgnorePatterns: [
-        `/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|@gorhom|${esModules}))`,
-      ],
-      testTimeout: 60_000,
+      ...phone,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      // Each of these names its platform itself, so once is enough.
+      testPathIgnorePatterns: ['/services/(reminders|tips|widgets)/', '\\.ios\\.test\\.'],
     },
   ],
 };

@@ -10,14 +10,17 @@ import { showToast } from './overlays';
 import { languageAtom } from './settings';
 import { store } from './store';
 
-let underWay = false;
+/** Time enough for a sheet to cover the button. One that never answers holds up the next no longer. */
+const OPENING_MS = 3000;
+
+let busyUntil = 0;
 
 /** One at a time: the system refuses a second sheet, which would look like a failure. */
 async function share(open: () => Promise<ShareOutcome>): Promise<void> {
-  if (underWay) return;
-  underWay = true;
+  if (performance.now() < busyUntil) return;
+  busyUntil = performance.now() + OPENING_MS;
   const outcome = await open().catch(() => 'failed' as const);
-  underWay = false;
+  busyUntil = 0;
   if (outcome !== 'offered') showToast(i18n.t(`sharing.${outcome}`));
 }
 
