@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
 import { CONTINENTS, type Continent, type Iso2, type Language } from '@/countries/types';
 import { PLAIN_NAMES } from './tables/plainNames';
 
 function read<Content>(file: string): Content {
-  return JSON.parse(readFileSync(require.resolve(file), 'utf8'));
+  return require(file);
 }
 
 function supplemental<Entry>(name: string): Record<string, Entry> {
@@ -13,6 +12,7 @@ function supplemental<Entry>(name: string): Record<string, Entry> {
 
 const CONTAINMENT = supplemental<{ _contains: string[] }>('territoryContainment');
 const FIGURES = supplemental<{ _gdp: string; _population: string }>('territoryInfo');
+const MAPPINGS = supplemental<{ _numeric?: string }>('codeMappings');
 
 /** UN M49 regions. 003 is North America with Central America and the Caribbean. */
 const REGIONS: Record<Continent, string> = {
@@ -37,16 +37,26 @@ export function continentOf(iso2: Iso2): Continent {
   return continent;
 }
 
+/** The three digits of ISO 3166-1. */
+export function numericCodeOf(iso2: Iso2): string | undefined {
+  return MAPPINGS[iso2]?._numeric;
+}
+
 export function figuresOf(iso2: Iso2): { gdp: number; population: number } {
   const figures = FIGURES[iso2];
   if (!figures) throw new Error(`${iso2}: CLDR has no GDP or population for it`);
   return { gdp: Number(figures._gdp), population: Number(figures._population) };
 }
 
-export function nameOf(iso2: Iso2, language: Language): string {
-  type File = { main: Record<string, { localeDisplayNames: { territories: Record<Iso2, string> } }> };
+/** By code; other forms are under keys such as `HK-alt-short`. */
+export function territoryNames(language: Language): Record<string, string> {
+  type File = { main: Record<string, { localeDisplayNames: { territories: Record<string, string> } }> };
   const { main } = read<File>(`cldr-localenames-full/main/${language}/territories.json`);
-  const name = PLAIN_NAMES[iso2]?.[language] ?? main[language]?.localeDisplayNames.territories[iso2];
+  return main[language]?.localeDisplayNames.territories ?? {};
+}
+
+export function nameOf(iso2: Iso2, language: Language): string {
+  const name = PLAIN_NAMES[iso2]?.[language] ?? territoryNames(language)[iso2];
   if (!name) throw new Error(`${iso2}: CLDR has no name for it in ${language}`);
   const withoutAside = name.replace(/\s*\(.*\)$/, '');
   return language === 'en' ? withoutAside.replace(' & ', ' and ').replace(/^St\. /, 'Saint ') : withoutAside;

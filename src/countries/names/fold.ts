@@ -21,12 +21,9 @@ export function foldWords(text: string): string[] {
 
 /** Articles, joining words and "islands", which people add and leave out at will. */
 const OPTIONAL_WORD =
-  /^(the|of|and|der|die|das|und|von|el|la|los|las|del?|y|les?|l|d|du|et|il|lo|gli|di|ed?|i|os?|as?|d[oa]|islands|inseln|islas?|iles?|isole|ilhas?|wyspy|ostrovy)$/;
+  /^(the|of|and|der|die|das|und|von|el|la|los|las|del?|y|les?|l|d|du|et|il|lo|gli|di|ed?|i|os?|as?|d[oa]s?|del(l[aeo]?)|de[is]|degli|islands?|inseln|islas?|iles?|isol[ae]|ilhas?|wyspy?|ostrovy)$/;
 const SAINT = /^(sainte?|sankt|san|sant[ao]|sao|svat[ya]|sv|st[aeo])$/;
 const SHORTENED = /^(rep(?=ubb?li)|dem(?=o[ck]rat))/;
-
-/** The key word for "republic", in every language that spells it in Latin letters. */
-export const REPUBLIC = 'rep';
 
 /** What stays the same in "St Kitts & Nevis" and "Saint Kitts and Nevis". */
 export function keyWords(words: string[]): string[] {

@@ -6,8 +6,10 @@ const FINALS =
     ' ',
   );
 
-/** Vowels that take two keys: ㅘ ㅙ ㅚ ㅝ ㅞ ㅟ ㅢ. */
-const TWO_KEY_VOWELS: Record<string, string> = {
+/** The vowels ㅘ ㅙ ㅚ ㅝ ㅞ ㅟ ㅢ, and ㅀ and ㅄ, which a keyboard makes of two initials. */
+const TWO_KEY_LETTERS: Record<string, string> = {
+  '\u111a': 'ㄹㅎ',
+  '\u1121': 'ㅂㅅ',
   '\u116a': 'ㅗㅏ',
   '\u116b': 'ㅗㅐ',
   '\u116c': 'ㅗㅣ',
@@ -22,12 +24,26 @@ const TWO_KEY_VOWELS: Record<string, string> = {
  * on the way to 불가리아 the field shows 붉.
  */
 export function foldHangul(text: string): string {
-  return text.replace(/[\u116a-\u116c\u116f-\u1171\u1174\u11a8-\u11c2]/g, (letter) =>
-    (TWO_KEY_VOWELS[letter] ?? FINALS[letter.charCodeAt(0) - FIRST_FINAL]!).normalize('NFKD'),
+  return text.replace(/[\u111a\u1121\u116a-\u116c\u116f-\u1171\u1174\u11a8-\u11c2]/g, (letter) =>
+    (TWO_KEY_LETTERS[letter] ?? FINALS[letter.charCodeAt(0) - FIRST_FINAL]!).normalize('NFKD'),
   );
 }
 
 /** Each syllable's first consonant, which Koreans search by: ㄷㅎㅁㄱ for 대한민국. */
 export function initialConsonants(name: string): string {
   return name.normalize('NFD').replace(/[^\u1100-\u1112]/g, '');
+}
+
+/** A ten-key pad builds vowels from ㅣ, a dot and ㅡ, and reaches most consonants by tapping a key again (+). */
+const TEN_KEY_TAPS = new Map(
+  `ㅏ|. ㅐ|.| ㅑ|.. ㅒ|..| ㅓ.| ㅔ.|| ㅕ..| ㅖ..|| ㅗ._ ㅛ.._ ㅜ_. ㅠ_.. ㅡ_ ㅣ|
+   ㅋㄱ+ ㄲㄱ++ ㄹㄴ+ ㅌㄷ+ ㄸㄷ++ ㅍㅂ+ ㅃㅂ++ ㅎㅅ+ ㅆㅅ++ ㅊㅈ+ ㅉㅈ++ ㅁㅇ+`
+    .normalize('NFKD')
+    .split(/\s+/)
+    .map((entry) => [entry.charAt(0), entry.slice(1)]),
+);
+
+/** Folded Hangul as taps on that pad (cheonjiin), in which 머 is a beginning of 멕시코. */
+export function tenKeyTaps(text: string): string {
+  return text.replace(/[\u1100-\u1175]/g, (letter) => TEN_KEY_TAPS.get(letter) ?? letter);
 }

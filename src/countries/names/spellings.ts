@@ -1,23 +1,29 @@
-import { COUNTRIES } from '../catalog';
-import type { Country, Iso2, Language } from '../types';
+import type { Language } from '../types';
 import { foldWords, keyWords, soundOf } from './fold';
 import { KANJI, readKanji } from './japanese';
-import { initialConsonants } from './korean';
-import { OTHER_NAMES } from './otherNames';
+import { tenKeyTaps } from './korean';
 
 /** Where a spelling comes from. The lower one wins a clash, and is listed first. */
 export const SOURCE = { shown: 0, other: 1, english: 2, searchOnly: 3 } as const;
 
-/** One way to write one country, folded. */
-export interface Spelling {
-  iso2: Iso2;
+export interface Name {
+  name: string;
+  /** A country's code, or the proper name of a place outside the 195. */
+  means: string;
   source: number;
+}
+
+/** One way to write one name, folded. */
+export interface Spelling extends Omit<Name, 'name'> {
+  words: string[];
   /** Without spaces. */
   text: string;
   /** The text from each later word on. */
   tails: string[];
   /** Null where one wrong character makes another word: abbreviations and kanji. */
   sound: string | null;
+  /** On a Korean ten-key pad. */
+  taps: string | null;
 }
 
 export interface NameIndex {
@@ -37,63 +43,42 @@ function respell(name: string, language: Language): string {
   return language === 'ja' ? readKanji(name) : name;
 }
 
-function buildIndex(language: Language): NameIndex {
+/** Files a spelling under a key, unless its own name or a better source has that key already. */
+export function claim(exact: NameIndex['exact'], key: string, spelling: Spelling): boolean {
+  const owners = exact.get(key);
+  if (!owners) exact.set(key, [spelling]);
+  else if (owners.some(({ means, source }) => means === spelling.means || source < spelling.source))
+    return false;
+  else owners.push(spelling);
+  return true;
+}
+
+/** The names come in the order of their sources. */
+export function indexNames(names: Name[], language: Language): NameIndex {
   const spellings: Spelling[] = [];
   const exact = new Map<string, Spelling[]>();
 
-  function claim(key: string, spelling: Spelling): boolean {
-    const owners = exact.get(key);
-    if (!owners) exact.set(key, [spelling]);
-    else if (owners.some(({ iso2, source }) => iso2 === spelling.iso2 || source < spelling.source))
-      return false;
-    else owners.push(spelling);
-    return true;
-  }
-
-  function addWords(words: string[], iso2: Iso2, source: number): Spelling {
+  function addWords(words: string[], { means, source }: Name): Spelling {
     const text = words.join('');
-    const spelling: Spelling = { iso2, source, text, tails: [], sound: null };
-    if (text && claim(text, spelling)) {
+    const spelling: Spelling = { means, source, words, text, tails: [], sound: null, taps: null };
+    if (text && claim(exact, text, spelling)) {
       for (let first = 1; first < words.length; first++) spelling.tails.push(words.slice(first).join(''));
       if (text.length > 3 && source !== SOURCE.searchOnly && !KANJI.test(text))
         spelling.sound = soundOf(text);
+      if (language === 'ko') spelling.taps = tenKeyTaps(text);
       spellings.push(spelling);
     }
     return spelling;
   }
 
-  function addName(name: string, iso2: Iso2, source: number): void {
-    const words = foldWords(name);
-    addWords(words, iso2, source);
-    if (words.length < 2) return;
-    const keys = keyWords(words);
-    claim(anyOrder(keys), addWords(keys, iso2, source));
-  }
-
-  function addAll(namesOf: (country: Country) => string[] | undefined, source: number): void {
-    for (const country of COUNTRIES) {
-      for (const name of namesOf(country) ?? []) {
-        addName(name, country.iso2, source);
-        const respelt = respell(name, language);
-        if (respelt !== name) addName(respelt, country.iso2, source);
-      }
+  for (const entry of names) {
+    for (const written of new Set([entry.name, respell(entry.name, language)])) {
+      const words = foldWords(written);
+      addWords(words, entry);
+      if (words.length < 2) continue;
+      const keys = keyWords(words);
+      claim(exact, anyOrder(keys), addWords(keys, entry));
     }
   }
-
-  const own = OTHER_NAMES[language];
-  addAll(({ names }) => [names[language]], SOURCE.shown);
-  addAll(({ iso2 }) => own.names[iso2], SOURCE.other);
-  if (language !== 'en') {
-    addAll(({ iso2, names }) => [names.en, ...(OTHER_NAMES.en.names[iso2] ?? [])], SOURCE.english);
-    addAll(({ iso2 }) => OTHER_NAMES.en.parts[iso2], SOURCE.searchOnly);
-  }
-  addAll(({ iso2 }) => own.parts[iso2], SOURCE.searchOnly);
-  if (language === 'ko') addAll(({ names }) => [initialConsonants(names.ko)], SOURCE.searchOnly);
   return { spellings, exact };
-}
-
-const indexes: Partial<Record<Language, NameIndex>> = {};
-
-export function nameIndex(language: Language): NameIndex {
-  return (indexes[language] ??= buildIndex(language));
 }

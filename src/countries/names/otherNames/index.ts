@@ -1,14 +1,4 @@
 import type { Iso2, Language } from '../../types';
-import cs from './cs.json';
-import de from './de.json';
-import en from './en.json';
-import es from './es.json';
-import fr from './fr.json';
-import it from './it.json';
-import ja from './ja.json';
-import ko from './ko.json';
-import pl from './pl.json';
-import pt from './pt.json';
 
 interface OtherNames {
   /** Other and former names, and abbreviations. A name under two countries is ambiguous. */
@@ -17,4 +7,15 @@ interface OtherNames {
   parts: Record<Iso2, string[]>;
 }
 
-export const OTHER_NAMES: Record<Language, OtherNames> = { en, cs, de, es, fr, it, pl, pt, ja, ko };
+export const OTHER_NAMES: Record<Language, () => OtherNames> = {
+  en: () => require('./en.json'),
+  cs: () => require('./cs.json'),
+  de: () => require('./de.json'),
+  es: () => require('./es.json'),
+  fr: () => require('./fr.json'),
+  it: () => require('./it.json'),
+  pl: () => require('./pl.json'),
+  pt: () => require('./pt.json'),
+  ja: () => require('./ja.json'),
+  ko: () => require('./ko.json'),
+};
