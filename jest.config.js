@@ -16,8 +16,8 @@ const phone = {
 };
 
 module.exports = {
-  // Jest reads this only here, not in a project.
-  testTimeout: 60_000,
+  // Jest reads this only here. With a cold cache, the first test to draw the app also compiles it.
+  testTimeout: 180_000,
   projects: [
     {
       // Rules and storage: plain Node, which starts much faster than the React Native preset.

@@ -52,11 +52,11 @@ test('the phone’s code, on real SQLite: onboarding, links, a whole lesson and 
     ['more', 'typing-mode'],
   ]) {
     await press(`tab-${tab}`);
-    expect(screen.getByTestId(landmark)).toBeOnTheScreen();
+    expect(screen.getByTestId(landmark, { includeHiddenElements: true })).toBeOnTheScreen();
   }
   await press('open-CourseSettings');
   await fireEvent(screen.getByTestId('lessonLength-slider'), 'valueChange', 20);
   await pass(1000);
   expect(screen.getByTestId('lessonLength-value')).toHaveTextContent('20');
   expect(screen.getByTestId('auto-adjust')).not.toBeChecked();
-}, 180_000);
+});

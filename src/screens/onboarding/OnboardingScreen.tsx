@@ -9,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { Text } from '@/components/text/Text';
 import { send } from '@/state/course';
+import { space } from '@/theme/tokens';
 
 export function OnboardingScreen(): ReactNode {
   const { t } = useTranslation();
@@ -21,7 +22,7 @@ export function OnboardingScreen(): ReactNode {
         testID="take-mindscan"
         onPress={() => navigation.navigate('MindScan')}
       />
-      <Row>
+      <Row gap={space.sm}>
         <Button
           tone="plain"
           label={t('onboarding.skip')}
