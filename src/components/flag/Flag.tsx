@@ -3,13 +3,14 @@ import { View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
 import { countryOf, NEPAL_OUTLINE } from '@/countries/catalog';
-import type { Iso2 } from '@/countries/types';
+import type { FlagPart, Iso2 } from '@/countries/types';
 import { useTheme } from '@/theme/theme';
 import { line } from '@/theme/tokens';
 
 import { useStyles } from './Flag.styles';
 import { FLAG_IMAGES, NAMELESS_FLAG_IMAGES } from '@/countries/flagImages';
 import { Picture } from './Picture';
+import { Ring } from './Ring';
 
 export interface FlagBox {
   width: number;
@@ -24,9 +25,11 @@ interface FlagProps {
   asked?: boolean;
   /** Leave it out where a control or a name beside the flag speaks for it. */
   label?: string;
+  /** The part that the words beside the flag are about. It is never ringed on a flag that is asked. */
+  ringed?: FlagPart | null;
 }
 
-export function Flag({ iso2, box, asked, label }: FlagProps): ReactNode {
+export function Flag({ iso2, box, asked, label, ringed }: FlagProps): ReactNode {
   const styles = useStyles();
   const { colours } = useTheme();
   const { aspect } = countryOf(iso2);
@@ -53,6 +56,7 @@ export function Flag({ iso2, box, asked, label }: FlagProps): ReactNode {
             />
           </Svg>
         )}
+        {ringed && !asked && <Ring part={ringed} width={width} height={height} />}
       </View>
     </View>
   );

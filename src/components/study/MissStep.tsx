@@ -8,22 +8,24 @@ import { Button } from '@/components/button/Button';
 import { Flag } from '@/components/flag/Flag';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
+import { Locator } from '@/components/locator/Locator';
 import { Mascot } from '@/components/mascot/Mascot';
 import { FocusedHeading } from '@/components/text/FocusedHeading';
 import { Icon, type IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
-import { countryOf } from '@/countries/catalog';
-import { describeFlag, flagDifference } from '@/countries/descriptions';
-import type { Iso2 } from '@/countries/types';
+import { describeFlag, differingPart, flagDifference } from '@/countries/descriptions';
+import { hookOf, hookPart } from '@/countries/hooks';
+import type { FlagPart, Iso2 } from '@/countries/types';
 import type { Feedback, Step } from '@/features/course';
 import { send } from '@/state/course';
 import { languageAtom } from '@/state/settings';
 import type { Palette } from '@/theme/palette';
-import { size, space } from '@/theme/tokens';
+import { flagBox, size, space } from '@/theme/tokens';
 
 import { useStyles } from './study.styles';
 import { useFlagBoxes } from './useFlagBoxes';
+import { continentLine } from './wording';
 
 const MARKS = {
   answer: { icon: 'checkmark-circle', colour: 'mintText' },
@@ -31,7 +33,13 @@ const MARKS = {
   lookAlike: { icon: 'eye', colour: 'body' },
 } as const satisfies Record<string, { icon: IconName; colour: keyof Palette }>;
 
-function Compared({ iso2, mark }: { iso2: Iso2; mark: keyof typeof MARKS }): ReactNode {
+interface ComparedProps {
+  iso2: Iso2;
+  mark: keyof typeof MARKS;
+  ringed: FlagPart | null;
+}
+
+function Compared({ iso2, mark, ringed }: ComparedProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const nameOf = useCountryName();
@@ -41,9 +49,10 @@ function Compared({ iso2, mark }: { iso2: Iso2; mark: keyof typeof MARKS }): Rea
       <Flag
         iso2={iso2}
         box={useFlagBoxes().compared}
+        ringed={ringed}
         label={t('study.flag', { description: describeFlag(iso2, t) })}
       />
-      <Text variant="row" centred>
+      <Text variant="row" centred style={styles.comparedName}>
         {nameOf(iso2)}
       </Text>
       <View style={styles.mark}>
@@ -67,7 +76,7 @@ function verdictKey(feedback: Feedback): ParseKeys {
   return 'matches' in reply && !reply.matches ? 'study.didMatch' : 'study.wrong';
 }
 
-/** Both flags side by side, for as long as the learner likes. */
+/** Both flags side by side, what tells them apart, and the right one's hook, for as long as the learner likes. */
 export function MissStep({ step, feedback }: { step: Step; feedback: Feedback }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -77,9 +86,13 @@ export function MissStep({ step, feedback }: { step: Step; feedback: Feedback })
   // Typing a flag that differs only in shade is no miss.
   const gentle = correct || isExcused(feedback);
   const verdict = t(verdictKey(feedback));
-  const lesson = contrast
-    ? flagDifference(step.iso2, contrast.iso2, t, language)
-    : t('study.continentIs', { continent: t(`continents.${countryOf(step.iso2).continent}`) });
+  const { iso2 } = step;
+  const { roomy } = useFlagBoxes();
+  const words = roomy ? 'lead' : 'body';
+  const lesson = contrast ? flagDifference(iso2, contrast.iso2, t, language) : continentLine(iso2, t);
+  const hook = hookOf(iso2, t);
+  const spoken = [verdict, t('study.spokenAnswer', { name: nameOf(iso2) }), lesson, hook];
+  if (contrast) spoken.push(continentLine(iso2, t));
   const ink = gentle ? 'onAccent' : 'onCoral';
   const dock = (
     <Button
@@ -92,26 +105,44 @@ export function MissStep({ step, feedback }: { step: Step; feedback: Feedback })
   return (
     <Screen underBar dock={dock} widest={size.studyColumn} testID="step-miss">
       <View style={[styles.card, styles.missCard, gentle ? styles.gentle : styles.wrong]}>
-        <View style={styles.mascot}>
-          <Mascot mood={gentle ? 'calm' : 'oops'} size={size.picture} />
-        </View>
         <FocusedHeading
-          label={[verdict, t('study.spokenAnswer', { name: nameOf(step.iso2) }), lesson].join('\n')}
-          style={styles.prompt}
+          label={spoken.join('\n')}
+          style={[styles.prompt, roomy && styles.verdictBelowMascot]}
           testID="prompt"
         >
-          <Icon name={gentle ? 'bulb' : 'close-circle'} colour={ink} />
+          <Mascot mood={gentle ? 'calm' : 'oops'} size={roomy ? size.picture : size.touch} />
           <Text variant="title" colour={ink} centred>
             {verdict}
           </Text>
         </FocusedHeading>
-        <Row gap={space.sm}>
-          <Compared iso2={step.iso2} mark="answer" />
-          {contrast && <Compared iso2={contrast.iso2} mark={contrast.why} />}
-        </Row>
-        <View style={styles.difference}>
-          <Text variant="lead" colour="heading" centred testID="difference">
+        <View style={styles.panel}>
+          <Row gap={space.lg}>
+            <Compared
+              iso2={iso2}
+              mark="answer"
+              ringed={contrast ? differingPart(iso2, contrast.iso2) : hookPart(iso2)}
+            />
+            {contrast ? (
+              <Compared
+                iso2={contrast.iso2}
+                mark={contrast.why}
+                ringed={differingPart(contrast.iso2, iso2)}
+              />
+            ) : (
+              <Locator iso2={iso2} style={styles.mapBelow} />
+            )}
+          </Row>
+          <Text variant={words} colour="heading" centred style={styles.difference} testID="difference">
             {lesson}
+          </Text>
+        </View>
+        <View style={[styles.panel, styles.reminder]}>
+          {/* The flag above is ringed where it differs, and no picture wears two rings. */}
+          {contrast && (
+            <Flag iso2={iso2} box={roomy ? flagBox.medium : flagBox.thumbnail} ringed={hookPart(iso2)} />
+          )}
+          <Text variant={words} colour="heading" centred={!contrast} testID="hook">
+            {hook}
           </Text>
         </View>
       </View>

@@ -1,27 +1,23 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Flag } from '@/components/flag/Flag';
-import { Pill } from '@/components/stats/Pill';
 import { FocusedHeading } from '@/components/text/FocusedHeading';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
-import { countryOf } from '@/countries/catalog';
-import { describeFlag, flagDifference } from '@/countries/descriptions';
-import type { Iso2 } from '@/countries/types';
+import { describeFlag } from '@/countries/descriptions';
 import type { Step } from '@/features/course';
-import { languageAtom } from '@/state/settings';
 import { useTheme } from '@/theme/theme';
-import { flagBox, motion } from '@/theme/tokens';
+import { motion } from '@/theme/tokens';
 
+import { TeachingCard } from './TeachingCard';
 import { useStyles } from './study.styles';
 import { useFlagBoxes } from './useFlagBoxes';
 import { flashingAtom } from './useSession';
-import { namedCountry, promptOf, showsFlagOptions } from './wording';
+import { namedCountry, promptOf, showsFlagOptions, teaches } from './wording';
 
 interface StudyCardProps {
   step: Step;
@@ -30,23 +26,8 @@ interface StudyCardProps {
 
 const FLASH_SCALE = 1.02;
 
-function LookAlike({ iso2, other }: { iso2: Iso2; other: Iso2 }): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const language = useAtomValue(languageAtom);
-  return (
-    <View style={styles.lookAlike}>
-      <Flag iso2={other} box={flagBox.thumbnail} />
-      <View style={styles.lookAlikeWords}>
-        <Text variant="group">{t('study.dontMixUp')}</Text>
-        <Text>{flagDifference(iso2, other, t, language)}</Text>
-      </View>
-    </View>
-  );
-}
-
-/** The big card. It turns mint as a whole for a right answer, and then names the flag. */
-export function StudyCard({ step, spokenFirst }: StudyCardProps): ReactNode {
+/** It turns mint as a whole for a right answer, and then names the flag. */
+function AskingCard({ step, spokenFirst }: StudyCardProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { headline } = useTheme();
@@ -86,12 +67,15 @@ export function StudyCard({ step, spokenFirst }: StudyCardProps): ReactNode {
           {nameOf(shownName)}
         </Text>
       )}
-      {step.kind === 'introduction' && (
-        <>
-          <Pill tone="mint" label={t(`continents.${countryOf(step.iso2).continent}`)} />
-          {step.lookAlike && <LookAlike iso2={step.iso2} other={step.lookAlike} />}
-        </>
-      )}
     </Animated.View>
+  );
+}
+
+/** The one big card. Only an introduction teaches: a hook or a map would give a question away. */
+export function StudyCard({ step, spokenFirst }: StudyCardProps): ReactNode {
+  return teaches(step) ? (
+    <TeachingCard step={step} spokenFirst={spokenFirst} />
+  ) : (
+    <AskingCard step={step} spokenFirst={spokenFirst} />
   );
 }

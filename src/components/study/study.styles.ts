@@ -1,3 +1,4 @@
+import { teachingSize } from '@/theme/teaching';
 import { themedStyles } from '@/theme/theme';
 import { line, radius, size, space } from '@/theme/tokens';
 
@@ -25,8 +26,7 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
   right: { backgroundColor: colours.mint },
   wrong: { backgroundColor: colours.coral },
   gentle: { backgroundColor: colours.yellow },
-  missCard: { alignItems: 'stretch', gap: space.sm, paddingHorizontal: space.sm },
-  mascot: { alignSelf: 'center' },
+  missCard: { alignItems: 'stretch', gap: space.sm, padding: space.sm },
   prompt: {
     minHeight: size.thumb,
     alignSelf: 'stretch',
@@ -35,15 +35,24 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
     justifyContent: 'center',
     gap: space.sm,
   },
+  teachingCard: { justifyContent: 'space-evenly', gap: tablet ? space.lg : space.sm, paddingTop: space.sm },
+  flagAndMap: { alignSelf: 'stretch', flexDirection: 'row', gap: space.md },
+  nameAndHook: { alignSelf: 'stretch', gap: space.xs },
+  mapBelow: {
+    flexGrow: 1,
+    minHeight: largeText ? teachingSize.atlasMap : teachingSize.lowestMap,
+    maxHeight: teachingSize.highestMap,
+  },
   lookAlike: {
     alignSelf: 'stretch',
     flexDirection: largeText ? 'column' : 'row',
     alignItems: largeText ? 'stretch' : 'center',
-    gap: space.sm,
+    gap: space.md,
     padding: space.sm,
     borderRadius: radius.group,
     backgroundColor: colours.page,
   },
+  lookAlikeFlags: { flexDirection: largeText ? 'row' : 'column', gap: space.sm },
   lookAlikeWords: { flexShrink: 1, gap: space.xxs },
   stamp: {
     position: 'absolute',
@@ -78,15 +87,16 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
     borderRadius: radius.pill,
     backgroundColor: colours.onAccent,
   },
-  compared: {
-    flexGrow: 1,
-    alignItems: 'center',
-    gap: space.xs,
-    paddingVertical: space.md,
-    paddingHorizontal: space.xxs,
-    borderRadius: radius.group,
-    backgroundColor: colours.card,
-  },
+  verdictBelowMascot: { flexDirection: 'column' },
+  panel: { gap: space.sm, padding: space.md, borderRadius: radius.group, backgroundColor: colours.card },
+  compared: { flexGrow: 1, alignItems: 'center', gap: space.xxs },
+  comparedName: { marginTop: space.xs },
   mark: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  difference: { padding: space.md, borderRadius: radius.group, backgroundColor: colours.card },
+  difference: { paddingTop: space.sm, borderTopWidth: line.thin, borderColor: colours.track },
+  reminder: {
+    flexDirection: largeText ? 'column' : 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+  },
 }));

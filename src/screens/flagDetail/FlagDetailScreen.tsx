@@ -11,9 +11,11 @@ import { PageBar } from '@/components/layout/PageBar';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { useColumnWidth } from '@/components/layout/useColumnWidth';
+import { Locator } from '@/components/locator/Locator';
 import { Text } from '@/components/text/Text';
 import { countryOf } from '@/countries/catalog';
 import { describeFlag } from '@/countries/descriptions';
+import { hookOf, hookPart } from '@/countries/hooks';
 import { NOTED_COUNTRIES, STORY_COUNTRIES } from '@/countries/stories';
 import type { Iso2 } from '@/countries/types';
 import type { StackRoutes } from '../routes';
@@ -50,6 +52,7 @@ function Story({ iso2 }: { iso2: Iso2 }): ReactNode {
 
 export function FlagDetailScreen(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const language = useAtomValue(languageAtom);
   const { iso2 } = useRoute<RouteProp<StackRoutes, 'FlagDetail'>>().params;
   const country = countryOf(iso2);
@@ -61,7 +64,14 @@ export function FlagDetailScreen(): ReactNode {
           iso2={iso2}
           box={{ width, height: width / Math.max(country.aspect, TALLEST_ASPECT) }}
           label={t('study.flag', { description: describeFlag(iso2, t) })}
+          ringed={hookPart(iso2)}
         />
+        <Text variant="lead" colour="heading" centred testID="hook">
+          {hookOf(iso2, t)}
+        </Text>
+      </Card>
+      <Card>
+        <Locator iso2={iso2} style={styles.map} />
         <Row>
           <Fact label={t('detail.capital')} value={country.capital[language]} />
           <Fact label={t('detail.continent')} value={t(`continents.${country.continent}`)} />
@@ -72,7 +82,7 @@ export function FlagDetailScreen(): ReactNode {
       </Card>
       {STORY_COUNTRIES.includes(iso2) && <Story iso2={iso2} />}
       <CourseStanding iso2={iso2} />
-      <LookAlikes country={country} />
+      <LookAlikes iso2={iso2} />
     </Screen>
   );
 }

@@ -2,32 +2,46 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Tappable } from '@/components/button/Tappable';
 import { Card } from '@/components/card/Card';
-import { FlagRow } from '@/components/flag/FlagRow';
+import { Flag } from '@/components/flag/Flag';
+import { Row } from '@/components/layout/Row';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
-import { flagDifference } from '@/countries/descriptions';
-import type { Country } from '@/countries/types';
+import { closeLookAlikes, differingPart, flagDifference } from '@/countries/descriptions';
+import type { Iso2 } from '@/countries/types';
 import { languageAtom } from '@/state/settings';
-import { useTheme } from '@/theme/theme';
+import { flagBox, type TextVariant } from '@/theme/tokens';
 
 import { useStyles } from './FlagDetailScreen.styles';
 
-const NEAREST = 5;
+function Compared({ iso2, other, variant }: { iso2: Iso2; other: Iso2; variant: TextVariant }): ReactNode {
+  const styles = useStyles();
+  const nameOf = useCountryName();
+  return (
+    <View style={styles.compared}>
+      <Flag iso2={iso2} box={flagBox.medium} ringed={differingPart(iso2, other)} />
+      <Text variant={variant} centred>
+        {nameOf(iso2)}
+      </Text>
+    </View>
+  );
+}
 
-export function LookAlikes({ country: { iso2, lookAlikes } }: { country: Country }): ReactNode {
+export function LookAlikes({ iso2 }: { iso2: Iso2 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { largeText } = useTheme();
   const navigation = useNavigation();
   const language = useAtomValue(languageAtom);
   const nameOf = useCountryName();
+  const lookAlikes = closeLookAlikes(iso2);
+  if (lookAlikes.length === 0) return null;
   return (
     <Card title={t('detail.lookAlikes')}>
-      {lookAlikes.slice(0, NEAREST).map((other) => {
+      {lookAlikes.map((other) => {
         const difference = flagDifference(other, iso2, t, language);
         return (
           <Tappable
@@ -37,8 +51,14 @@ export function LookAlikes({ country: { iso2, lookAlikes } }: { country: Country
             testID={`look-alike-${other}`}
             onPress={() => navigation.dispatch(StackActions.push('FlagDetail', { iso2: other }))}
           >
-            <FlagRow iso2={other} trailing={!largeText && <Icon name="chevron-forward" colour="outline" />} />
-            <Text>{difference}</Text>
+            <View style={styles.comparison}>
+              <Row>
+                <Compared iso2={other} other={iso2} variant="row" />
+                <Compared iso2={iso2} other={other} variant="lead" />
+              </Row>
+              <Text>{difference}</Text>
+            </View>
+            <Icon name="chevron-forward" colour="outline" />
           </Tappable>
         );
       })}

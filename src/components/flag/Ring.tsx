@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import Svg, { Rect } from 'react-native-svg';
+
+import type { FlagPart } from '@/countries/types';
+import { ringColours } from '@/theme/teaching';
+
+/** The line's thickness follows the flag's size, within these. */
+const THICKNESS = { thinnest: 2, thickest: 5, ofFlagSize: 0.022 };
+/** In thicknesses of the line: its distance from the part, and the most that its corners are rounded. */
+const CLEARANCE = 1.3;
+const CORNER = 3.4;
+
+interface RingProps {
+  part: FlagPart;
+  /** The size of the flag's picture. */
+  width: number;
+  height: number;
+}
+
+/** A dashed line just outside a part of a flag. Nothing is filled or dimmed, so the flag stays whole. */
+export function Ring({ part, width, height }: RingProps): ReactNode {
+  const { thinnest, thickest, ofFlagSize } = THICKNESS;
+  const thickness = Math.max(thinnest, Math.min(thickest, Math.sqrt(width * height) * ofFlagSize));
+  const clearance = CLEARANCE * thickness;
+  const margin = clearance + thickness;
+  const shape = {
+    x: thickness,
+    y: thickness,
+    width: part[2] * width + 2 * clearance,
+    height: part[3] * height + 2 * clearance,
+    rx: CORNER * thickness,
+    fill: 'none',
+  };
+  return (
+    <Svg
+      width={shape.width + 2 * thickness}
+      height={shape.height + 2 * thickness}
+      style={{ position: 'absolute', left: part[0] * width - margin, top: part[1] * height - margin }}
+      testID="ring"
+    >
+      <Rect {...shape} stroke={ringColours.line} strokeWidth={thickness} />
+      <Rect
+        {...shape}
+        stroke={ringColours.dashes}
+        strokeWidth={thickness * 0.6}
+        strokeDasharray={[1.4 * thickness, 1.5 * thickness]}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+}
