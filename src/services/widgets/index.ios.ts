@@ -1,6 +1,7 @@
 import { createWidget } from 'expo-widgets';
 
 import { WIDGET_NAME, type WidgetSnapshot } from '@/features/widget/types';
+import { cover } from '@/theme/cover';
 
 import { widgetColours } from './colours';
 import { FlagWidget } from './ios/FlagWidget';
@@ -8,7 +9,7 @@ import { FlagWidget } from './ios/FlagWidget';
 export async function publishWidgets({ frames, theme }: WidgetSnapshot): Promise<void> {
   const colours = widgetColours(theme);
   createWidget(WIDGET_NAME, FlagWidget).updateTimeline(
-    frames.map((frame) => ({ date: new Date(frame.from), props: { ...frame, colours } })),
+    frames.map((frame) => ({ date: new Date(frame.from), props: { ...frame, colours, cover } })),
   );
 }
 

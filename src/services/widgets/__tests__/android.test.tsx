@@ -4,6 +4,7 @@ import { Paths } from 'expo-file-system';
 import { AppRegistry } from 'react-native';
 
 import { DAY_MS } from '@/lib/calendar';
+import { cover } from '@/theme/cover';
 import { publishWidgets, registerWidgets } from '@/services/widgets/index.android';
 import { palettes } from '@/theme/palette';
 
@@ -77,6 +78,7 @@ test('Daily shows only the tiles won; three days unopened, it shows that day’s
   await runTask({ ...info(1), widgetAction: 'WIDGET_UPDATE' });
   expect(textsOf(shown())).toEqual(['Daily Flag · Jan 9', ...'??????', 'Guess today’s flag']);
   expect(picturesOf(shown())).toEqual([]);
+  expect(JSON.stringify(shown())).toContain(cover.ground);
   expect(shown().props).toMatchObject({
     clickAction: 'OPEN_URI',
     clickActionData: { uri: 'flaglearning://daily' },

@@ -6,6 +6,7 @@ import { createContext, runInContext } from 'node:vm';
 
 import { DAY_MS } from '@/lib/calendar';
 import { publishWidgets } from '@/services/widgets/index.ios';
+import { cover } from '@/theme/cover';
 import { palettes } from '@/theme/palette';
 
 import { NEMESES, nodesOf, NOW, snapshotWith, textsOf, TODAY, TWO_WRONG } from './snapshots';
@@ -77,6 +78,7 @@ describe.each(['systemSmall', 'systemMedium'])('%s', (widgetFamily) => {
     ).draw();
     expect(textsOf(later)).toEqual(['Daily Flag · Jan 9', ...'??????', 'Guess today’s flag']);
     expect(picturesOf(later)).toEqual([]);
+    expect(JSON.stringify(later)).toContain(cover.ground);
     expect(modifier(later, 'widgetURL').url).toBe('flaglearning://daily');
   });
 

@@ -13,6 +13,7 @@ import {
 // eslint-disable-next-line no-restricted-imports -- a table of pictures, with no view in it
 import { FLAG_IMAGES } from '@/countries/flagImages';
 import type { WidgetFrame, WidgetMode, WidgetPicture } from '@/features/widget/types';
+import { cover } from '@/theme/cover';
 import type { Palette } from '@/theme/palette';
 import { line, radius, size, space, typeScale, type TextVariant } from '@/theme/tokens';
 
@@ -122,10 +123,10 @@ function DailyFace({ frame, colours, width, height }: FaceProps): JSX.Element {
         justifyContent: 'center',
         borderWidth: line.thin,
         borderColor: hex(colours.outline),
-        backgroundColor: iso2 ? undefined : hex(colours.yellow),
+        backgroundColor: iso2 ? undefined : hex(cover.ground),
       }}
     >
-      {!iso2 && <TextWidget text="?" allowFontScaling={false} style={lettering('row', colours.onAccent)} />}
+      {!iso2 && <TextWidget text="?" allowFontScaling={false} style={lettering('row', cover.ink)} />}
     </FlexWidget>
   ));
   return (

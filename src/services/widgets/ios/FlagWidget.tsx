@@ -27,6 +27,7 @@ import type { WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 
 import type { WidgetFrame, WidgetMode, WidgetPicture, WidgetWelcome } from '@/features/widget/types';
+import type { cover } from '@/theme/cover';
 import type { Palette, Scheme } from '@/theme/palette';
 
 /**
@@ -34,7 +35,7 @@ import type { Palette, Scheme } from '@/theme/palette';
  * arguments and @expo/ui, but nothing else from this file or the app, and no syntax that needs a Babel helper.
  */
 export function FlagWidget(
-  props: (WidgetFrame | WidgetWelcome) & { colours: Record<Scheme, Palette> },
+  props: ((WidgetFrame & { cover: typeof cover }) | WidgetWelcome) & { colours: Record<Scheme, Palette> },
   environment: WidgetEnvironment<{ mode: WidgetMode }>,
 ): JSX.Element {
   'widget';
@@ -130,7 +131,7 @@ export function FlagWidget(
       ) : (
         <Text
           key={column}
-          modifiers={lettering(colours.onAccent, 'headline', 1).concat(square, ground(colours.yellow))}
+          modifiers={lettering(props.cover.ink, 'headline', 1).concat(square, ground(props.cover.ground))}
         >
           ?
         </Text>
