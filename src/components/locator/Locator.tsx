@@ -16,6 +16,7 @@ import { useStyles } from './Locator.styles';
 
 const BORDER_WIDTH = 0.6;
 const COUNTRY_EDGE = 2.4;
+const RING_TINT = 0.3;
 const PIN_RADIUS = 3.5;
 
 interface DrawingProps {
@@ -53,17 +54,10 @@ const Drawing = memo(function Drawing({ iso2, width, height }: DrawingProps): Re
       strokeLinejoin="round"
       strokeLinecap="round"
     >
+      {/* The tint lies under the land, so that a neighbour inside the ring does not look marked. */}
+      {ring && <Ellipse {...ring} fill={colours.mint} fillOpacity={RING_TINT} />}
       <Path d={otherLand} fill={land} stroke={border} strokeWidth={BORDER_WIDTH} />
-      {ring && (
-        <Ellipse
-          {...ring}
-          fill={colours.mint}
-          fillOpacity={0.3}
-          stroke={colours.heading}
-          strokeWidth={line.thick}
-          testID="locator-ring"
-        />
-      )}
+      {ring && <Ellipse {...ring} fill="none" stroke={colours.heading} strokeWidth={line.thick} />}
       {/* The edge lies under the fill, so that it does not swallow a thin country. */}
       <Path d={country} fill="none" stroke={colours.heading} strokeWidth={COUNTRY_EDGE} />
       <Path d={country} fill={colours.mint} testID="locator-country" />

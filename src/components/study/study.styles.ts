@@ -37,7 +37,7 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
   },
   teachingCard: { justifyContent: 'space-evenly', gap: tablet ? space.lg : space.sm, paddingTop: space.sm },
   flagAndMap: { alignSelf: 'stretch', flexDirection: 'row', gap: space.md },
-  nameAndHook: { alignSelf: 'stretch', gap: space.xs },
+  nameAndHook: { alignSelf: 'stretch', marginTop: space.xxs, gap: space.xs },
   mapBelow: {
     flexGrow: 1,
     minHeight: largeText ? teachingSize.atlasMap : teachingSize.lowestMap,

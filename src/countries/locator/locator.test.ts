@@ -88,6 +88,7 @@ test.each([
   ['ZA', 'the middle of Lesotho', [28.3, -29.6], 'other land'],
   ['RU', 'Chukotka, east of the date line', [-177, 67], 'the country'],
   ['RU', 'Chukotka, west of the date line', [177, 67], 'the country'],
+  ['US', 'Alaska', [-150, 64], 'the country'],
   ['FJ', 'Viti Levu', [178, -17.8], 'the country'],
   ['FJ', 'the sea east of the date line', [-177, -22], 'sea'],
   ['UA', 'Simferopol', [34.1, 45], 'the country'],

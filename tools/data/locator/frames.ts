@@ -9,7 +9,7 @@ import type { Piece } from './land';
 /** A country of less land than this, in square kilometres, is framed with all its islands. */
 const ATOLLS = 5000;
 /** Any other is framed with the pieces that are this near its largest and this large beside it, or near those. */
-const NEAR = 7 * RADIANS;
+const NEAR = 8.5 * RADIANS;
 const SIZEABLE = 0.008;
 /** Land of this many square kilometres has a shape to find one's way by. */
 const LANDMARK = 100_000;
