@@ -9,6 +9,9 @@ const THICKNESS = { thinnest: 2, thickest: 5, ofFlagSize: 0.022 };
 /** In thicknesses of the line: its distance from the part, and the most that its corners are rounded. */
 const CLEARANCE = 1.3;
 const CORNER = 3.4;
+/** As long on a thumbnail as on a large flag: shorter dashes look like a circle of stars. */
+const DASH = 5;
+const DASH_SHARE = 0.6;
 
 interface RingProps {
   part: FlagPart;
@@ -21,6 +24,7 @@ interface RingProps {
 export function Ring({ part, width, height }: RingProps): ReactNode {
   const { thinnest, thickest, ofFlagSize } = THICKNESS;
   const thickness = Math.max(thinnest, Math.min(thickest, Math.sqrt(width * height) * ofFlagSize));
+  const dashWidth = DASH_SHARE * thickness;
   const clearance = CLEARANCE * thickness;
   const margin = clearance + thickness;
   const shape = {
@@ -42,8 +46,8 @@ export function Ring({ part, width, height }: RingProps): ReactNode {
       <Rect
         {...shape}
         stroke={ringColours.dashes}
-        strokeWidth={thickness * 0.6}
-        strokeDasharray={[1.4 * thickness, 1.5 * thickness]}
+        strokeWidth={dashWidth}
+        strokeDasharray={[DASH, DASH + dashWidth]}
         strokeLinecap="round"
       />
     </Svg>

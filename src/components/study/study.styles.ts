@@ -90,7 +90,7 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
   verdictBelowMascot: { flexDirection: 'column' },
   panel: { gap: space.sm, padding: space.md, borderRadius: radius.group, backgroundColor: colours.card },
   compared: { flexGrow: 1, alignItems: 'center', gap: space.xxs },
-  comparedName: { marginTop: space.xs },
+  comparedName: { flexGrow: 1, marginTop: space.xs },
   mark: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
   difference: { paddingTop: space.sm, borderTopWidth: line.thin, borderColor: colours.track },
   reminder: {
