@@ -20,11 +20,11 @@ async function openAtlas(app) {
 
 test('scrolling passes all 195 in order, at their true proportions', async ({ app, page }) => {
   await openAtlas(app);
-  await app.id('atlas-row-AF').hover();
+  await app.id('atlas-row-AF').waitFor();
   const seen = new Set();
   await expect(async () => {
     for (const iso2 of await rows(page)) seen.add(iso2);
-    await page.mouse.wheel(0, 700);
+    await app.id(`atlas-row-${[...seen].at(-1)}`).evaluate((row) => row.scrollIntoView());
     expect(seen.size).toBe(195);
   }).toPass({ intervals: [50] });
   expect([...seen]).toEqual(countriesByName('en').map(({ iso2 }) => iso2));
@@ -37,7 +37,7 @@ test('scrolling passes all 195 in order, at their true proportions', async ({ ap
   }
 });
 
-test('search knows other names, and puts the exact match first', async ({ app, page }) => {
+test('search knows other names and capitals, and puts the exact match first', async ({ app, page }) => {
   await openAtlas(app);
   for (const [typed, first] of [
     ['Ivory Coast', 'CI'],
@@ -48,6 +48,11 @@ test('search knows other names, and puts the exact match first', async ({ app, p
     await app.id('atlas-search').fill(typed);
     await expect.poll(async () => (await rows(page))[0]).toBe(first);
   }
+  await app.id('atlas-search').fill('Paris');
+  await expect.poll(() => rows(page)).toEqual(['FR']);
+  await expect(app.id('atlas-row-FR')).toContainText('Capital: Paris');
+  await app.id('atlas-search').fill('Taiwan');
+  await expect(app.id('place-outside')).toContainText('Taiwan is not one of the 195');
   await app.id('atlas-search').fill('qqqq');
   await expect(app.id('atlas-empty')).toContainText('No country has that name');
   await app.tap('atlas-clear');
@@ -75,6 +80,30 @@ test('chips combine with each other and with the search', async ({ app, page }) 
   await app.tap('atlas-clear');
   await expect.poll(async () => (await rows(page))[0]).toBe('IN');
   await expect(app.id('atlas-colour-green')).not.toBeChecked();
+});
+
+test('a filter stays in sight when its chip does not, and one tap clears it', async ({ app, page }) => {
+  await openAtlas(app);
+  await app.tap('atlas-continent-AF', 'atlas-colour-green');
+  await app.id('atlas-list').hover();
+  await page.mouse.wheel(0, 900);
+  await expect(app.id('atlas-colour-green')).not.toBeInViewport();
+  await expect(app.id('atlas-filter-on')).toBeInViewport({ ratio: 1 });
+  await expect(app.id('atlas-filter-on')).toContainText('Only: Africa, green');
+  await app.tap('atlas-filter-on');
+  await expect(app.id('atlas-found')).toHaveText('195 flags');
+  await expect(app.id('atlas-filter-on')).toHaveCount(0);
+});
+
+test('on a tablet the flags fill the width in columns', async ({ app, page }) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await openAtlas(app);
+  const [first, third] = [
+    await app.id('atlas-row-AF').boundingBox(),
+    await app.id('atlas-row-DZ').boundingBox(),
+  ];
+  expect(third.y).toBe(first.y);
+  expect(third.x + third.width - first.x).toBeGreaterThan(950);
 });
 
 test('the Tab key goes down the rows in order, past the recycled ones', async ({ app, page }) => {

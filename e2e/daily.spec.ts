@@ -87,7 +87,20 @@ test('an attempt keeps its date, flag and guesses across midnight UTC and a rest
   await expect(app.id('daily-guesses')).toContainText('Solved on guess 1 of 6');
 });
 
-test('a repeat, a double tap and a name of two countries spend no guess', async ({ app, page }) => {
+test('a game shows its time left, and its answer once that has run out', async ({ app }) => {
+  await openDaily(app, new Date('2027-01-06T15:30:00-08:00'));
+  await expect(app.id('daily-time-left')).toHaveText(/Time left: 0\sh (30|29)\smin/);
+  await expect(app.id('daily-last-answer')).toHaveCount(0);
+  await guess(app, 'FR');
+
+  await app.restart(new Date('2027-01-06T16:10:00-08:00'));
+  await expect(app.id('open-daily')).toContainText(/Extra time: (50|49)\smin/);
+  await app.restart(new Date('2027-01-06T17:10:00-08:00'));
+  await app.tap('open-daily');
+  await expect(app.id('daily-last-answer')).toContainText('Moldova');
+});
+
+test('a repeat, a double tap, and text that names no one country spend no guess', async ({ app, page }) => {
   await openDaily(app);
   const status = app.id('daily-status');
   await app.id('daily-search').fill('france');
@@ -106,6 +119,12 @@ test('a repeat, a double tap and a name of two countries spend no guess', async 
     await page.keyboard.press('Enter');
     for (const iso2 of offered) await expect(app.id(`guess-${iso2}`)).toBeInViewport();
   }
+  await app.id('daily-search').fill('Guam');
+  await page.keyboard.press('Enter');
+  await expect(app.id('place-outside')).toContainText('Guam is not one of the 195');
+  await app.id('daily-search').fill('phillip');
+  await page.keyboard.press('Enter');
+  await expect(app.id('guess-PH')).toContainText('Did you mean');
   await app.id('daily-search').fill('niger');
   await page.keyboard.press('Enter');
   await expect(status).toHaveText('Not this one: Niger4 guesses left');
@@ -129,7 +148,9 @@ test('Nepal, Switzerland and Qatar lie under the very same board as any flag', a
   }
 });
 
-test('a screen reader hears a clue after each wrong guess, and never the answer', async ({ app }) => {
+test('a screen reader hears the way and a clue after each wrong guess, and never the answer', async ({
+  app,
+}) => {
   await openDaily(app);
   const status = app.id('daily-status');
   for (const [iso2, clue] of [
@@ -143,6 +164,9 @@ test('a screen reader hears a clue after each wrong guess, and never the answer'
     await expect(status).toHaveAccessibleName(clue);
     await expect(status).not.toHaveAccessibleName(/Moldova/);
   }
+  await expect(status).toHaveAccessibleName(/From Italy, .+ about 1,[34]00 kilometres to the (north-)?east/);
+  await expect(app.id('way-FR')).toContainText(/2,000\skm/);
+  await expect(app.id('way-FR')).toHaveAccessibleName(/From France, .+ to the east/);
 });
 
 test('with a keyboard over half of the screen, the field and the best match stay in view', async ({

@@ -3,7 +3,7 @@ import { atom } from 'jotai';
 import type { Iso2 } from '@/countries/types';
 import { readDailyAttempts, saveDailyAttempts } from '@/db/repositories/dailyAttempts';
 import { attemptFor, type DailyAttempt, guess } from '@/features/daily/attempt';
-import { msUntilNextFlag } from '@/features/daily/schedule';
+import { hoursAndMinutes, msUntilNextFlag } from '@/features/daily/schedule';
 import { isoDate, MINUTE_MS, utcDay } from '@/lib/calendar';
 import { readClock, tickHaptics } from '@/services/device/device';
 
@@ -18,7 +18,7 @@ const CHECK_MS = 5000;
 const thisMinute = (): number => Math.floor(readClock().at / MINUTE_MS) * MINUTE_MS;
 
 /** The start of this minute. It ticks only while something shows it. */
-const minuteAtom = atom(thisMinute());
+export const minuteAtom = atom(thisMinute());
 minuteAtom.onMount = (setMinute) => {
   setMinute(thisMinute());
   const timer = setInterval(() => setMinute(thisMinute()), CHECK_MS);
@@ -28,10 +28,7 @@ minuteAtom.onMount = (setMinute) => {
 /** The attempt that Daily Flag would open now. */
 export const currentAttemptAtom = atom((get) => attemptFor(get(recentAttemptsAtom), get(minuteAtom)));
 
-export const nextFlagInAtom = atom((get) => {
-  const minutes = msUntilNextFlag(get(minuteAtom)) / MINUTE_MS;
-  return { hours: Math.floor(minutes / 60), minutes: minutes % 60 };
-});
+export const nextFlagInAtom = atom((get) => hoursAndMinutes(msUntilNextFlag(get(minuteAtom))));
 
 /** Call it inside `enqueue`. */
 export async function showDaily(): Promise<void> {
@@ -46,12 +43,14 @@ export async function showDaily(): Promise<void> {
 /** Resolves with the attempt as stored. The guess goes to the date of `opened`, whatever the clock says by now. */
 export function guessDaily(opened: DailyAttempt, iso2: Iso2): Promise<DailyAttempt> {
   return enqueue(async () => {
-    const [before = opened] = await readDailyAttempts(currentDatabase(), opened.date, opened.date);
+    const sameDate = ({ date }: DailyAttempt): boolean => date === opened.date;
+    const recent = store.get(recentAttemptsAtom);
+    const before = recent.find(sameDate) ?? opened;
     const after = guess(before, iso2);
     if (after !== before) {
       await persist((db) => saveDailyAttempts(db, [after]));
       tickHaptics(after.solved);
-      await showDaily();
+      store.set(recentAttemptsAtom, [...recent.filter((attempt) => !sameDate(attempt)), after]);
     }
     return after;
   });

@@ -1,8 +1,11 @@
+import { createRequire } from 'node:module';
 import { CONTINENTS, type Continent, type Iso2, type Language } from '@/countries/types';
 import { PLAIN_NAMES } from './tables/plainNames';
 
+const load = createRequire(__filename);
+
 function read<Content>(file: string): Content {
-  return require(file);
+  return load(file);
 }
 
 function supplemental<Entry>(name: string): Record<string, Entry> {

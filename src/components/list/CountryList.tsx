@@ -3,27 +3,31 @@ import { type ComponentRef, type ReactNode, type Ref, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Tappable, type TappableProps } from '@/components/button/Tappable';
-import type { Country } from '@/countries/types';
+import type { Match } from '@/countries/names';
 
 import { useStyles } from './list.styles';
+import { useDrawDistance } from './useDrawDistance';
 import { useTabOrder } from './useTabOrder';
 
-export type CountryListRef = FlashListRef<Country>;
+export type CountryListRef = FlashListRef<Match>;
 
 /** New results start at the top; they don't follow a row that was on screen before. */
 const NO_ANCHOR = { disabled: true };
 
 /** The rows of a search, for a `Screen` with `list`. A row answers the first tap with the keyboard open. */
 export function CountryList({
+  searching,
   onLayout,
   ...list
-}: FlashListProps<Country> & { ref: Ref<CountryListRef> }): ReactNode {
+}: FlashListProps<Match> & { ref: Ref<CountryListRef>; searching: boolean }): ReactNode {
   const styles = useStyles();
   const frame = useRef<ComponentRef<typeof View>>(null);
+  const drawDistance = useDrawDistance(searching);
   useTabOrder(frame);
   return (
     <View ref={frame} style={styles.frame} onLayout={onLayout}>
       <FlashList
+        drawDistance={drawDistance}
         maintainVisibleContentPosition={NO_ANCHOR}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -33,7 +37,7 @@ export function CountryList({
   );
 }
 
-export function CountryListRow(props: TappableProps): ReactNode {
+export function CountryListRow({ style, ...row }: TappableProps): ReactNode {
   const styles = useStyles();
-  return <Tappable style={styles.row} {...props} />;
+  return <Tappable style={[styles.row, style]} {...row} />;
 }

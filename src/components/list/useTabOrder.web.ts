@@ -2,7 +2,7 @@ import { type RefObject, useEffect } from 'react';
 
 function sortCells(frame: HTMLElement): void {
   const cells = [...frame.querySelectorAll<HTMLElement>('[style*="position: absolute"]:has(> button)')];
-  cells.sort((a, b) => a.offsetTop - b.offsetTop);
+  cells.sort((a, b) => a.offsetTop - b.offsetTop || a.offsetLeft - b.offsetLeft);
   // Moving an element takes its focus away, so the others move around the one that has it.
   const focused = cells.findIndex((cell) => cell.contains(document.activeElement));
   const still = Math.max(0, focused);

@@ -7,11 +7,14 @@ export interface AtlasFilter {
 
 export const NO_FILTER: AtlasFilter = { continents: [], colours: [] };
 
-/** Flags from any of the chosen continents that have all of the chosen colours. */
-export function filterCountries(countries: Country[], { continents, colours }: AtlasFilter): Country[] {
-  return countries.filter(
-    (country) =>
-      (continents.length === 0 || continents.includes(country.continent)) &&
-      colours.every((colour) => country.colours.includes(colour)),
+export function isOn({ continents, colours }: AtlasFilter): boolean {
+  return continents.length + colours.length > 0;
+}
+
+/** A flag passes if it is from any of the chosen continents, and has all of the chosen colours. */
+export function passes(country: Country, { continents, colours }: AtlasFilter): boolean {
+  return (
+    (continents.length === 0 || continents.includes(country.continent)) &&
+    colours.every((colour) => country.colours.includes(colour))
   );
 }

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import { isIso2 } from '@/countries/catalog';
 import type { Iso2 } from '@/countries/types';
-import { isoDate, MINUTE_MS, utcDay } from '@/lib/calendar';
+import { DAY_MS, isoDate, MINUTE_MS, utcDay } from '@/lib/calendar';
+import { maxBy } from '@/lib/math';
 
 import { dailyFlag } from './schedule';
 
@@ -43,6 +44,10 @@ export function isFinished({ solved, guesses }: DailyAttempt): boolean {
   return solved || guesses.length >= MAX_GUESSES;
 }
 
+export function isUnderWay(attempt: DailyAttempt): boolean {
+  return attempt.guesses.length > 0 && !isFinished(attempt);
+}
+
 /**
  * The attempt to open at this instant, given those stored: today's, begun or not, unless midnight UTC has
  * just interrupted yesterday's. An open screen keeps to the attempt it opened, so its result can be seen.
@@ -51,16 +56,29 @@ export function attemptFor(attempts: readonly DailyAttempt[], at: number): Daily
   const day = utcDay(at);
   const date = isoDate(day);
   const overtimeDate = isoDate(utcDay(at - OVERTIME_MS));
-  const underWay = (attempt: DailyAttempt): boolean => attempt.guesses.length > 0 && !isFinished(attempt);
   return (
     attempts.find((attempt) => attempt.date === date) ??
-    attempts.find((attempt) => attempt.date === overtimeDate && underWay(attempt)) ?? {
+    attempts.find((attempt) => attempt.date === overtimeDate && isUnderWay(attempt)) ?? {
       date,
       iso2: dailyFlag(day),
       guesses: [],
       solved: false,
     }
   );
+}
+
+/** Until midnight UTC, and then until the overtime of a game under way ends. Null after that. */
+export function timeLeft(attempt: DailyAttempt, at: number): { ms: number; overtime: boolean } | null {
+  const ms = Date.parse(attempt.date) + DAY_MS - at;
+  if (ms > 0) return { ms, overtime: false };
+  return isUnderWay(attempt) && ms + OVERTIME_MS > 0 ? { ms: ms + OVERTIME_MS, overtime: true } : null;
+}
+
+/** The latest game before a date. One that can still be played keeps its answer to itself. */
+export function lastGame(attempts: readonly DailyAttempt[], before: string, at: number): DailyAttempt | null {
+  const earlier = attempts.filter(({ date }) => date < before);
+  const last = maxBy(earlier, ({ date }) => Date.parse(date));
+  return last && last !== attemptFor(attempts, at) ? last : null;
 }
 
 /** Returns the very same attempt when the guess is a repeat or comes after the end. */

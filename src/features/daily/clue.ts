@@ -6,6 +6,11 @@ import { designOf } from '@/countries/descriptions/designs';
 import { backgroundPhrase } from '@/countries/descriptions/phrases';
 
 import type { DailyAttempt } from './attempt';
+import type { Way } from './way';
+
+export function spokenWay(name: string, { km, direction }: Way, t: TFunction): string {
+  return t('daily.way', { name, km, direction: t(`daily.direction.${direction}`) });
+}
 
 /**
  * What the open tiles show, for someone who cannot see them: the colours, then the background, and from

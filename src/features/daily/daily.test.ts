@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { COUNTRIES } from '@/countries/catalog';
 import { DAY_MS, isoDate, utcDay } from '@/lib/calendar';
 
-import { attemptFor, DailyAttemptSchema, guess, isFinished, shareGrid } from './attempt';
+import { attemptFor, DailyAttemptSchema, guess, isFinished, lastGame, shareGrid, timeLeft } from './attempt';
 import { dailyFlag, msUntilNextFlag } from './schedule';
 import { revealedTiles } from './tiles';
 
@@ -125,6 +125,25 @@ describe('an attempt', () => {
       }
     });
     fc.assert(game, { seed: 1 });
+  });
+});
+
+describe('a game begun at 15:30 in Los Angeles', () => {
+  const begun = after(['FR']);
+  const inLosAngeles = (time: string) => at(`2027-01-06T${time}-08:00`);
+
+  test('counts down to the new flag, then through its extra hour', () => {
+    expect(timeLeft(begun, inLosAngeles('15:30'))).toEqual({ ms: 30 * 60_000, overtime: false });
+    expect(timeLeft(begun, inLosAngeles('16:10'))).toEqual({ ms: 50 * 60_000, overtime: true });
+    expect(timeLeft(begun, inLosAngeles('17:00'))).toBeNull();
+    expect(timeLeft(moldova, inLosAngeles('16:00'))).toBeNull();
+  });
+
+  test('gives its answer once it is gone, and no sooner', () => {
+    expect(lastGame([begun], '2027-01-07', inLosAngeles('16:59'))).toBeNull();
+    expect(lastGame([begun], '2027-01-07', inLosAngeles('17:10'))).toBe(begun);
+    const older = { ...begun, date: '2026-12-01' };
+    expect(lastGame([begun, older], '2027-03-01', at('2027-03-01T12:00Z'))).toBe(begun);
   });
 });
 

@@ -1,5 +1,5 @@
 import type { Iso2 } from '@/countries/types';
-import { type Day, DAY_MS, utcDay } from '@/lib/calendar';
+import { type Day, DAY_MS, MINUTE_MS, utcDay } from '@/lib/calendar';
 
 /** Never edit: a change here gives two releases different flags on one date. */
 const ORDER = `
@@ -24,4 +24,9 @@ export function dailyFlag(day: Day): Iso2 {
 
 export function msUntilNextFlag(at: number): number {
   return (utcDay(at) + 1) * DAY_MS - at;
+}
+
+export function hoursAndMinutes(ms: number): { hours: number; minutes: number } {
+  const minutes = Math.ceil(ms / MINUTE_MS);
+  return { hours: Math.floor(minutes / 60), minutes: minutes % 60 };
 }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chips } from '@/components/chips/Chips';
-import { Text } from '@/components/text/Text';
+import { PlaceOutside } from '@/components/list/PlaceOutside';
+import { LiveText } from '@/components/text/LiveText';
 import { COLOURS, CONTINENTS } from '@/countries/types';
 import type { AtlasFilter } from '@/features/atlas/filter';
 import { swatches } from '@/theme/swatches';
@@ -13,6 +14,8 @@ import { useStyles } from './AtlasScreen.styles';
 interface AtlasFiltersProps {
   filter: AtlasFilter;
   found: number;
+  /** The place outside the 195 that the search names. */
+  place?: string;
   onChange: (filter: AtlasFilter) => void;
 }
 
@@ -22,7 +25,7 @@ function toggled<T>(values: T[], value: T): T[] {
 
 const capitalised = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
 
-export function AtlasFilters({ filter, found, onChange }: AtlasFiltersProps): ReactNode {
+export function AtlasFilters({ filter, found, place, onChange }: AtlasFiltersProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -45,9 +48,10 @@ export function AtlasFilters({ filter, found, onChange }: AtlasFiltersProps): Re
         testID="atlas-colour"
         onPress={(colour) => onChange({ ...filter, colours: toggled(filter.colours, colour) })}
       />
-      <Text variant="group" aria-live="polite" style={styles.found} testID="atlas-found">
+      <LiveText variant="group" style={styles.found} testID="atlas-found">
         {t('atlas.found', { count: found })}
-      </Text>
+      </LiveText>
+      {place && <PlaceOutside name={place} />}
     </View>
   );
 }

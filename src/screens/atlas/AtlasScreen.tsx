@@ -1,37 +1,42 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/button/Button';
 import { Card } from '@/components/card/Card';
 import { TabScreen } from '@/components/layout/TabScreen';
-import { useJustMounted } from '@/components/layout/useJustMounted';
+import { useColumnWidth } from '@/components/layout/useColumnWidth';
 import { CountryList, type CountryListRef } from '@/components/list/CountryList';
 import { Text } from '@/components/text/Text';
 import { TextField } from '@/components/text/TextField';
-import { searchCountries } from '@/countries/names';
-import type { Country } from '@/countries/types';
-import { filterCountries, NO_FILTER } from '@/features/atlas/filter';
+import { findCountries, type Match } from '@/countries/names';
+import { isOn, NO_FILTER, passes } from '@/features/atlas/filter';
 import { languageAtom } from '@/state/settings';
+import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';
 
+import { ActiveFilter } from './ActiveFilter';
 import { AtlasFilters } from './AtlasFilters';
 import { AtlasRow } from './AtlasRow';
+import { useStyles } from './AtlasScreen.styles';
 
-/** Two screens of rows keep a fling from meeting blank ones, but would hold up the first flags, and each key of a search. */
-const DRAW_AHEAD = { far: 1000, near: 100 };
-const FIRST_FLAGS_MS = 250;
+const NARROWEST_COLUMN = 300;
 
-const renderRow = ({ item }: { item: Country }) => <AtlasRow country={item} />;
+const renderRow = ({ item }: { item: Match }) => <AtlasRow match={item} inGrid={false} />;
+const renderCell = ({ item }: { item: Match }) => <AtlasRow match={item} inGrid />;
 
 export function AtlasScreen(): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const list = useRef<CountryListRef>(null);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
-  const justOpened = useJustMounted(FIRST_FLAGS_MS);
-  const named = searchCountries(query, useAtomValue(languageAtom));
-  const countries = filterCountries(named, filter);
+  const { matches: named, place } = findCountries(query, useAtomValue(languageAtom));
+  const matches = isOn(filter) ? named.filter(({ country }) => passes(country, filter)) : named;
+  const { tablet, textScale, largeText } = useTheme();
+  const widest = tablet ? size.wideColumn : size.studyColumn;
+  const columns = Math.max(1, Math.floor(useColumnWidth(widest) / (NARROWEST_COLUMN * textScale)));
 
   const search = (text: string): void => {
     setQuery(text);
@@ -40,7 +45,9 @@ export function AtlasScreen(): ReactNode {
   const filtersHideAll = named.length > 0;
   const nothingFound = (
     <Card title={t('atlas.none')} testID="atlas-empty">
-      <Text>{t(filtersHideAll ? 'atlas.noneWithFilters' : 'atlas.noName')}</Text>
+      {(filtersHideAll || !place) && (
+        <Text>{t(filtersHideAll ? 'atlas.noneWithFilters' : 'atlas.noName')}</Text>
+      )}
       <Button
         tone="plain"
         label={t(filtersHideAll ? 'atlas.clearFilters' : 'atlas.showAll')}
@@ -52,25 +59,43 @@ export function AtlasScreen(): ReactNode {
       />
     </Card>
   );
+  const activeFilter = isOn(filter) && <ActiveFilter filter={filter} onClear={() => setFilter(NO_FILTER)} />;
+  // It goes beside the field or under the list, where its coming moves no chip from under the finger.
+  const wide = columns > 1;
   return (
-    <TabScreen title={t('tabs.atlas')} list widest={size.studyColumn}>
-      <TextField
-        label={t('atlas.search')}
-        value={query}
-        inputMode="search"
-        clearButtonMode="always"
-        testID="atlas-search"
-        onChangeText={search}
-      />
+    <TabScreen title={t('tabs.atlas')} list widest={widest}>
+      <View style={styles.search}>
+        <View style={styles.fill}>
+          <TextField
+            label={t(largeText ? 'atlas.search' : 'atlas.searchWithCapitals')}
+            value={query}
+            inputMode="search"
+            clearButtonMode="always"
+            testID="atlas-search"
+            onChangeText={search}
+          />
+        </View>
+        {wide && activeFilter && <View style={styles.fill}>{activeFilter}</View>}
+      </View>
       <CountryList
         ref={list}
-        data={countries}
+        data={matches}
         renderItem={renderRow}
-        drawDistance={query || justOpened ? DRAW_AHEAD.near : DRAW_AHEAD.far}
-        ListHeaderComponent={<AtlasFilters filter={filter} found={countries.length} onChange={setFilter} />}
+        {...(wide && {
+          numColumns: columns,
+          renderItem: renderCell,
+          contentContainerStyle: styles.grid,
+          ListHeaderComponentStyle: styles.aroundGrid,
+          ListEmptyComponentStyle: styles.aroundGrid,
+        })}
+        searching={query !== ''}
+        ListHeaderComponent={
+          <AtlasFilters filter={filter} found={matches.length} place={place} onChange={setFilter} />
+        }
         ListEmptyComponent={nothingFound}
         testID="atlas-list"
       />
+      {!wide && activeFilter && <View style={styles.underList}>{activeFilter}</View>}
     </TabScreen>
   );
 }

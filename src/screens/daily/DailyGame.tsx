@@ -7,9 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { CountryList, type CountryListRef } from '@/components/list/CountryList';
-import { Text } from '@/components/text/Text';
+import { PlaceOutside } from '@/components/list/PlaceOutside';
+import { LiveText } from '@/components/text/LiveText';
 import { TextField } from '@/components/text/TextField';
-import { matchTypedName, searchCountries } from '@/countries/names';
+import { enteredCountry, findCountries } from '@/countries/names';
 import type { Iso2 } from '@/countries/types';
 import type { DailyAttempt } from '@/features/daily/attempt';
 import { showToast } from '@/state/overlays';
@@ -24,11 +25,8 @@ import { useRoomToSearch } from './useRoomToSearch';
 interface DailyGameProps {
   attempt: DailyAttempt;
   dock: ReactNode;
-  onGuess: (iso2: Iso2) => void;
+  onGuess: (iso2: Iso2) => Promise<void>;
 }
-
-/** A guess brings the whole list back, and the second half of a double tap would land on another country. */
-const DOUBLE_TAP_MS = 400;
 
 export function DailyGame({ attempt, dock, onGuess }: DailyGameProps): ReactNode {
   const { t } = useTranslation();
@@ -36,26 +34,21 @@ export function DailyGame({ attempt, dock, onGuess }: DailyGameProps): ReactNode
   const { bottom } = useSafeAreaInsets();
   const language = useAtomValue(languageAtom);
   const list = useRef<CountryListRef>(null);
-  const settling = useRef(false);
   const [query, setQuery] = useState('');
   const { onListLayout, onHeaderLayout } = useRoomToSearch(list, query);
-  const countries = searchCountries(query, language);
+  const { matches, place } = findCountries(query, language);
 
-  const makeGuess = (iso2: Iso2): void => {
-    if (settling.current) return;
+  const makeGuess = async (iso2: Iso2): Promise<void> => {
     if (attempt.guesses.includes(iso2)) return showToast(t('daily.guessed'));
-    settling.current = true;
-    setTimeout(() => (settling.current = false), DOUBLE_TAP_MS);
     Keyboard.dismiss();
+    // The list comes back in the same frame as the open tile, so that a guess is drawn once.
+    await onGuess(iso2);
     setQuery('');
     list.current?.scrollToOffset({ offset: 0, animated: false });
-    onGuess(iso2);
   };
-  // Enter spends a guess only on text that can mean just one country.
   const submit = (): void => {
-    const match = matchTypedName(query, language);
-    if (match.kind === 'exact') makeGuess(match.iso2);
-    else if (countries.length === 1) makeGuess(countries[0]!.iso2);
+    const iso2 = enteredCountry(query, language);
+    if (iso2) void makeGuess(iso2);
   };
 
   const header = (
@@ -68,12 +61,10 @@ export function DailyGame({ attempt, dock, onGuess }: DailyGameProps): ReactNode
         submitBehavior="submit"
         blurOnSubmit={false}
         testID="daily-search"
-        onChangeText={(text) => {
-          settling.current = false;
-          setQuery(text);
-        }}
+        onChangeText={setQuery}
         onSubmitEditing={submit}
       />
+      {place && <PlaceOutside name={place} />}
     </View>
   );
   return (
@@ -86,15 +77,18 @@ export function DailyGame({ attempt, dock, onGuess }: DailyGameProps): ReactNode
     >
       <CountryList
         ref={list}
-        data={countries}
-        renderItem={({ item: { iso2 } }) => (
-          <GuessRow iso2={iso2} guessed={attempt.guesses.includes(iso2)} onGuess={makeGuess} />
+        data={matches}
+        searching={query !== ''}
+        renderItem={({ item }) => (
+          <GuessRow match={item} guessed={attempt.guesses.includes(item.country.iso2)} onGuess={makeGuess} />
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <Text role="alert" centred>
-            {t('atlas.noName')}
-          </Text>
+          place ? null : (
+            <LiveText role="alert" centred>
+              {t('atlas.noName')}
+            </LiveText>
+          )
         }
         ListFooterComponent={<View style={{ height: bottom }} />}
         onLayout={onListLayout}

@@ -21,6 +21,7 @@ import { Board } from './Board';
 import { useStyles } from './DailyScreen.styles';
 import { GuessMarks } from './GuessMarks';
 import { useBoardWidth } from './useBoardWidth';
+import { WayToAnswer } from './WayToAnswer';
 
 /** `newFlag` leads to the next flag, if it has come already. */
 export function DailyResult({ attempt, newFlag }: { attempt: DailyAttempt; newFlag: ReactNode }): ReactNode {
@@ -76,7 +77,7 @@ export function DailyResult({ attempt, newFlag }: { attempt: DailyAttempt; newFl
               guess === iso2 ? (
                 <Icon name="checkmark-circle" colour="mintText" />
               ) : (
-                <Icon name="close-circle" colour="coralText" />
+                <WayToAnswer from={guess} to={iso2} />
               )
             }
           />

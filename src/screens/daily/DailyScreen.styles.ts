@@ -1,17 +1,20 @@
+import { cover } from '@/theme/cover';
 import { themedStyles } from '@/theme/theme';
 import { line, radius, size, space } from '@/theme/tokens';
 
-export const useStyles = themedStyles(({ colours }) => ({
+export const useStyles = themedStyles(({ colours, type, largeText }) => ({
   // Grey, since the page's white or navy beside a narrow flag would pass for one of its stripes.
   ground: { backgroundColor: colours.track },
   unseen: { opacity: 0 },
   cover: {
+    ...type.display,
     position: 'absolute',
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colours.yellow,
+    textAlign: 'center',
+    color: cover.ink,
+    backgroundColor: cover.ground,
     borderWidth: line.thin,
     borderColor: colours.onAccent,
+    userSelect: 'none',
   },
   card: { alignItems: 'center', gap: space.sm, padding: space.md },
   solved: { backgroundColor: colours.mint },
@@ -33,5 +36,21 @@ export const useStyles = themedStyles(({ colours }) => ({
     borderRadius: radius.small,
     backgroundColor: colours.track,
   },
-  choice: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  choice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  guess: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    flexWrap: largeText ? 'wrap' : 'nowrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  guessName: { flexGrow: 1, flexShrink: 1 },
+  way: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  lastGame: { alignSelf: 'stretch' },
 }));

@@ -1,39 +1,47 @@
+import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CountryListRow } from '@/components/list/CountryList';
+import { matchNote } from '@/components/list/matchNote';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
-import { useCountryName } from '@/components/text/useCountryName';
+import type { Match } from '@/countries/names';
 import type { Iso2 } from '@/countries/types';
+import { languageAtom } from '@/state/settings';
 
 import { useStyles } from './DailyScreen.styles';
 
 interface GuessRowProps {
-  iso2: Iso2;
+  match: Match;
   guessed: boolean;
   onGuess: (iso2: Iso2) => void;
 }
 
 /** A name alone: a flag beside it would turn the game into matching pictures. */
-export function GuessRow({ iso2, guessed, onGuess }: GuessRowProps): ReactNode {
+export function GuessRow({ match, guessed, onGuess }: GuessRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const name = useCountryName()(iso2);
+  const language = useAtomValue(languageAtom);
+  const { iso2, names } = match.country;
+  const name = names[language];
+  const note = matchNote(match, language, t);
   return (
     <CountryListRow
       label={name}
-      hint={guessed ? t('daily.guessed') : undefined}
+      hint={guessed ? t('daily.guessed') : note}
+      style={styles.choice}
       testID={`guess-${iso2}`}
       onPress={() => onGuess(iso2)}
     >
-      <View style={styles.choice}>
-        <Text variant="row" colour={guessed ? 'coralText' : 'heading'}>
-          {name}
-        </Text>
-        {guessed && <Icon name="close-circle" colour="coralText" />}
-      </View>
+      <Text variant="row" colour={guessed ? 'coralText' : 'heading'} style={styles.guessName}>
+        {name}
+      </Text>
+      {guessed ? (
+        <Icon name="close-circle" colour="coralText" />
+      ) : (
+        note && <Text variant="caption">{note}</Text>
+      )}
     </CountryListRow>
   );
 }

@@ -6,14 +6,17 @@ import { FocusedHeading } from '@/components/text/FocusedHeading';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { type DailyAttempt, MAX_GUESSES } from '@/features/daily/attempt';
-import { spokenClue } from '@/features/daily/clue';
+import { spokenClue, spokenWay } from '@/features/daily/clue';
+import { wayBetween } from '@/features/daily/way';
 
 import { Board } from './Board';
 import { useStyles } from './DailyScreen.styles';
-import { GuessMarks } from './GuessMarks';
+import { LastAnswer } from './LastAnswer';
 import { useBoardWidth } from './useBoardWidth';
+import { useTimeLeft } from './useTimeLeft';
+import { WrongGuesses } from './WrongGuesses';
 
-/** After each guess the heading takes the focus, and tells a screen reader what the tiles now show. */
+/** After each guess the heading takes the focus, and tells a screen reader the way, and what the tiles now show. */
 export function PuzzleCard({ attempt }: { attempt: DailyAttempt }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -22,11 +25,13 @@ export function PuzzleCard({ attempt }: { attempt: DailyAttempt }): ReactNode {
   const last = attempt.guesses.at(-1);
   const title = last ? t('daily.wrong', { name: nameOf(last) }) : t('daily.prompt');
   const caption = last ? t('daily.left', { count: MAX_GUESSES - attempt.guesses.length }) : t('daily.help');
+  const way = last ? spokenWay(nameOf(last), wayBetween(last, attempt.iso2), t) : '';
+  const timeLeft = useTimeLeft(attempt);
   return (
     <Card style={styles.card}>
       <FocusedHeading
         key={last}
-        label={[title, caption, spokenClue(attempt, t)].join('\n')}
+        label={[title, way, caption, spokenClue(attempt, t)].join('\n')}
         style={styles.words}
         testID="daily-status"
       >
@@ -38,7 +43,12 @@ export function PuzzleCard({ attempt }: { attempt: DailyAttempt }): ReactNode {
         </Text>
       </FocusedHeading>
       <Board attempt={attempt} width={width} />
-      <GuessMarks attempt={attempt} />
+      {timeLeft && (
+        <Text variant="caption" centred testID="daily-time-left">
+          {timeLeft}
+        </Text>
+      )}
+      {last ? <WrongGuesses attempt={attempt} /> : <LastAnswer before={attempt.date} />}
     </Card>
   );
 }

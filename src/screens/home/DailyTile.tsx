@@ -4,8 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Tile } from '@/components/card/Tile';
-import { isFinished, MAX_GUESSES } from '@/features/daily/attempt';
+import { isFinished, isUnderWay, MAX_GUESSES } from '@/features/daily/attempt';
 import { Board } from '@/screens/daily/Board';
+import { useTimeLeft } from '@/screens/daily/useTimeLeft';
 import { currentAttemptAtom, nextFlagInAtom } from '@/state/daily';
 import { flagBox } from '@/theme/tokens';
 
@@ -14,8 +15,10 @@ export function DailyTile(): ReactNode {
   const navigation = useNavigation();
   const attempt = useAtomValue(currentAttemptAtom);
   const nextFlagIn = useAtomValue(nextFlagInAtom);
-  const used = attempt.guesses.length;
-  const toPlay = used === 0 ? t('daily.invite') : t('daily.left', { count: MAX_GUESSES - used });
+  const timeLeft = useTimeLeft(attempt);
+  const toPlay = isUnderWay(attempt)
+    ? [t('daily.left', { count: MAX_GUESSES - attempt.guesses.length }), timeLeft].join('\n')
+    : t('daily.invite');
   return (
     <Tile
       title={t('daily.title')}
