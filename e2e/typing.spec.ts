@@ -35,10 +35,12 @@ test('another country’s name is never a typo', async ({ app }) => {
   await expect(app.id('compared-chosen')).toContainText('Iran');
 });
 
-test('an unknown or ambiguous name spends no answer', async ({ app }) => {
+test('an unknown or ambiguous name, or a place outside the 195, spends no answer', async ({ app }) => {
   await askToType(app, 'KR');
   await type(app, 'qqqq');
   await expect(app.id('step-typing')).toContainText('No country has that name');
+  await type(app, 'Prussia');
+  await expect(app.id('step-typing')).toContainText('Prussia is not one of the 195');
   await type(app, 'Korea');
   await expect(app.id('answer')).toHaveCount(2);
   await app.id('answer').filter({ hasText: 'South Korea' }).click();

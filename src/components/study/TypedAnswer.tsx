@@ -1,13 +1,12 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components/button/Button';
-import { Text } from '@/components/text/Text';
+import { LiveText } from '@/components/text/LiveText';
 import { TextField } from '@/components/text/TextField';
 import { useCountryName } from '@/components/text/useCountryName';
-import { matchTypedName } from '@/countries/names';
+import { matchTypedName, placeOutside } from '@/countries/names';
 import type { Iso2 } from '@/countries/types';
 import type { Reply } from '@/features/course';
 import { showToast } from '@/state/overlays';
@@ -28,15 +27,19 @@ export function TypedAnswer({ asked, onReply }: TypedAnswerProps): ReactNode {
 
   const blank = text.trim() === '';
 
-  const raiseDoubt = (message: string, candidates: Iso2[]): void => {
-    AccessibilityInfo.announceForAccessibility(message);
-    setDoubt({ message, candidates });
-  };
   const check = (): void => {
     if (blank) return;
     const match = matchTypedName(text, language);
-    if (match.kind === 'unknown') return raiseDoubt(t('study.typing.unknown'), []);
-    if (match.kind === 'ambiguous') return raiseDoubt(t('study.typing.ambiguous'), match.candidates);
+    if (match.kind === 'unknown') {
+      const name = placeOutside(text, language);
+      return setDoubt({
+        message: name ? t('atlas.outside', { name }) : t('study.typing.unknown'),
+        candidates: [],
+      });
+    }
+    if (match.kind === 'ambiguous') {
+      return setDoubt({ message: t('study.typing.ambiguous'), candidates: match.candidates });
+    }
     if (match.kind === 'misspelt' && match.iso2 === asked) {
       showToast(t('study.typing.spelling', { name: nameOf(asked) }));
     }
@@ -59,9 +62,9 @@ export function TypedAnswer({ asked, onReply }: TypedAnswerProps): ReactNode {
         onSubmitEditing={check}
       />
       {doubt && (
-        <Text variant="row" colour="coralText" role="alert">
+        <LiveText variant="row" colour="coralText" role="alert">
           {doubt.message}
-        </Text>
+        </LiveText>
       )}
       {doubt?.candidates.map((chosen) => (
         <Button
