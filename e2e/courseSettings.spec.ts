@@ -61,3 +61,36 @@ test('language and theme apply at once and outlast a restart', async ({ app, pag
   await expect(page.locator('html')).toHaveAttribute('lang', 'cs');
   await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(0, 21, 52)');
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a scroll that starts on a slider leaves it, and a sideways drag moves it', async ({
+    app,
+    context,
+    page,
+  }) => {
+    await app.openHome();
+    await app.tap('tab-more', 'open-CourseSettings');
+    const slider = app.id('lessonLength-slider');
+    const devTools = await context.newCDPSession(page);
+    const drag = async (across, down) => {
+      await slider.click({ trial: true });
+      const { x, y, width, height } = await slider.boundingBox();
+      const touch = (type, ...touchPoints) =>
+        devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+      for (let part = 0; part <= 20; part++) {
+        const point = { x: x + width / 2 + (across * part) / 20, y: y + height / 2 + (down * part) / 20 };
+        await touch(part === 0 ? 'touchStart' : 'touchMove', point);
+      }
+      await touch('touchEnd');
+    };
+    const { y: before } = await slider.boundingBox();
+    await drag(20, -100);
+    await expect.poll(async () => (await slider.boundingBox()).y).toBeLessThan(before - 50);
+    await expect(app.id('lessonLength-value')).toHaveText('15');
+    await expect(app.id('auto-adjust')).toBeChecked();
+    await drag(120, 20);
+    await expect(app.id('lessonLength-value')).toHaveText('40');
+  });
+});

@@ -46,6 +46,7 @@ export function Swipeable({ onSwipe, children }: SwipeableProps): ReactNode {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const pan = usePanGesture({
+    touchAction: 'pan-y',
     activeOffsetX: [-START_DISTANCE, START_DISTANCE],
     onUpdate: ({ translationX }) => {
       'worklet';
@@ -64,7 +65,7 @@ export function Swipeable({ onSwipe, children }: SwipeableProps): ReactNode {
     transform: [{ translateX: offset.get() }, { rotate: `${offset.get() * DEGREES_PER_POINT}deg` }],
   }));
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
+    <GestureDetector gesture={pan}>
       <Animated.View style={[styles.grow, following]} testID="swipe-card">
         {children}
         <Stamp matches offset={offset} />

@@ -9,4 +9,7 @@ export const useStyles = themedStyles(({ largeText }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   value: { flexShrink: 0 },
   slider: { flex: 1, height: size.touch },
+  fill: { flex: 1 },
+  touchArea: { flex: 1, justifyContent: 'center', pointerEvents: 'box-only' },
+  drawing: { height: size.touch },
 }));

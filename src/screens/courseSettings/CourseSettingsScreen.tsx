@@ -1,6 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/button/Button';
 import { Dialog } from '@/components/feedback/Dialog';
@@ -53,33 +54,35 @@ export function CourseSettingsScreen(): ReactNode {
   const params = useAtomValue(paramsAtom);
   const { startContinent } = useAtomValue(preferencesAtom);
   return (
-    <Screen bar={<PageBar title={t('more.courseSettings')} />}>
-      <Group>
-        <ToggleRow
-          title={t('course.autoAdjust')}
-          description={t('course.autoAdjustHelp')}
-          testID="auto-adjust"
-          on={params.autoAdjust}
-          onChange={(on) => send({ type: 'setAutoAdjust', on })}
-        />
-      </Group>
-      <Group title={t('course.numbers')}>
-        {(Object.keys(PARAM_RANGES) as ParamName[]).map((param) => (
-          <ParamSlider key={param} param={param} stored={params[param]} />
-        ))}
-      </Group>
-      <Group title={t('course.startWith')} choiceLabel={t('course.startWith')}>
-        {[null, ...CONTINENTS].map((continent) => (
-          <ChoiceRow
-            key={continent}
-            title={t(`continents.${continent ?? 'world'}`)}
-            chosen={continent === startContinent}
-            testID={`start-with-${continent ?? 'world'}`}
-            onPress={() => send({ type: 'setStartContinent', continent })}
+    <GestureHandlerRootView>
+      <Screen bar={<PageBar title={t('more.courseSettings')} />}>
+        <Group>
+          <ToggleRow
+            title={t('course.autoAdjust')}
+            description={t('course.autoAdjustHelp')}
+            testID="auto-adjust"
+            on={params.autoAdjust}
+            onChange={(on) => send({ type: 'setAutoAdjust', on })}
           />
-        ))}
-      </Group>
-      <ResetProgress />
-    </Screen>
+        </Group>
+        <Group title={t('course.numbers')}>
+          {(Object.keys(PARAM_RANGES) as ParamName[]).map((param) => (
+            <ParamSlider key={param} param={param} stored={params[param]} />
+          ))}
+        </Group>
+        <Group title={t('course.startWith')} choiceLabel={t('course.startWith')}>
+          {[null, ...CONTINENTS].map((continent) => (
+            <ChoiceRow
+              key={continent}
+              title={t(`continents.${continent ?? 'world'}`)}
+              chosen={continent === startContinent}
+              testID={`start-with-${continent ?? 'world'}`}
+              onPress={() => send({ type: 'setStartContinent', continent })}
+            />
+          ))}
+        </Group>
+        <ResetProgress />
+      </Screen>
+    </GestureHandlerRootView>
   );
 }

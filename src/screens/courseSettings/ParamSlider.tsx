@@ -1,29 +1,34 @@
-import Slider from '@react-native-community/slider';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/button/IconButton';
+import { LiveText } from '@/components/text/LiveText';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { PARAM_RANGES, type ParamName } from '@/features/course';
+import { clamp } from '@/lib/math';
 import { send } from '@/state/course';
-import { useTheme } from '@/theme/theme';
-import { size } from '@/theme/tokens';
 
 import { useStyles } from './CourseSettingsScreen.styles';
+import { Track } from './Track';
+
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function ParamSlider({ param, stored }: { param: ParamName; stored: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colours } = useTheme();
   const { min, max, step } = PARAM_RANGES[param];
   // Shown at once, so that quick taps add up while their writes are still under way.
   const [pending, setPending] = useState<number | null>(null);
   const value = pending ?? stored;
   const title = t(`course.params.${param}.title`);
   const shown = Number.isInteger(step) ? String(value) : t('common.percent', { value });
+  // Phones take only whole numbers as a range.
+  const whole = (number: number): number => Math.round(Number.isInteger(step) ? number : number * 100);
 
-  const change = async (to: number): Promise<void> => {
+  const change = async (wanted: number): Promise<void> => {
+    const to = clamp(Number(wanted.toFixed(2)), min, max);
     if (to === value) return;
     setPending(to);
     await send({ type: 'setParam', param, value: to });
@@ -34,15 +39,9 @@ export function ParamSlider({ param, stored }: { param: ParamName; stored: numbe
     <View style={styles.param}>
       <View style={styles.heading}>
         <Text variant="row">{title}</Text>
-        <Text
-          variant="title"
-          colour="mintText"
-          aria-live="polite"
-          style={styles.value}
-          testID={`${param}-value`}
-        >
+        <LiveText variant="title" colour="mintText" style={styles.value} testID={`${param}-value`}>
           {shown}
-        </Text>
+        </LiveText>
       </View>
       <Text variant="caption">{t(`course.params.${param}.help`)}</Text>
       <View style={styles.line}>
@@ -53,27 +52,28 @@ export function ParamSlider({ param, stored }: { param: ParamName; stored: numbe
           label={t('course.less', { title })}
           disabled={value <= min}
           testID={`${param}-less`}
-          onPress={() => change(Math.max(min, value - step))}
+          onPress={() => change(value - step)}
         />
-        <Slider
+        <SpokenView
           style={styles.slider}
+          // iOS gives `role="slider"` no trait.
+          accessibilityRole="adjustable"
           aria-label={title}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={value}
+          aria-valuemin={whole(min)}
+          aria-valuemax={whole(max)}
+          aria-valuenow={whole(value)}
           aria-valuetext={shown}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            change(value + (nativeEvent.actionName === 'increment' ? step : -step))
+          }
           testID={`${param}-slider`}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
-          value={value}
-          tapToSeek
-          thumbSize={size.thumb}
-          minimumTrackTintColor={colours.mintText}
-          maximumTrackTintColor={colours.track}
-          thumbTintColor={colours.heading}
-          onValueChange={change}
-        />
+        >
+          <Track
+            share={(value - min) / (max - min)}
+            onSeek={(share) => change(min + Math.round((share * (max - min)) / step) * step)}
+          />
+        </SpokenView>
         <IconButton
           outlined
           repeats
@@ -81,7 +81,7 @@ export function ParamSlider({ param, stored }: { param: ParamName; stored: numbe
           label={t('course.more', { title })}
           disabled={value >= max}
           testID={`${param}-more`}
-          onPress={() => change(Math.min(max, value + step))}
+          onPress={() => change(value + step)}
         />
       </View>
     </View>
