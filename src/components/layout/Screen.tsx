@@ -10,7 +10,7 @@ import { useColumnWidth } from './useColumnWidth';
 interface ScreenProps {
   /** A `PageBar`, or a screen's own `Bar`. */
   bar?: ReactNode;
-  /** Its parent draws the bar, which then stays from one screen to the next. */
+  /** Its parent draws the bar and avoids the keyboard, from one screen to the next. */
   underBar?: boolean;
   /** Buttons that stay at the bottom. */
   dock?: ReactNode;
@@ -30,25 +30,34 @@ export function Screen(props: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const column = [styles.column, { width: useColumnWidth(widest) }];
   const clearance = { paddingBottom: space.lg + (inTab ? 0 : insets.bottom) };
+  const main = (
+    <View role="main" style={styles.fill}>
+      {list ? (
+        <View style={[column, styles.content, styles.fill]}>{children}</View>
+      ) : (
+        <ScrollView tabIndex={0} contentContainerStyle={styles.grow} keyboardShouldPersistTaps="handled">
+          <View style={[column, styles.content, styles.grow, dock ? styles.aboveDock : clearance]}>
+            {children}
+          </View>
+        </ScrollView>
+      )}
+      {dock && <View style={[column, styles.dock, clearance]}>{dock}</View>}
+    </View>
+  );
+  if (underBar)
+    return (
+      <View style={styles.page} testID={testID}>
+        {main}
+      </View>
+    );
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.page, !bar && !underBar && { paddingTop: insets.top }]}
+      style={[styles.page, !bar && { paddingTop: insets.top }]}
       testID={testID}
     >
       {bar}
-      <View role="main" style={styles.fill}>
-        {list ? (
-          <View style={[column, styles.content, styles.fill]}>{children}</View>
-        ) : (
-          <ScrollView tabIndex={0} contentContainerStyle={styles.grow} keyboardShouldPersistTaps="handled">
-            <View style={[column, styles.content, styles.grow, dock ? styles.aboveDock : clearance]}>
-              {children}
-            </View>
-          </ScrollView>
-        )}
-        {dock && <View style={[column, styles.dock, clearance]}>{dock}</View>}
-      </View>
+      {main}
     </KeyboardAvoidingView>
   );
 }

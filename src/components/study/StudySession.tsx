@@ -1,7 +1,7 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Flag } from '@/components/flag/Flag';
@@ -72,8 +72,11 @@ export function StudySession({ session, step, bar, position }: StudySessionProps
   return (
     <GestureHandlerRootView style={styles.fill}>
       {preloaded && <Preload step={preloaded} />}
-      {bar}
-      {feedback && !flashing ? <MissStep key={step.id} step={step} feedback={feedback} /> : openStep}
+      {/* One for all steps: on Android, one that mounts under an open keyboard never hears of it. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {bar}
+        {feedback && !flashing ? <MissStep key={step.id} step={step} feedback={feedback} /> : openStep}
+      </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );
 }
