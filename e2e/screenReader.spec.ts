@@ -63,3 +63,21 @@ test('a lesson can be finished by keyboard alone', async ({ app, page }) => {
   await press(app.id('summary-done'));
   await expect(app.id('tab-home')).toBeVisible();
 });
+
+test('at 200% a long name breaks between syllables, and is still read and found whole', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.doubleTextSize();
+  await restore(app, courseWith([]), { settings: { lang: 'de' } });
+  await app.tap('tab-atlas');
+  await app.id('atlas-search').fill('Äquatorialguinea');
+  await app.tap('atlas-row-GQ');
+  const heading = page.getByRole('heading', { name: 'Äquatorialguinea', exact: true });
+  expect(await heading.textContent()).toBe('Äquatorialguinea');
+  const hyphens = await heading
+    .locator('span')
+    .evaluateAll((breaks) => breaks.filter((one) => one.offsetWidth > 0).length);
+  expect(hyphens).toBe(1);
+});

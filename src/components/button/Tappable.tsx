@@ -1,5 +1,8 @@
+import { useAtomValue } from 'jotai';
 import { type ComponentProps, type ReactNode, useId } from 'react';
 import { Platform, Pressable, type StyleProp, Text, type ViewStyle } from 'react-native';
+
+import { languageAtom } from '@/state/settings';
 
 import { useStyles } from './Button.styles';
 import { shielded } from './TapShield';
@@ -25,6 +28,7 @@ export function Tappable({
   ...rest
 }: TappableProps): ReactNode {
   const styles = useStyles();
+  const language = useAtomValue(languageAtom);
   const hintId = useId();
   // Browsers have no hints, only descriptions that point at an element.
   const described = Platform.OS === 'web' && hint !== undefined;
@@ -32,6 +36,7 @@ export function Tappable({
     <Pressable
       role="button"
       aria-label={label}
+      accessibilityLanguage={language}
       accessibilityHint={hint}
       {...(described && { 'aria-describedby': hintId })}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

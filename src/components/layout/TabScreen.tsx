@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/button/IconButton';
 import { Mascot } from '@/components/mascot/Mascot';
 import { Icon } from '@/components/text/Icon';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { streakAtom } from '@/state/courseViews';
 import { tipSheetOpenAtom } from '@/state/overlays';
@@ -40,8 +41,7 @@ export function TabScreen({ title, ...screen }: TabScreenProps): ReactNode {
       <Text variant={largeText ? 'row' : 'title'} role="heading" aria-level={1} style={styles.barTitle}>
         {title}
       </Text>
-      <View
-        accessible
+      <SpokenView
         role="img"
         aria-label={t('bar.streak', { count: streak })}
         style={styles.streak}
@@ -49,7 +49,7 @@ export function TabScreen({ title, ...screen }: TabScreenProps): ReactNode {
       >
         <Icon name={streak > 0 ? 'flame' : 'flame-outline'} colour={streak > 0 ? 'coralText' : 'body'} />
         <Text variant="row">{streak}</Text>
-      </View>
+      </SpokenView>
       <IconButton
         icon="cafe-outline"
         label={t('bar.tip')}

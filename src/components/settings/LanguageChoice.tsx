@@ -18,6 +18,7 @@ export function LanguageChoice(): ReactNode {
         <ChoiceRow
           key={lang}
           title={LANGUAGE_NAMES[lang]}
+          accessibilityLanguage={lang}
           chosen={lang === language}
           testID={`language-${lang}`}
           onPress={() => changeSettings({ lang })}

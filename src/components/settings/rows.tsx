@@ -78,7 +78,8 @@ export function ChoiceRow({
   title,
   chosen,
   ...control
-}: Pick<RowProps, 'title' | 'testID'> & { chosen: boolean; onPress: () => void }): ReactNode {
+}: Pick<RowProps, 'title' | 'testID'> &
+  Pick<TappableProps, 'accessibilityLanguage'> & { chosen: boolean; onPress: () => void }): ReactNode {
   const styles = useStyles();
   return (
     <Tappable

@@ -1,7 +1,8 @@
 import { type ComponentProps, type ComponentRef, type ReactNode, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 
 import { moveFocusTo } from './moveFocusTo';
+import { SpokenView } from './SpokenView';
 
 interface FocusedHeadingProps extends ComponentProps<typeof View> {
   /** Spoken in place of the children. */
@@ -12,7 +13,7 @@ interface FocusedHeadingProps extends ComponentProps<typeof View> {
 export function FocusedHeading({ label, ...rest }: FocusedHeadingProps): ReactNode {
   const heading = useRef<ComponentRef<typeof View>>(null);
   useEffect(() => {
-    if (heading.current) moveFocusTo(heading.current);
+    if (heading.current) return moveFocusTo(heading.current);
   }, []);
-  return <View ref={heading} accessible role="heading" aria-level={1} aria-label={label} {...rest} />;
+  return <SpokenView ref={heading} role="heading" aria-level={1} aria-label={label} {...rest} />;
 }

@@ -1,10 +1,14 @@
+import { useAtomValue } from 'jotai';
 import type { ComponentProps, ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
+import { hyphenate } from '@/i18n/hyphenate';
+import { languageAtom } from '@/state/settings';
 import type { Palette } from '@/theme/palette';
 import { useTheme } from '@/theme/theme';
 import type { TextVariant } from '@/theme/tokens';
 
+import { softBreaks } from './softBreaks';
 import { useStyles } from './Text.styles';
 
 interface TextProps extends ComponentProps<typeof NativeText> {
@@ -16,13 +20,17 @@ interface TextProps extends ComponentProps<typeof NativeText> {
 const QUIET: TextVariant[] = ['lead', 'body', 'caption'];
 const CAPITALS: TextVariant[] = ['button', 'group'];
 
-export function Text({ variant = 'body', colour, centred, style, ...rest }: TextProps): ReactNode {
+export function Text({ variant = 'body', colour, centred, style, children, ...rest }: TextProps): ReactNode {
   const { type, colours, largeText } = useTheme();
   const styles = useStyles();
   const color = colours[colour ?? (QUIET.includes(variant) ? 'body' : 'heading')];
+  const language = useAtomValue(languageAtom);
+  const hyphenated = largeText && typeof children === 'string' ? hyphenate(children, language) : children;
+  const content = hyphenated === children ? { children } : softBreaks(String(hyphenated), String(children));
   return (
     <NativeText
       aria-level={rest.role === 'heading' ? 2 : undefined}
+      accessibilityLanguage={language}
       lineBreakStrategyIOS="hangul-word"
       android_hyphenationFrequency={largeText ? 'normal' : 'none'}
       style={[
@@ -33,6 +41,7 @@ export function Text({ variant = 'body', colour, centred, style, ...rest }: Text
         CAPITALS.includes(variant) && styles.capitals,
         style,
       ]}
+      {...content}
       {...rest}
     />
   );

@@ -1,6 +1,8 @@
+import { useAtomValue } from 'jotai';
 import type { ComponentProps, ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
+import { languageAtom } from '@/state/settings';
 import { useTheme } from '@/theme/theme';
 
 import { useStyles } from './Text.styles';
@@ -12,9 +14,11 @@ export function TextField({
 }: ComponentProps<typeof TextInput> & { label: string }): ReactNode {
   const styles = useStyles();
   const { colours, scheme } = useTheme();
+  const language = useAtomValue(languageAtom);
   return (
     <TextInput
       aria-label={label}
+      accessibilityLanguage={language}
       placeholder={label}
       placeholderTextColor={colours.body}
       keyboardAppearance={scheme}

@@ -1,5 +1,7 @@
 import { AccessibilityInfo, type HostInstance } from 'react-native';
 
-export function moveFocusTo(view: HostInstance): void {
-  AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+/** The request leaves at once, but new views are mounted only when the current task ends, so it waits a frame. */
+export function moveFocusTo(view: HostInstance): () => void {
+  const frame = requestAnimationFrame(() => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'));
+  return () => cancelAnimationFrame(frame);
 }
