@@ -46,7 +46,6 @@ export function Swipeable({ onSwipe, children }: SwipeableProps): ReactNode {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const pan = usePanGesture({
-    touchAction: 'pan-y',
     activeOffsetX: [-START_DISTANCE, START_DISTANCE],
     onUpdate: ({ translationX }) => {
       'worklet';
@@ -65,7 +64,7 @@ export function Swipeable({ onSwipe, children }: SwipeableProps): ReactNode {
     transform: [{ translateX: offset.get() }, { rotate: `${offset.get() * DEGREES_PER_POINT}deg` }],
   }));
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={pan} touchAction="pan-y">
       <Animated.View style={[styles.grow, following]} testID="swipe-card">
         {children}
         <Stamp matches offset={offset} />

@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -15,8 +15,6 @@ import { useStyles } from './CourseSettingsScreen.styles';
 
 /** A finger's direction is known once it has moved this far. */
 const SLOP = 8;
-// Set on the detector, `touchAction` is lost whenever a gesture's callbacks change.
-const SHARED = { runOnJS: true, touchAction: 'pan-y' } as const;
 
 interface TrackProps {
   /** The thumb's place, from 0 to 1. */
@@ -32,19 +30,24 @@ export function Track({ share, onSeek }: TrackProps): ReactNode {
   const styles = useStyles();
   const { colours } = useTheme();
   const [width, setWidth] = useState(0);
-  const seek = ({ x }: { x: number }): void => onSeek((x - size.thumb / 2) / (width - size.thumb));
+  // The gestures only note the finger. Were their callbacks to change, the library would forget `touchAction`.
+  const [finger, setFinger] = useState<{ x: number } | null>(null);
+  const seek = useEffectEvent((x: number) => onSeek((x - size.thumb / 2) / (width - size.thumb)));
+  useEffect(() => {
+    if (finger) seek(finger.x);
+  }, [finger]);
   const drag = usePanGesture({
-    ...SHARED,
+    runOnJS: true,
     activeOffsetX: [-SLOP, SLOP],
     failOffsetY: [-SLOP, SLOP],
-    onActivate: seek,
-    onUpdate: seek,
+    onActivate: setFinger,
+    onUpdate: setFinger,
   });
-  const tap = useTapGesture({ ...SHARED, maxDistance: SLOP, onActivate: seek });
+  const tap = useTapGesture({ runOnJS: true, maxDistance: SLOP, onActivate: setFinger });
   const gesture = useCompetingGestures(drag, tap);
   return (
     <View aria-hidden style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <GestureDetector gesture={gesture}>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false} style={styles.touchArea}>
           <Slider
             style={styles.drawing}
