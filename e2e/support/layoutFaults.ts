@@ -1,5 +1,5 @@
 /** Runs in the page. Lists text that is cut off or untranslated, and controls too small for a thumb. */
-export function layoutFaults({ mustFitWithoutScrolling, wholeWords }) {
+export function layoutFaults({ mustFitWithoutScrolling }) {
   const faults = [];
   const shown = (el) => el.checkVisibility({ opacityProperty: true, visibilityProperty: true });
   const scrolls = (el, axis) => ['auto', 'scroll'].includes(getComputedStyle(el)[`overflow${axis}`]);
@@ -10,8 +10,9 @@ export function layoutFaults({ mustFitWithoutScrolling, wholeWords }) {
     const text = node.textContent.trim();
     if (!/[\p{L}\p{N}]/u.test(text) || !shown(node.parentElement)) continue;
     if (/^[a-z]\w+(\.\w+)+$|\{\{/.test(text)) faults.push(`untranslated: ${text}`);
+    // A soft hyphen starts a new text node, so this finds only the breaks that show no hyphen.
     const range = document.createRange();
-    for (const { 0: word, index } of wholeWords ? node.textContent.matchAll(/\p{Script=Latin}+/gu) : []) {
+    for (const { 0: word, index } of node.textContent.matchAll(/\p{Script=Latin}+/gu)) {
       range.setStart(node, index);
       range.setEnd(node, index + word.length);
       if (range.getClientRects().length > 1) faults.push(`breaks: ${word}`);

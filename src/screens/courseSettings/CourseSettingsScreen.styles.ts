@@ -10,6 +10,6 @@ export const useStyles = themedStyles(({ largeText }) => ({
   value: { flexShrink: 0 },
   slider: { flex: 1, height: size.touch },
   fill: { flex: 1 },
-  touchArea: { flex: 1, justifyContent: 'center', pointerEvents: 'box-only' },
+  touchArea: { position: 'absolute', inset: 0 },
   drawing: { height: size.touch },
 }));

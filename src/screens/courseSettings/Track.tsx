@@ -24,13 +24,13 @@ interface TrackProps {
 
 /**
  * The platform's slider, moved by a tap or a sideways drag.
- * It gets no touches of its own, since it would follow a finger that is scrolling the page.
+ * A layer over it takes the touches, since the slider would follow a finger that is scrolling the page.
  */
 export function Track({ share, onSeek }: TrackProps): ReactNode {
   const styles = useStyles();
   const { colours } = useTheme();
   const [width, setWidth] = useState(0);
-  // The gestures only note the finger. Were their callbacks to change, the library would forget `touchAction`.
+  // Configuring a gesture wipes its detector's `touchAction`. So the gestures never change, and the detector comes after.
   const [finger, setFinger] = useState<{ x: number } | null>(null);
   const seek = useEffectEvent((x: number) => onSeek((x - size.thumb / 2) / (width - size.thumb)));
   useEffect(() => {
@@ -47,18 +47,19 @@ export function Track({ share, onSeek }: TrackProps): ReactNode {
   const gesture = useCompetingGestures(drag, tap);
   return (
     <View aria-hidden style={styles.fill} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={styles.touchArea}>
-          <Slider
-            style={styles.drawing}
-            value={share}
-            thumbSize={size.thumb}
-            minimumTrackTintColor={colours.mintText}
-            maximumTrackTintColor={colours.track}
-            thumbTintColor={colours.heading}
-          />
-        </View>
-      </GestureDetector>
+      <Slider
+        style={styles.drawing}
+        value={share}
+        thumbSize={size.thumb}
+        minimumTrackTintColor={colours.mintText}
+        maximumTrackTintColor={colours.track}
+        thumbTintColor={colours.heading}
+      />
+      {width > 0 && (
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View collapsable={false} style={styles.touchArea} />
+        </GestureDetector>
+      )}
     </View>
   );
 }
