@@ -83,7 +83,8 @@ test('a refused or cancelled import changes nothing', async ({ app }) => {
     [text.slice(0, -100), 'cut short'],
     ['{"name": "shopping list"}', 'not a backup'],
     [text.replace('"version": 1', '"version": 99'), 'newer version'],
-    [text.replace(/"lessonLength":\d+/, '"lessonLength":400'), 'params.lessonLength'],
+    [text.replace(/"lessonLength":\d+/, '"lessonLength":400'), 'impossible value'],
+    [text.replace(/^\{"iso2".*\n/m, ''), 'Records missing: 1'],
   ]) {
     await pickBackup(app, content);
     await expect(app.id('transfer-failure')).toContainText(cause);
@@ -117,11 +118,8 @@ test('a reload in the middle of an import leaves the earlier progress whole', as
   expect(await exported(app)).toEqual(before);
 });
 
-test('a full disk is shown, and the answer is stored once there is room', async ({
-  app,
-  context,
-  baseURL,
-}) => {
+/** Leaves an answer waiting to be stored. Gives what makes room again. */
+async function answerOnFullDisk({ app, context, baseURL }) {
   // Reviews only, so that the lesson's first write is an answer.
   const { state } = history();
   const time = START.getTime() + 30 * DAY_MS;
@@ -135,7 +133,25 @@ test('a full disk is shown, and the answer is stored once there is room', async 
   await app.startLesson();
   await app.reply(await app.nextQuestion(), true);
   await expect(app.id('save-fault')).toBeVisible();
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  return () => devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+}
+
+test('a full disk lets the learner leave the lesson, export and reset', async ({ app, context, baseURL }) => {
+  await answerOnFullDisk({ app, context, baseURL });
+  await app.tap('leave-save-fault');
+  await expect(app.id('save-fault-strip')).toBeVisible();
+  expect((await exported(app)).answers).toHaveLength(1);
+  await app.tap('tab-more', 'open-CourseSettings', 'reset-progress', 'confirm-reset');
+  await expect(app.id('onboarding')).toBeVisible();
+});
+
+test('a full disk is shown, and the answer is stored once there is room', async ({
+  app,
+  context,
+  baseURL,
+}) => {
+  const makeRoom = await answerOnFullDisk({ app, context, baseURL });
+  await makeRoom();
   await expect(app.id('save-fault')).toBeHidden();
   await app.restart();
   expect((await exported(app)).answers).toHaveLength(1);
@@ -159,6 +175,7 @@ test('a damaged database offers Retry and Import, and is not replaced unasked', 
   const { state, answers } = history();
   await app.openHome();
   await overwriteDatabase(app, 0, [0]);
+  await app.tap('show-detail');
   await expect(app.id('fault-open')).toContainText('not a database');
   await app.tap('retry-open');
   await app.page.reload();
@@ -170,6 +187,20 @@ test('a damaged database offers Retry and Import, and is not replaced unasked', 
   await expect(app.id('tab-home')).toBeVisible();
   await app.restart();
   expect((await exported(app)).answers).toEqual(answers);
+});
+
+test('a damaged page costs what was on it, and the app says so', async ({ app }) => {
+  const { state, answers } = history();
+  await restore(app, state, { answers });
+  const before = await exported(app);
+  // The first migration puts the confusions on the fifth page.
+  await overwriteDatabase(app, 4 * 4096, [0]);
+  await expect(app.id('losses')).toHaveText('Pairs of flags that you mix up: we can’t tell how many');
+  await app.tap('failure-action');
+  const left = await exported(app);
+  expect(left).toEqual({ ...before, records: { ...before.records, confusions: 0 }, confusions: [] });
+  await app.restart();
+  expect(await exported(app)).toEqual(left);
 });
 
 test('a database from a newer release is left as it is', async ({ app }) => {

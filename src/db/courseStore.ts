@@ -1,5 +1,6 @@
-import { type CourseRecords, type CourseState, emptyCourse } from '@/features/course';
-import type { Settings } from '@/features/settings/settings';
+import type { Loss } from '@/features/backup/losses';
+import { type CourseRecords, type CourseState, emptyCourse, withProgress } from '@/features/course';
+import { defaultSettings, type Settings } from '@/features/settings/settings';
 
 import type { Database } from './database';
 import { appendAnswers } from './repositories/answers';
@@ -19,20 +20,45 @@ export async function saveCourseRecords(db: Database, records: CourseRecords): P
   await saveDocuments(db, documents);
 }
 
-/** Everything the course needs, which leaves out the answer log, and the settings that are stored beside it. */
-export async function readCourse(db: Database): Promise<{ course: CourseState; settings?: Settings }> {
+/** The whole of a course, into empty tables. Call it inside a transaction. */
+export function saveCourse(
+  db: Database,
+  { session, cards, confusions, ...rest }: CourseState,
+): Promise<void> {
+  const lists = { cards: Object.values(cards), confusions: Object.values(confusions), answers: [] };
+  return saveCourseRecords(db, { ...rest, ...lists, profile: rest.profile ?? undefined });
+}
+
+function byKey<T>(records: T[], keyOf: (record: T) => string): Record<string, T> {
+  const entries = records.map((record) => [keyOf(record), record] as const);
+  return Object.fromEntries(entries.sort(([one], [other]) => (one < other ? -1 : 1)));
+}
+
+/**
+ * All that can be read of the course, which leaves out the answer log, and the settings that are stored beside it.
+ * It rejects if a read merely fails, and if damage leaves nothing.
+ */
+export async function readCourse(
+  db: Database,
+  fallbackSettings: Settings = defaultSettings([]),
+): Promise<{ course: CourseState; settings?: Settings; losses: Loss[] }> {
+  const losses: Loss[] = [];
+  const empty = emptyCourse();
   const [cards, confusions, awards, { settings, ...documents }] = await Promise.all([
-    readCards(db),
-    readConfusions(db),
-    readAwards(db),
-    readDocuments(db),
+    readCards(db, losses),
+    readConfusions(db, losses),
+    readAwards(db, losses),
+    readDocuments(db, { ...empty, settings: fallbackSettings }, losses),
   ]);
   const course = {
-    ...emptyCourse(),
+    ...empty,
     ...documents,
-    cards: Object.fromEntries(cards.map((card) => [card.iso2, card])),
-    confusions: Object.fromEntries(confusions.map((confusion) => [confusion.pairKey, confusion])),
+    cards: byKey(cards, ({ iso2 }) => iso2),
+    confusions: byKey(confusions, ({ pairKey }) => pairKey),
     awards,
   };
-  return { course, settings };
+  if (!losses[0]) return { course, settings, losses };
+  if (cards.length + awards.length + Object.keys(documents).length === 0) throw new Error(losses[0].detail);
+  // Whoever has met a flag is past onboarding, whatever was lost.
+  return { course: cards.length > 0 ? withProgress(course, { onboarded: true }) : course, settings, losses };
 }

@@ -1,3 +1,5 @@
+import type { Language } from '@/countries/types';
+
 import { type Database, readNumber } from './database';
 
 /** Migration n takes the format from version n - 1 to n. A released one is never edited. */
@@ -43,7 +45,10 @@ export const MIGRATIONS = [
   `,
 ];
 
-export class NewerDatabaseError extends Error {}
+export class NewerDatabaseError extends Error {
+  /** The one chosen in that database, where it can be read. */
+  language?: Language;
+}
 
 /** Brings the database up to date, a transaction per migration. One from a newer release is only read. */
 export async function migrate(db: Database, migrations: string[] = MIGRATIONS): Promise<void> {

@@ -1,55 +1,65 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
+import * as v from 'valibot';
+
+import type { Language } from '@/countries/types';
+import { SettingsSchema } from '@/features/settings/settings';
 
 import { connect } from './connect';
-import { type Database, readNumber } from './database';
-import { migrate } from './migrations';
+import { type Database, isDamage, readNumber } from './database';
+import { deleteFile, fileAfter, markFile, readSwitches, writeSwitches } from './files';
+import { migrate, MIGRATIONS, NewerDatabaseError } from './migrations';
 
-/**
- * A browser's databases cannot be renamed. So a damaged file is set aside by changing to the other of two names,
- * and the `user_version` of a third file, empty until then, counts the changes.
- */
-const SWITCH_FILE = 'flag-learning-switch.db';
-
-function fileAfter(switches: number): string {
-  return switches % 2 === 0 ? 'flag-learning.db' : 'flag-learning-2.db';
+async function prepare(db: Database): Promise<void> {
+  await migrate(db);
+  // A browser has no shared memory for WAL, so there SQLite keeps its rollback journal.
+  await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
 }
 
-async function withFile<T>(name: string, task: (db: Database) => Promise<T>): Promise<T> {
-  const db = await connect(name);
-  try {
-    return await task(db);
-  } finally {
-    await db.closeAsync();
-  }
+/** SQLite refuses a file that is shorter than its header says, unless it is told that the schema may be amiss. */
+async function opensCutShort(db: Database): Promise<boolean> {
+  await db.execAsync('PRAGMA writable_schema = ON');
+  return (await readNumber(db, 'PRAGMA user_version')) === MIGRATIONS.length;
 }
 
-function readSwitches(): Promise<number> {
-  return withFile(SWITCH_FILE, (db) => readNumber(db, 'PRAGMA user_version'));
+/** A newer format may well keep the language where this one does. */
+async function languageIn(db: Database): Promise<Language | undefined> {
+  const sql = "SELECT body ->> 'lang' AS lang FROM documents WHERE name = 'settings'";
+  const [row] = await db.getAllAsync(sql, []).catch(() => []);
+  return v.is(v.pick(SettingsSchema, ['lang']), row) ? row.lang : undefined;
 }
 
-export async function openDatabase(): Promise<Database> {
+/** `onCutShort` is called if the file can be read in part, and must not be written. */
+export async function openDatabase(onCutShort: () => void): Promise<Database> {
   const db = await connect(fileAfter(await readSwitches()));
   try {
-    await migrate(db);
-    // A browser has no shared memory for WAL, so there SQLite keeps its rollback journal.
-    await db.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    await prepare(db).catch(async (error: unknown) => {
+      if (!isDamage(error) || !(await opensCutShort(db))) throw error;
+      onCutShort();
+    });
     return db;
   } catch (error) {
+    if (error instanceof NewerDatabaseError) error.language = await languageIn(db);
     await db.closeAsync();
     throw error;
   }
 }
 
-/** Fills a new database, and only then makes it the one that opens. The present file stays as it is. */
-export async function setDatabaseAside(fill: (db: Database) => Promise<void>): Promise<void> {
+/** Fills a new database, only then makes it the one that opens, and gives it. The present file stays as it is. */
+export async function setDatabaseAside(fill: (db: Database) => Promise<void>): Promise<Database> {
   const switches = (await readSwitches()) + 1;
   const name = fileAfter(switches);
-  // A phone refuses to delete a database that is not there, and opening makes it.
-  await (await connect(name)).closeAsync();
-  await deleteDatabaseAsync(name);
-  await withFile(name, async (db) => {
-    await migrate(db);
-    await db.withTransactionAsync(() => fill(db));
-  });
-  await withFile(SWITCH_FILE, (db) => db.execAsync(`PRAGMA user_version = ${switches}`));
+  await deleteFile(name);
+  const db = await connect(name);
+  try {
+    await prepare(db);
+    await db.withTransactionAsync(async () => {
+      await fill(db);
+      await markFile(db, switches);
+    });
+    await writeSwitches(switches);
+    return db;
+  } catch (error) {
+    await db.closeAsync();
+    await deleteFile(name);
+    throw error;
+  }
 }

@@ -1,44 +1,77 @@
 import { storeBackup } from '@/db/backupStore';
-import { readCourse } from '@/db/courseStore';
+import { isDamage } from '@/db/database';
 import { countAnswers, readAnswers } from '@/db/repositories/answers';
-import { readDailyAttempts } from '@/db/repositories/dailyAttempts';
+import { readAllDailyAttempts } from '@/db/repositories/dailyAttempts';
 import type { Backup } from '@/features/backup/format';
+import type { Loss } from '@/features/backup/losses';
 import { readBackup, type Refusal } from '@/features/backup/read';
-import { backupName, backupText } from '@/features/backup/write';
+import { backupName, backupPieces } from '@/features/backup/write';
 import type { AnswerLog } from '@/features/course';
 import { readClock } from '@/services/device/device';
-import { pickFile, sendJsonFile } from '@/services/files';
+import { pickFile, writeJsonFile } from '@/services/files';
 
+import { latestCourse } from './course';
 import { settingsAtom } from './settings';
 import { replaceProgress } from './startup';
-import { currentDatabase, enqueue } from './storage';
+import { currentDatabase, enqueueAhead } from './storage';
 import { store } from './store';
 
 type OnProgress = (share: number) => void;
 
-/** Writes every record to a file, and hands it to the share sheet. */
-export async function exportBackup(onProgress: OnProgress): Promise<void> {
+/** The systems' words for it. Neither passes on an error code. */
+const NO_ROOM = /ENOSPC|no space|out of space|enough space|disk is full|quota/i;
+
+/** Says which step failed. Its message is technical, and in English. */
+export class TransferError extends Error {
+  constructor(
+    readonly reason: 'read' | 'full' | 'write' | 'share' | 'pick',
+    cause: unknown,
+  ) {
+    super(cause instanceof Error ? cause.message : String(cause));
+  }
+}
+
+const failingAs = (reason: TransferError['reason']) => (error: unknown) => {
+  throw new TransferError(reason === 'write' && NO_ROOM.test(String(error)) ? 'full' : reason, error);
+};
+
+async function readablePieces(at: number, losses: Loss[], onProgress: OnProgress): Promise<string[]> {
+  const db = currentDatabase();
+  const total = await countAnswers(db).catch((error: unknown) => {
+    if (isDamage(error)) return 0;
+    throw error;
+  });
+  const answers: AnswerLog[] = [];
+  await readAnswers(db, losses, (batch) => {
+    answers.push(...batch);
+    if (batch.length > 0 && total > 0) onProgress(Math.min(1, answers.length / total));
+  });
+  const dailyAttempts = await readAllDailyAttempts(db, losses);
+  const { course, unsaved } = latestCourse();
+  answers.push(...unsaved);
+  return backupPieces({ course, settings: store.get(settingsAtom), dailyAttempts, answers, at });
+}
+
+/**
+ * Writes every record that can be read to a file, also while a write is failing. `share` then opens the share sheet,
+ * which may never answer.
+ */
+export async function exportBackup(
+  onProgress: OnProgress,
+): Promise<{ losses: Loss[]; share: () => Promise<void> }> {
   onProgress(0);
   const now = readClock();
-  const text = await enqueue(async () => {
-    const db = currentDatabase();
-    const total = await countAnswers(db);
-    const answers: AnswerLog[] = [];
-    await readAnswers(db, (batch) => onProgress(answers.push(...batch) / total));
-    return backupText({
-      course: (await readCourse(db)).course,
-      settings: store.get(settingsAtom),
-      dailyAttempts: await readDailyAttempts(db, '0000-01-01', '9999-12-31'),
-      answers,
-      at: now.at,
-    });
-  });
-  await sendJsonFile(backupName(now), text);
+  const losses: Loss[] = [];
+  const pieces = await enqueueAhead(() => readablePieces(now.at, losses, onProgress)).catch(
+    failingAs('read'),
+  );
+  const share = await writeJsonFile(backupName(now), pieces).catch(failingAs('write'));
+  return { losses, share: () => share().catch(failingAs('share')) };
 }
 
 /** Lets the user pick a file, and checks it. Null if none was picked. Nothing is stored yet. */
 export async function chooseBackup(onProgress: OnProgress): Promise<Backup | Refusal | null> {
-  const file = await pickFile();
+  const file = await pickFile().catch(failingAs('pick'));
   if (!file) return null;
   onProgress(0);
   return readBackup(file, (share) => {

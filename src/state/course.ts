@@ -3,6 +3,7 @@ import { atom } from 'jotai';
 import { saveCourseRecords } from '@/db/courseStore';
 import {
   advance,
+  type AnswerLog,
   type CourseEvent,
   type CourseRecords,
   type CourseState,
@@ -13,7 +14,7 @@ import { readClock, tickHaptics } from '@/services/device/device';
 
 import { nowAtom } from './clock';
 import { showToast } from './overlays';
-import { enqueue, persist } from './storage';
+import { enqueue, persist, saveFaultAtom, saveFaultSetAsideAtom } from './storage';
 import { store } from './store';
 
 /** The one truth. Screens read what `courseViews.ts` derives from it. */
@@ -24,12 +25,24 @@ export function showCourse(state: CourseState): void {
   store.set(courseAtom, state);
 }
 
+/** The event whose records are being written. */
+let writing: { before: CourseState; after: CourseState; answers: AnswerLog[] } | null = null;
+
+/** The course that goes with the stored log. */
+export function courseAsStored(): CourseState {
+  return writing?.before ?? store.get(courseAtom);
+}
+
+/** The course with the event that a failing write holds up, and the rows that the stored log lacks for it. */
+export function latestCourse(): { course: CourseState; unsaved: AnswerLog[] } {
+  return { course: writing?.after ?? store.get(courseAtom), unsaved: writing?.answers ?? [] };
+}
+
 function isEmpty(records: CourseRecords): boolean {
   return Object.values(records).every((part) => !part || (Array.isArray(part) && part.length === 0));
 }
 
-/** Resolves once the event is stored and shown. */
-export function send(event: CourseEvent): Promise<void> {
+function take(event: CourseEvent): Promise<void> {
   return enqueue(async () => {
     const course = store.get(courseAtom);
     const { state, records } = advance(course, event, readClock(), Math.random);
@@ -39,10 +52,23 @@ export function send(event: CourseEvent): Promise<void> {
       showCourse(state);
       tickHaptics(feedback.correct);
     }
-    if (!isEmpty(records)) await persist((db) => saveCourseRecords(db, records));
+    if (!isEmpty(records)) {
+      writing = { before: course, after: state, answers: records.answers };
+      await persist((db) => saveCourseRecords(db, records)).finally(() => (writing = null));
+    }
     if (state.progress.mindScanDone && !course.progress.mindScanDone) {
       showToast(i18n.t('scan.ready', { value: state.params.newPerDay }));
     }
     showCourse(state);
   });
+}
+
+/** Resolves once the event is stored and shown. Only leaving does not wait behind a write that is failing. */
+export async function send(event: CourseEvent): Promise<void> {
+  const taken = take(event);
+  if (!store.get(saveFaultAtom) || event.type === 'tick') return taken;
+  if (event.type === 'leave') return showCourse({ ...store.get(courseAtom), session: null });
+  // The learner is about to wait, and should see why.
+  store.set(saveFaultSetAsideAtom, false);
+  return taken;
 }

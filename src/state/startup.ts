@@ -4,6 +4,7 @@ import { claimStorage } from '@/db/connect';
 import { readCourse } from '@/db/courseStore';
 import { type Database, isDamage } from '@/db/database';
 import { eraseEverything } from '@/db/erase';
+import { deleteBothDatabases } from '@/db/files';
 import { NewerDatabaseError } from '@/db/migrations';
 import { openDatabase, setDatabaseAside } from '@/db/open';
 
@@ -11,16 +12,18 @@ import { followAppearance } from './appearance';
 import { followClock } from './clock';
 import { send, showCourse } from './course';
 import { showDaily } from './daily';
+import { lossesAtom, repair, repairNow } from './damage';
 import { startPhoneServices } from './phone';
-import { showSettings } from './settings';
+import { deviceSettings, showSettings } from './settings';
 import {
   attachDatabase,
   currentDatabase,
   detachDatabase,
-  dropDamagedWrite,
   enqueue,
-  persist,
-  saveFaultAtom,
+  enqueueAhead,
+  markDamaged,
+  supersedeWrites,
+  writeIfSound,
 } from './storage';
 import { store } from './store';
 
@@ -28,36 +31,51 @@ type Startup = { status: 'opening' | 'ready' | 'otherTab' } | { status: 'failed'
 
 export const startupAtom = atom<Startup>({ status: 'opening' });
 
-/** Why the stored progress cannot be used, if it cannot: it did not open, or a write found it damaged. */
-export const unreadableAtom = atom((get): string | null => {
-  const [startup, fault] = [get(startupAtom), get(saveFaultAtom)];
-  if (startup.status === 'failed') return startup.cause;
-  return fault?.damaged ? fault.cause : null;
-});
-
 let started = false;
 let following = false;
 
 const isReady = (): boolean => store.get(startupAtom).status === 'ready';
 
+/** False if what it reads is damaged. */
+function showDailyIfSound(): Promise<boolean> {
+  return showDaily().then(
+    () => true,
+    (error: unknown) => (isDamage(error) ? false : Promise.reject(error)),
+  );
+}
+
 function catchUpWithClock(): void {
   if (!isReady()) return;
   void send({ type: 'tick' });
-  void enqueue(showDaily);
+  void enqueue(async () => {
+    if (await showDailyIfSound()) return;
+    markDamaged();
+    await repairNow();
+  });
 }
 
-/** Puts what is stored on screen, or else the fault. Call it inside `enqueue`. */
-async function showStored(database: () => Database | Promise<Database>): Promise<void> {
+/** Puts all that can be read on screen, or else the fault. Call it inside `enqueue`. */
+async function showStored(open: (onCutShort: () => void) => Database | Promise<Database>): Promise<void> {
   try {
-    const db = await database();
-    attachDatabase(db);
-    const [{ settings, course }] = await Promise.all([readCourse(db), showDaily()]);
+    let cutShort = false;
+    const db = await open(() => (cutShort = true));
+    attachDatabase(db, repair);
+    const [{ settings, course, losses }, dailySound] = await Promise.all([
+      readCourse(db, deviceSettings()),
+      showDailyIfSound(),
+    ]);
     showSettings(settings);
     showCourse(course);
+    store.set(lossesAtom, losses);
+    if (cutShort || losses.length > 0 || !dailySound) {
+      markDamaged();
+      void enqueue(repairNow);
+    }
   } catch (error) {
     await detachDatabase();
-    const status = error instanceof NewerDatabaseError ? 'newer' : 'failed';
-    store.set(startupAtom, { status, cause: String(error) });
+    const newer = error instanceof NewerDatabaseError;
+    if (newer && error.language) showSettings({ ...deviceSettings(), lang: error.language });
+    store.set(startupAtom, { status: newer ? 'newer' : 'failed', cause: String(error) });
     return;
   }
   store.set(startupAtom, { status: 'ready' });
@@ -68,9 +86,9 @@ async function showStored(database: () => Database | Promise<Database>): Promise
   startPhoneServices();
 }
 
-async function claimAndOpen(): Promise<Database> {
+async function claimAndOpen(onCutShort: () => void): Promise<Database> {
   await claimStorage(() => store.set(startupAtom, { status: 'otherTab' }));
-  return openDatabase();
+  return openDatabase(onCutShort);
 }
 
 export function openStorage(): Promise<void> {
@@ -88,11 +106,18 @@ export function startApp(): void {
   void openStorage();
 }
 
+async function erasedDatabase(onCutShort: () => void): Promise<Database> {
+  if (await writeIfSound(eraseEverything).catch(() => false)) return currentDatabase();
+  // Deleting rows takes room for a journal, and deleting files takes none.
+  await detachDatabase();
+  await deleteBothDatabases();
+  return openDatabase(onCutShort);
+}
+
+/** It also gets past a write that is failing. */
 export function resetProgress(): Promise<void> {
-  return enqueue(async () => {
-    await persist(eraseEverything);
-    await showStored(currentDatabase);
-  });
+  void enqueueAhead(async () => supersedeWrites());
+  return enqueue(() => showStored(erasedDatabase));
 }
 
 /**
@@ -100,21 +125,17 @@ export function resetProgress(): Promise<void> {
  * If it rejects, nothing has changed.
  */
 export function replaceProgress(fill: (db: Database) => Promise<void> = eraseEverything): Promise<void> {
-  const cause = store.get(unreadableAtom);
-  if (cause !== null) store.set(startupAtom, { status: 'failed', cause });
-  dropDamagedWrite();
-  return enqueue(async () => {
-    if (store.get(startupAtom).status !== 'failed') {
-      const db = currentDatabase();
-      try {
-        await db.withTransactionAsync(() => fill(db));
-        return showStored(currentDatabase);
-      } catch (error) {
-        if (!isDamage(error)) throw error;
-      }
-    }
-    await setDatabaseAside(fill);
-    await detachDatabase();
-    return showStored(openDatabase);
+  const filled = enqueueAhead(async () => {
+    const inPlace = store.get(startupAtom).status !== 'failed' && (await writeIfSound(fill));
+    const db = inPlace ? currentDatabase() : await setDatabaseAside(fill);
+    supersedeWrites();
+    return { db, inPlace };
   });
+  // Behind a failing write its own turn may be long in coming, and a failure must not wait for that.
+  const shown = enqueue(async () => {
+    const { db, inPlace } = await filled;
+    if (!inPlace) await detachDatabase();
+    await showStored(() => db);
+  });
+  return Promise.all([filled, shown]).then(() => undefined);
 }

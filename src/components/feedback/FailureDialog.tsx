@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/button/Button';
-import { Dialog } from './Dialog';
 
 import { Detail } from './Detail';
+import { Dialog } from './Dialog';
 
 interface FailureDialogProps {
   title: string;
@@ -13,11 +13,20 @@ interface FailureDialogProps {
   action: string;
   testID: string;
   onAction: () => void;
+  /** Shown between the message and the button. */
+  children?: ReactNode;
 }
 
-export function FailureDialog({ detail, action, onAction, ...dialog }: FailureDialogProps): ReactNode {
+export function FailureDialog({
+  detail,
+  action,
+  onAction,
+  children,
+  ...dialog
+}: FailureDialogProps): ReactNode {
   return (
     <Dialog {...dialog} onDismiss={onAction}>
+      {children}
       <Button label={action} testID="failure-action" onPress={onAction} />
       <Detail text={detail} />
     </Dialog>

@@ -7,7 +7,8 @@ export type Watcher = (sql: string, connection: DatabaseSync) => void;
 
 /** Real SQLite behind the app's interface. A transaction runs the statements that expo-sqlite's does. */
 export function nodeDatabase(path: string, watch?: Watcher): Database {
-  const connection = new DatabaseSync(path);
+  // Node turns SQLite's defensive mode on; expo-sqlite leaves it off.
+  const connection = new DatabaseSync(path, { defensive: false });
   const reach = (sql: string): DatabaseSync => {
     watch?.(sql, connection);
     return connection;

@@ -1,8 +1,8 @@
-import type { AnswerLog } from '@/features/course';
+import type { Loss } from '@/features/backup/losses';
+import { type AnswerLog, AnswerSchema } from '@/features/course';
 
-import { BATCH_ROWS, type Database, readNumber, upsert } from '../database';
-
-type Row = Omit<AnswerLog, 'correct'> & { position: number; correct: number };
+import { type Database, readNumber, upsert } from '../database';
+import { readBatches, type RecordTable } from '../readable';
 
 export function appendAnswers(db: Database, answers: AnswerLog[]): Promise<void> {
   const rows = answers.map((answer) => ({ ...answer, correct: Number(answer.correct) }));
@@ -14,16 +14,17 @@ export function countAnswers(db: Database): Promise<number> {
   return readNumber(db, 'SELECT max(position) FROM answers');
 }
 
-/** The whole log, in the order given, a batch at a time. */
-export async function readAnswers(db: Database, onBatch: (answers: AnswerLog[]) => void): Promise<void> {
-  for (let after = 0; ;) {
-    const rows = await db.getAllAsync<Row>(
-      'SELECT * FROM answers WHERE position > ? ORDER BY position LIMIT ?',
-      [after, BATCH_ROWS],
-    );
-    const last = rows.at(-1);
-    if (!last) return;
-    onBatch(rows.map(({ position, ...row }) => ({ ...row, correct: row.correct === 1 })));
-    after = last.position;
-  }
+const ANSWERS: RecordTable<AnswerLog> = {
+  name: 'answers',
+  schema: AnswerSchema,
+  unpack: (row) => ({ ...row, correct: row.correct === 1 }),
+};
+
+/** All of the log that can be read, in the order given, a batch at a time. */
+export function readAnswers(
+  db: Database,
+  losses: Loss[],
+  onBatch: (answers: AnswerLog[]) => void | Promise<void>,
+): Promise<void> {
+  return readBatches(db, ANSWERS, losses, onBatch);
 }

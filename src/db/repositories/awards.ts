@@ -1,8 +1,9 @@
-import * as v from 'valibot';
-
 import { type Award, AwardSchema } from '@/features/awards/award';
+import type { Loss } from '@/features/backup/losses';
 
 import { type Database, upsert } from '../database';
+import { fromJson } from '../mend';
+import { readRecords, type RecordTable } from '../readable';
 
 export function saveAwards(db: Database, awards: Award[]): Promise<void> {
   const rows = awards.map(({ id, kind, earnedAt, ...subject }) => ({
@@ -14,7 +15,12 @@ export function saveAwards(db: Database, awards: Award[]): Promise<void> {
   return upsert(db, 'awards', rows);
 }
 
-export async function readAwards(db: Database): Promise<Award[]> {
-  const rows = await db.getAllAsync<{ subject: string }>('SELECT * FROM awards ORDER BY rowid', []);
-  return rows.map((row) => v.parse(AwardSchema, { ...row, ...JSON.parse(row.subject) }));
+const AWARDS: RecordTable<Award> = {
+  name: 'awards',
+  schema: AwardSchema,
+  unpack: (row) => ({ ...row, ...fromJson(row.subject) }),
+};
+
+export function readAwards(db: Database, losses: Loss[]): Promise<Award[]> {
+  return readRecords(db, AWARDS, losses);
 }

@@ -1,8 +1,9 @@
-import * as v from 'valibot';
-
-import { CardSchema, type CardState } from '@/features/course';
+import type { Loss } from '@/features/backup/losses';
+import { CardSchema, type CardState, newCard } from '@/features/course';
 
 import { type Database, upsert } from '../database';
+import { fromJson } from '../mend';
+import { readRecords, type RecordTable } from '../readable';
 
 export function saveCards(db: Database, cards: CardState[]): Promise<void> {
   const rows = cards.map(
@@ -14,7 +15,19 @@ export function saveCards(db: Database, cards: CardState[]): Promise<void> {
   return upsert(db, 'cards', rows);
 }
 
-export async function readCards(db: Database): Promise<CardState[]> {
-  const rows = await db.getAllAsync<{ counters: string }>('SELECT * FROM cards ORDER BY iso2', []);
-  return rows.map((row) => v.parse(CardSchema, { ...row, ...JSON.parse(row.counters) }));
+const LONG_AGO = { at: 0, utcOffset: 0, day: 0 };
+
+const CARDS: RecordTable<CardState> = {
+  name: 'cards',
+  schema: CardSchema,
+  unpack: (row) => ({ ...row, ...fromJson(row.counters) }),
+  partial: {
+    // A bad field is that of a weak card, long due. No country is given, so a card that has lost its own is dropped.
+    fallback: () => newCard('', { stability: 1, difficulty: 5, level: 'choice4' }, LONG_AGO),
+    loss: 'cardParts',
+  },
+};
+
+export function readCards(db: Database, losses: Loss[]): Promise<CardState[]> {
+  return readRecords(db, CARDS, losses);
 }

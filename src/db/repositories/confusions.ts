@@ -1,8 +1,9 @@
-import * as v from 'valibot';
-
+import type { Loss } from '@/features/backup/losses';
 import { type ConfusionCount, ConfusionSchema } from '@/features/course';
 
 import { type Database, upsert } from '../database';
+import { fromJson } from '../mend';
+import { readRecords, type RecordTable } from '../readable';
 
 export function saveConfusions(db: Database, confusions: ConfusionCount[]): Promise<void> {
   const rows = confusions.map(({ pairKey, count, ...counters }) => ({
@@ -19,7 +20,13 @@ export async function deleteConfusions(db: Database, pairKeys: string[]): Promis
   ]);
 }
 
-export async function readConfusions(db: Database): Promise<ConfusionCount[]> {
-  const rows = await db.getAllAsync<{ counters: string }>('SELECT * FROM confusions ORDER BY pairKey', []);
-  return rows.map((row) => v.parse(ConfusionSchema, { ...row, ...JSON.parse(row.counters) }));
+const CONFUSIONS: RecordTable<ConfusionCount> = {
+  name: 'confusions',
+  schema: ConfusionSchema,
+  unpack: (row) => ({ ...row, ...fromJson(row.counters) }),
+  sparse: true,
+};
+
+export function readConfusions(db: Database, losses: Loss[]): Promise<ConfusionCount[]> {
+  return readRecords(db, CONFUSIONS, losses);
 }

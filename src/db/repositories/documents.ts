@@ -1,10 +1,13 @@
 import * as v from 'valibot';
 
+import { type Loss, LOST_DOCUMENTS } from '@/features/backup/losses';
 import { ParamsSchema, ProgressSchema } from '@/features/course';
 import { ProfileSchema } from '@/features/profile/scores';
 import { SettingsSchema } from '@/features/settings/settings';
 
 import { type Database, upsert } from '../database';
+import { describeIssue, fromJson, mend } from '../mend';
+import { readRows } from '../readable';
 
 const DocumentsSchema = v.partial(
   v.object({
@@ -25,7 +28,39 @@ export function saveDocuments(db: Database, documents: Documents): Promise<void>
   return upsert(db, 'documents', rows);
 }
 
-export async function readDocuments(db: Database): Promise<Documents> {
-  const rows = await db.getAllAsync<{ name: string; body: string }>('SELECT * FROM documents', []);
-  return v.parse(DocumentsSchema, Object.fromEntries(rows.map(({ name, body }) => [name, JSON.parse(body)])));
+/** A bad field is taken from `defaults`, and a document that is lost whole is left out. */
+export async function readDocuments(
+  db: Database,
+  defaults: Record<keyof Documents, unknown>,
+  losses: Loss[],
+): Promise<Documents> {
+  const bodies = new Map<unknown, unknown>();
+  let gap: string | undefined;
+  await readRows(
+    db,
+    'documents',
+    (rows) => {
+      for (const { name, body } of rows) {
+        if (String(name) in DocumentsSchema.entries) bodies.set(name, body);
+        else gap = `documents: unknown name ${name}`;
+      }
+    },
+    (_, detail) => (gap = detail),
+  );
+
+  const documents: Record<string, unknown> = {};
+  for (const name of Object.keys(DocumentsSchema.entries) as (keyof Documents)[]) {
+    const of = LOST_DOCUMENTS.find((kind) => kind === name) ?? 'progress';
+    if (!bodies.has(name)) {
+      if (gap) losses.push({ of, count: 1, detail: gap });
+      continue;
+    }
+    const schema: v.GenericSchema = DocumentsSchema.entries[name].wrapped;
+    const value = fromJson(bodies.get(name));
+    const checked = v.safeParse(schema, value);
+    if (!checked.success) losses.push({ of, count: 1, detail: describeIssue(name, checked.issues) });
+    const document = checked.success ? checked.output : mend(schema, value, defaults[name]);
+    if (document) documents[name] = document;
+  }
+  return documents;
 }

@@ -5,11 +5,11 @@ import { type AnswerLog, CardSchema, ConfusionSchema, ParamsSchema, ProgressSche
 import { DailyAttemptSchema } from '@/features/daily/attempt';
 import { ProfileSchema } from '@/features/profile/scores';
 import { SettingsSchema } from '@/features/settings/settings';
+import { Count } from '@/lib/schemas';
 
 export const BACKUP_APP = 'flag-learning';
 /** Of backups and of the database alike: it is the number of migrations. */
 export const FORMAT_VERSION = 1;
-export const MAX_BACKUP_MB = 64;
 
 /** A second record with the same key would silently replace the first. */
 function listKeyedBy<Item extends v.GenericSchema>(key: keyof v.InferOutput<Item> & string, item: Item) {
@@ -29,6 +29,8 @@ export const BackupSchema = v.object({
     v.isoTimestamp(),
     v.check((text) => !Number.isNaN(Date.parse(text)), 'No such time'),
   ),
+  /** How many records each list holds. */
+  records: v.optional(v.record(v.string(), Count)),
   settings: SettingsSchema,
   params: ParamsSchema,
   profile: v.nullable(ProfileSchema),

@@ -2,14 +2,17 @@ import * as v from 'valibot';
 
 import { type AnswerLog, AnswerSchema } from '@/features/course';
 
-import { type Backup, BACKUP_APP, FORMAT_VERSION, BackupSchema, MAX_BACKUP_MB } from './format';
+import { type Backup, BACKUP_APP, FORMAT_VERSION, BackupSchema } from './format';
+import { splitLog, type TextFile } from './parse';
 
 const BATCH = 5000;
 const SIGNATURE = new RegExp(`"app"\\s*:\\s*"${BACKUP_APP}"`);
 
 /** Why a file was turned down. `detail` is technical, and in English. */
 export interface Refusal {
-  reason: 'tooLarge' | 'empty' | 'foreign' | 'encoding' | 'broken' | 'newer' | 'invalid';
+  reason: 'empty' | 'foreign' | 'encoding' | 'broken' | 'newer' | 'invalid' | 'short';
+  /** The number of records that a short file lacks. */
+  missing?: number;
   detail?: string;
 }
 
@@ -24,14 +27,24 @@ function notJson(text: string, error: unknown): Refusal {
   return { reason: text.includes([...BACKUP_APP].join('\0')) ? 'encoding' : 'foreign' };
 }
 
+/** Holds the lists against the counts in the file's header. */
+function miscounted(counts: Record<string, number>, lists: Record<string, unknown>): Refusal | null {
+  const wrong = Object.entries(counts).flatMap(([name, count]) => {
+    const list = lists[name];
+    return Array.isArray(list) && list.length !== count ? [{ name, count, found: list.length }] : [];
+  });
+  if (wrong.length === 0) return null;
+  const detail = wrong.map(({ name, count, found }) => `${name}: ${found} records, not ${count}`).join('; ');
+  const missing = wrong.reduce((sum, { count, found }) => sum + Math.max(0, count - found), 0);
+  return missing > 0 ? { reason: 'short', missing, detail } : { reason: 'invalid', detail };
+}
+
 /** Checks a whole file. `onProgress` is awaited between batches, so that the caller can let the screen draw. */
 export async function readBackup(
-  file: { size: number; text: () => Promise<string> },
+  file: TextFile,
   onProgress: (share: number) => Promise<void>,
 ): Promise<Backup | Refusal> {
-  if (file.size > MAX_BACKUP_MB * 2 ** 20) return { reason: 'tooLarge' };
-  // To `trim`, a byte-order mark is white space.
-  const text = (await file.text()).trim();
+  const { earlier, rest: text } = await splitLog(file, (share) => onProgress(share / 2));
   if (text === '') return { reason: 'empty' };
   let json: unknown;
   try {
@@ -47,10 +60,12 @@ export async function readBackup(
   const body = v.safeParse(BackupSchema, json, { abortEarly: true });
   if (!body.success) return invalid(body.issues[0]);
 
-  const unchecked = body.output.answers;
+  const unchecked = earlier.concat(body.output.answers);
+  const refusal = miscounted(body.output.records ?? {}, { ...body.output, answers: unchecked });
+  if (refusal) return refusal;
   const answers: AnswerLog[] = [];
   for (let index = 0; index < unchecked.length; index++) {
-    if (index % BATCH === 0) await onProgress(index / unchecked.length);
+    if (index % BATCH === 0) await onProgress((1 + index / unchecked.length) / 2);
     const answer = v.safeParse(AnswerSchema, unchecked[index]);
     if (!answer.success) return invalid(answer.issues[0], ['answers', index]);
     answers.push(answer.output);

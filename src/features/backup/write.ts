@@ -13,28 +13,56 @@ interface BackupSource {
   at: number;
 }
 
-function asLines(value: unknown): string {
-  if (!Array.isArray(value) || value.length === 0) return JSON.stringify(value);
-  return `[\n${value.map((record) => JSON.stringify(record)).join(',\n')}\n]`;
+const RECORDS_PER_PIECE = 10_000;
+
+function piecesOf(value: unknown): string[] {
+  if (!Array.isArray(value) || value.length === 0) return [JSON.stringify(value)];
+  const pieces: string[] = [];
+  for (let from = 0; from < value.length; from += RECORDS_PER_PIECE) {
+    const lines = value.slice(from, from + RECORDS_PER_PIECE).map((record) => JSON.stringify(record));
+    pieces.push(`${from === 0 ? '[' : ','}\n${lines.join(',\n')}`);
+  }
+  pieces[pieces.length - 1] += '\n]';
+  return pieces;
 }
 
-/** The backup file: JSON with a record on each line, so that it is small and an editor can still open it. */
-export function backupText({ course, settings, dailyAttempts, answers, at }: BackupSource): string {
+function inKeyOrder<T>(records: Record<string, T>): T[] {
+  return Object.keys(records)
+    .sort()
+    .map((key) => records[key] as T);
+}
+
+/**
+ * The backup file: JSON with a record on each line, so that it is small and an editor can still open it. It comes in
+ * pieces, since a long log would not fit in one string.
+ */
+export function backupPieces({ course, settings, dailyAttempts, answers, at }: BackupSource): string[] {
+  const { session, cards, confusions, awards, ...documents } = course;
+  const lists = {
+    cards: inKeyOrder(cards),
+    confusions: inKeyOrder(confusions),
+    awards,
+    dailyAttempts,
+    answers,
+  };
   const fields = Object.entries({
     app: BACKUP_APP,
     version: FORMAT_VERSION,
     exportedAt: new Date(at).toISOString(),
+    records: Object.fromEntries(Object.entries(lists).map(([name, list]) => [name, list.length])),
     settings,
-    params: course.params,
-    profile: course.profile,
-    progress: course.progress,
-    cards: Object.values(course.cards),
-    confusions: Object.values(course.confusions),
-    awards: course.awards,
-    dailyAttempts,
-    answers,
+    ...documents,
+    ...lists,
   });
-  return `{\n${fields.map(([name, value]) => `"${name}": ${asLines(value)}`).join(',\n')}\n}\n`;
+  const pieces = fields.flatMap(([name, value], index) => {
+    const [first, ...others] = piecesOf(value);
+    return [`${index === 0 ? '{' : ','}\n"${name}": ${first}`, ...others];
+  });
+  return [...pieces, '\n}\n'];
+}
+
+export function backupText(source: BackupSource): string {
+  return backupPieces(source).join('');
 }
 
 export function backupName(now: Moment): string {

@@ -9,7 +9,7 @@ import { Text } from '@/components/text/Text';
 import type { Backup } from '@/features/backup/format';
 import type { CardState } from '@/features/course';
 import { answerCountAtom, cardsAtom, onboardedAtom } from '@/state/courseViews';
-import { unreadableAtom } from '@/state/startup';
+import { startupAtom } from '@/state/startup';
 
 import { useStyles } from './backup.styles';
 
@@ -39,7 +39,7 @@ export function ImportQuestion({ backup, onConfirm, onDismiss }: ImportQuestionP
   const cards = useAtomValue(cardsAtom);
   const answerCount = useAtomValue(answerCountAtom);
   const onboarded = useAtomValue(onboardedAtom);
-  const unreadable = useAtomValue(unreadableAtom) !== null;
+  const unreadable = useAtomValue(startupAtom).status === 'failed';
   const effect = unreadable ? 'setAside' : onboarded ? 'replace' : 'fresh';
   const date = new Intl.DateTimeFormat(i18n.language, { year: 'numeric', month: 'long', day: 'numeric' });
   return (
@@ -65,6 +65,7 @@ export function ImportQuestion({ backup, onConfirm, onDismiss }: ImportQuestionP
       )}
       <Button tone="plain" label={t('common.cancel')} testID="cancel-import" onPress={onDismiss} />
       <Button
+        destructive={effect !== 'fresh'}
         tone={effect === 'replace' ? 'coral' : 'mint'}
         label={t('backup.confirm.yes')}
         testID="confirm-import"

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button/Button';
-import { ProgressBar } from '@/components/stats/ProgressBar';
-import { Text } from '@/components/text/Text';
-import { MAX_BACKUP_MB } from '@/features/backup/format';
 import { FailureDialog } from '@/components/feedback/FailureDialog';
+import { ProgressBar } from '@/components/stats/ProgressBar';
+import { LiveText } from '@/components/text/LiveText';
+import { Text } from '@/components/text/Text';
 
 import { useStyles } from './backup.styles';
 import { ImportQuestion } from './ImportQuestion';
+import { LossList } from './LossList';
 import { useTransfer } from './useTransfer';
 
 interface TransferButtonProps {
@@ -52,6 +53,12 @@ export function TransferButton({ direction, tone }: TransferButtonProps): ReactN
         testID={`${direction}-backup`}
         onPress={out ? startExport : startImport}
       />
+      {stage.name === 'exported' && stage.losses.length > 0 && (
+        <>
+          <LiveText role="alert">{t('backup.exportedWithout')}</LiveText>
+          <LossList losses={stage.losses} />
+        </>
+      )}
       {stage.name === 'asking' && (
         <ImportQuestion
           backup={stage.backup}
@@ -62,7 +69,7 @@ export function TransferButton({ direction, tone }: TransferButtonProps): ReactN
       {stage.name === 'failed' && (
         <FailureDialog
           title={t(out ? 'backup.notExported' : 'backup.notImported')}
-          message={t(`backup.why.${stage.reason}`, { limit: MAX_BACKUP_MB })}
+          message={t(`backup.why.${stage.reason}`, { missing: stage.missing })}
           detail={stage.detail}
           action={t('common.close')}
           testID="transfer-failure"

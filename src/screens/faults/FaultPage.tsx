@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Detail } from '@/components/feedback/Detail';
 import { Headline } from '@/components/feedback/Headline';
 import { Screen } from '@/components/layout/Screen';
 
-import { Detail } from '@/components/feedback/Detail';
 import { useStyles } from './FaultPage.styles';
 
 interface FaultPageProps {

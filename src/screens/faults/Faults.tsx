@@ -1,37 +1,39 @@
-import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useAtom, useAtomValue } from 'jotai';
+import { type ReactNode, useState } from 'react';
 
-import { openStorage, startupAtom, unreadableAtom } from '@/state/startup';
-import { saveFaultAtom } from '@/state/storage';
+import { openStorage, startupAtom } from '@/state/startup';
+import { saveFaultAtom, saveFaultSetAsideAtom } from '@/state/storage';
 
-import { FailureDialog } from '@/components/feedback/FailureDialog';
+import { DamageNotice } from './DamageNotice';
 import { FaultPage } from './FaultPage';
+import { leaveScreens } from './leaveScreens';
+import { SaveFault, SaveFaultStrip } from './SaveFault';
 import { ScreenBoundary } from './ScreenBoundary';
 import { Unreadable } from './Unreadable';
 
 /** Shows the app, or what went wrong in its place. */
 export function Faults({ children }: { children: ReactNode }): ReactNode {
-  const { t } = useTranslation();
   const startup = useAtomValue(startupAtom);
-  const unreadable = useAtomValue(unreadableAtom);
   const saveFault = useAtomValue(saveFaultAtom);
+  const [setAside, putAside] = useAtom(saveFaultSetAsideAtom);
+  const [mounts, setMounts] = useState(0);
+  const backToStart = (): void => {
+    void leaveScreens();
+    putAside(true);
+    setMounts(mounts + 1);
+  };
 
-  if (unreadable !== null) return <Unreadable cause={unreadable} onRetry={saveFault?.retry ?? openStorage} />;
+  if (startup.status === 'failed') return <Unreadable cause={startup.cause} onRetry={openStorage} />;
   if (startup.status === 'newer') return <FaultPage fault="newer" detail={startup.cause} />;
   if (startup.status === 'otherTab') return <FaultPage fault="otherTab" />;
   return (
     <>
-      <ScreenBoundary>{children}</ScreenBoundary>
-      {saveFault && (
-        <FailureDialog
-          title={t('faults.save.title')}
-          message={t('faults.save.message')}
-          detail={saveFault.cause}
-          action={t('common.retry')}
-          testID="save-fault"
-          onAction={saveFault.retry}
-        />
+      {saveFault && setAside && <SaveFaultStrip onPress={() => putAside(false)} />}
+      <ScreenBoundary key={mounts}>{children}</ScreenBoundary>
+      {saveFault && !setAside ? (
+        <SaveFault cause={saveFault.cause} onRetry={saveFault.retry} onLeave={backToStart} />
+      ) : (
+        <DamageNotice />
       )}
     </>
   );

@@ -1,25 +1,16 @@
-import { clearInitialURL } from 'expo-linking';
-import { useSetAtom } from 'jotai';
 import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { TransferButton } from '@/screens/backup/TransferButton';
-import { send } from '@/state/course';
-import { tipSheetOpenAtom } from '@/state/overlays';
 
 import { FaultPage } from './FaultPage';
+import { leaveScreens } from './leaveScreens';
 
 /** Export is here too, in case it is Home that throws. */
 function ScreenFault({ cause, onLeft }: { cause: string; onLeft: () => void }): ReactNode {
   const { t } = useTranslation();
-  const setTipSheetOpen = useSetAtom(tipSheetOpenAtom);
-  const leave = (): void => {
-    // The link that opened the app would be followed again, perhaps to the same screen.
-    clearInitialURL();
-    setTipSheetOpen(false);
-    void send({ type: 'leave' }).finally(onLeft);
-  };
+  const leave = (): void => void leaveScreens().finally(onLeft);
   return (
     <FaultPage fault="screen" detail={cause}>
       <Button label={t('faults.screen.home')} testID="leave-fault" onPress={leave} />

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Dialog } from '@/components/feedback/Dialog';
+import { FailureDialog } from '@/components/feedback/FailureDialog';
 import { TransferButton } from '@/screens/backup/TransferButton';
 import { replaceProgress } from '@/state/startup';
 
-import { FailureDialog } from '@/components/feedback/FailureDialog';
 import { FaultPage } from './FaultPage';
 
 /** The ways on from progress that won't open: try again, import a backup, or start with none. */
@@ -32,7 +32,7 @@ export function Unreadable({ cause, onRetry }: { cause: string; onRetry: () => v
           onDismiss={dismiss}
         >
           <Button tone="plain" label={t('common.cancel')} testID="cancel-start-over" onPress={dismiss} />
-          <Button tone="coral" label={label} testID="confirm-start-over" onPress={startOver} />
+          <Button destructive tone="coral" label={label} testID="confirm-start-over" onPress={startOver} />
         </Dialog>
       )}
       {failure !== null && (

@@ -1,15 +1,20 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-export async function pickFile(): Promise<Pick<Blob, 'size' | 'text'> | null> {
+import type { TextFile } from '@/features/backup/parse';
+
+export async function pickFile(): Promise<TextFile | null> {
   const { assets } = await getDocumentAsync({ base64: false });
   return assets?.[0]?.file ?? null;
 }
 
-/** A download, since browsers' share sheets take no JSON files. */
-export async function sendJsonFile(name: string, text: string): Promise<void> {
-  const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
-  link.download = name;
-  link.click();
-  URL.revokeObjectURL(link.href);
+/** Gives what starts a download, since browsers' share sheets take no JSON files. */
+export async function writeJsonFile(name: string, pieces: string[]): Promise<() => Promise<void>> {
+  const file = new Blob(pieces, { type: 'application/json' });
+  return async () => {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(file);
+    link.download = name;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  };
 }

@@ -31,7 +31,7 @@ jest.setTimeout(120_000);
 
 beforeEach(() => {
   const folder = mkdtempSync(join(tmpdir(), 'flag-storage-'));
-  Object.assign(device, { folder, at: START_AT, watch: null, picked: null, sent: null });
+  Object.assign(device, { folder, at: START_AT, watch: null, picked: null, sent: null, onWrite: null });
   Math.random = seededRandom(1);
 });
 
@@ -62,7 +62,7 @@ export async function restart() {
 export const storedCourse = () => enqueue(async () => (await readCourse(currentDatabase())).course);
 
 export async function exportText(onProgress = () => {}) {
-  await exportBackup(onProgress);
+  await (await exportBackup(onProgress)).share();
   return device.sent;
 }
 

@@ -26,7 +26,7 @@ const sortedBy = (key, list) => list.toSorted((one, other) => one[key].localeCom
 
 /** A file's records. Cards and confusions have no order of their own. */
 function recordsIn(text) {
-  const { version, exportedAt, cards, confusions, ...rest } = JSON.parse(text);
+  const { version, exportedAt, records, cards, confusions, ...rest } = JSON.parse(text);
   return { ...rest, cards: sortedBy('iso2', cards), confusions: sortedBy('pairKey', confusions) };
 }
 
@@ -118,7 +118,7 @@ test('a damaged backup is refused with nothing changed, or else is still valid a
     }
     expect(contentsOf(pathOf())).toEqual(before);
   }
-  expect([...reasons]).toEqual(expect.arrayContaining(['broken', 'invalid']));
+  expect([...reasons]).toEqual(expect.arrayContaining(['broken', 'invalid', 'short']));
 });
 
 test('100,000 answers go in and out with progress, and a restart keeps them without reading them', async () => {
@@ -143,7 +143,7 @@ test('100,000 answers go in and out with progress, and a restart keeps them with
 test('every pair of countries fits in one import', async () => {
   await restart();
   const codes = COUNTRIES.map(({ iso2 }) => iso2);
-  const backup = JSON.parse(backupAfter(10));
+  const { records, ...backup } = JSON.parse(backupAfter(10));
   const confusions = codes.flatMap((one) =>
     codes
       .filter((other) => one < other)
@@ -155,7 +155,7 @@ test('every pair of countries fits in one import', async () => {
 
 test('a mended pair is stored until its day ends, and a confused one stays', async () => {
   await restart();
-  const backup = JSON.parse(backupAfter(10));
+  const { records, ...backup } = JSON.parse(backupAfter(10));
   const loweredDay = backup.progress.today.day;
   const confusions = [
     { pairKey: 'HU-IT', count: 0, loweredDay },

@@ -14,7 +14,7 @@ export const STOOD_IN = [
   './phone',
 ];
 
-export const device = { folder: '', at: 0, watch: null, picked: null, sent: null };
+export const device = { folder: '', at: 0, watch: null, picked: null, sent: null, onWrite: null };
 
 export const pathOf = (name = 'flag-learning.db') => join(device.folder, name);
 
@@ -33,8 +33,9 @@ export async function deleteDatabaseAsync(name) {
 
 export const pickFile = async () => device.picked;
 
-export async function sendJsonFile(name, text) {
-  device.sent = text;
+export async function writeJsonFile(name, pieces) {
+  device.onWrite?.();
+  return async () => void (device.sent = pieces.join(''));
 }
 
 export const readClock = () => ({ at: device.at, utcOffset: 0 });

@@ -25,10 +25,7 @@ async function failEachStatement(action, options) {
   device.watch = failAfter(0, options);
   const done = action();
   for (await nextTurn(); store.get(saveFaultAtom); await nextTurn()) {
-    expect(store.get(saveFaultAtom)).toMatchObject({
-      cause: expect.stringContaining('full'),
-      damaged: false,
-    });
+    expect(store.get(saveFaultAtom).cause).toContain('full');
     expect(stored()).toEqual(before);
     failed.push(device.watch.failed);
     const commitFailed = device.watch.failed === 'COMMIT';
@@ -118,18 +115,24 @@ test.each(ROLLBACKS)('an import that fails at any statement changes nothing (%j)
   expect(JSON.parse(await exportText()).answers).toEqual(JSON.parse(incoming).answers);
 });
 
-test('a reset clears every table or none, and returns to onboarding', async () => {
+test('a reset clears every table and returns to onboarding, whichever of its statements fails', async () => {
   await restart();
-  await importText(backupAfter(30));
-  for (const rows of Object.values(stored().rows)) expect(rows).not.toEqual([]);
-  expect(await failEachStatement(resetProgress)).toContain('COMMIT');
+  const backup = backupAfter(30);
+  const failed = [];
+  while (!failed.includes('COMMIT')) {
+    await importText(backup);
+    for (const rows of Object.values(stored().rows)) expect(rows).not.toEqual([]);
+    device.watch = failAfter(failed.length);
+    await resetProgress();
+    failed.push(device.watch.failed);
 
-  expect(store.get(onboardedAtom)).toBe(false);
-  expect(store.get(settingsAtom).lang).toBe('en');
-  await settled();
-  const { documents, ...lists } = stored().rows;
-  for (const rows of Object.values(lists)) expect(rows).toEqual([]);
-  // Only the new day's counters, as on a fresh install.
-  expect(documents.map(({ name }) => name)).toEqual(['progress']);
-  expect(JSON.parse(documents[0].body)).toMatchObject({ onboarded: false, run: null });
+    expect(store.get(onboardedAtom)).toBe(false);
+    expect(store.get(settingsAtom).lang).toBe('en');
+    await settled();
+    const { documents, ...lists } = stored().rows;
+    for (const rows of Object.values(lists)) expect(rows).toEqual([]);
+    // Only the new day's counters, as on a fresh install.
+    expect(documents.map(({ name }) => name)).toEqual(['progress']);
+    expect(JSON.parse(documents[0].body)).toMatchObject({ onboarded: false, run: null });
+  }
 });
