@@ -5,7 +5,7 @@ import { SettingsSchema } from '@/features/settings/settings';
 
 import { connect } from './connect';
 import { type Database, isDamage, readNumber } from './database';
-import { deleteFile, fileAfter, markFile, readSwitches, writeSwitches } from './files';
+import { deleteBothDatabases, deleteFile, fileAfter, markFile, readSwitches, writeSwitches } from './files';
 import { migrate, MIGRATIONS, NewerDatabaseError } from './migrations';
 
 async function prepare(db: Database): Promise<void> {
@@ -27,13 +27,13 @@ async function languageIn(db: Database): Promise<Language | undefined> {
   return v.is(v.pick(SettingsSchema, ['lang']), row) ? row.lang : undefined;
 }
 
-/** `onCutShort` is called if the file can be read in part, and must not be written. */
-export async function openDatabase(onCutShort: () => void): Promise<Database> {
+/** `onUnwritable` is called if the file is cut short: it can be read in part, and must not be written. */
+export async function openDatabase(onUnwritable: () => void): Promise<Database> {
   const db = await connect(fileAfter(await readSwitches()));
   try {
     await prepare(db).catch(async (error: unknown) => {
       if (!isDamage(error) || !(await opensCutShort(db))) throw error;
-      onCutShort();
+      onUnwritable();
     });
     return db;
   } catch (error) {
@@ -41,6 +41,17 @@ export async function openDatabase(onCutShort: () => void): Promise<Database> {
     await db.closeAsync();
     throw error;
   }
+}
+
+/** Erases all records without needing room. If even an empty file does not fit yet, it gives a database in memory. */
+export async function deleteAndReopen(onUnwritable: () => void): Promise<Database> {
+  await deleteBothDatabases();
+  return openDatabase(onUnwritable).catch(async () => {
+    onUnwritable();
+    const db = await connect(':memory:');
+    await migrate(db);
+    return db;
+  });
 }
 
 /** Fills a new database, only then makes it the one that opens, and gives it. The present file stays as it is. */

@@ -4,9 +4,8 @@ import { claimStorage } from '@/db/connect';
 import { readCourse } from '@/db/courseStore';
 import { type Database, isDamage } from '@/db/database';
 import { eraseEverything } from '@/db/erase';
-import { deleteBothDatabases } from '@/db/files';
 import { NewerDatabaseError } from '@/db/migrations';
-import { openDatabase, setDatabaseAside } from '@/db/open';
+import { deleteAndReopen, openDatabase, setDatabaseAside } from '@/db/open';
 
 import { followAppearance } from './appearance';
 import { followClock } from './clock';
@@ -55,10 +54,10 @@ function catchUpWithClock(): void {
 }
 
 /** Puts all that can be read on screen, or else the fault. Call it inside `enqueue`. */
-async function showStored(open: (onCutShort: () => void) => Database | Promise<Database>): Promise<void> {
+async function showStored(open: (onUnwritable: () => void) => Database | Promise<Database>): Promise<void> {
   try {
-    let cutShort = false;
-    const db = await open(() => (cutShort = true));
+    let unwritable = false;
+    const db = await open(() => (unwritable = true));
     attachDatabase(db, repair);
     const [{ settings, course, losses }, dailySound] = await Promise.all([
       readCourse(db, deviceSettings()),
@@ -67,7 +66,7 @@ async function showStored(open: (onCutShort: () => void) => Database | Promise<D
     showSettings(settings);
     showCourse(course);
     store.set(lossesAtom, losses);
-    if (cutShort || losses.length > 0 || !dailySound) {
+    if (unwritable || losses.length > 0 || !dailySound) {
       markDamaged();
       void enqueue(repairNow);
     }
@@ -86,9 +85,9 @@ async function showStored(open: (onCutShort: () => void) => Database | Promise<D
   startPhoneServices();
 }
 
-async function claimAndOpen(onCutShort: () => void): Promise<Database> {
+async function claimAndOpen(onUnwritable: () => void): Promise<Database> {
   await claimStorage(() => store.set(startupAtom, { status: 'otherTab' }));
-  return openDatabase(onCutShort);
+  return openDatabase(onUnwritable);
 }
 
 export function openStorage(): Promise<void> {
@@ -106,12 +105,11 @@ export function startApp(): void {
   void openStorage();
 }
 
-async function erasedDatabase(onCutShort: () => void): Promise<Database> {
+async function erasedDatabase(onUnwritable: () => void): Promise<Database> {
   if (await writeIfSound(eraseEverything).catch(() => false)) return currentDatabase();
   // Deleting rows takes room for a journal, and deleting files takes none.
   await detachDatabase();
-  await deleteBothDatabases();
-  return openDatabase(onCutShort);
+  return deleteAndReopen(onUnwritable);
 }
 
 /** It also gets past a write that is failing. */

@@ -1,9 +1,11 @@
+import * as v from 'valibot';
+
 import type { AnswerLog, CourseState } from '@/features/course';
 import type { DailyAttempt } from '@/features/daily/attempt';
 import type { Settings } from '@/features/settings/settings';
 import { isoDate, localDay, type Moment } from '@/lib/calendar';
 
-import { BACKUP_APP, FORMAT_VERSION } from './format';
+import { BACKUP_APP, BackupSchema, FORMAT_VERSION } from './format';
 
 interface BackupSource {
   course: CourseState;
@@ -45,15 +47,15 @@ export function backupPieces({ course, settings, dailyAttempts, answers, at }: B
     dailyAttempts,
     answers,
   };
-  const fields = Object.entries({
-    app: BACKUP_APP,
-    version: FORMAT_VERSION,
+  // The schema gives each field its place, so that the same records always make the same file.
+  const { output } = v.safeParse(BackupSchema, {
     exportedAt: new Date(at).toISOString(),
     records: Object.fromEntries(Object.entries(lists).map(([name, list]) => [name, list.length])),
     settings,
     ...documents,
     ...lists,
   });
+  const fields = Object.entries({ app: BACKUP_APP, version: FORMAT_VERSION, ...(output as object) });
   const pieces = fields.flatMap(([name, value], index) => {
     const [first, ...others] = piecesOf(value);
     return [`${index === 0 ? '{' : ','}\n"${name}": ${first}`, ...others];

@@ -8,7 +8,7 @@ import { exportBackup } from '../backup';
 import { courseAtom, send } from '../course';
 import { onboardedAtom, sessionAtom } from '../courseViews';
 import { changeSettings, settingsAtom } from '../settings';
-import { resetProgress } from '../startup';
+import { resetProgress, startupAtom } from '../startup';
 import { saveFaultAtom, saveFaultSetAsideAtom } from '../storage';
 import { store } from '../store';
 import { nextEvent } from './script';
@@ -91,6 +91,20 @@ test('a reset goes through, and what waited is not written after it', async () =
   await restart();
   expect([storedLog(), store.get(courseAtom).cards, store.get(onboardedAtom)]).toEqual([[], {}, true]);
   expect(store.get(settingsAtom).theme).toBe('system');
+});
+
+test('a reset that leaves no room for an empty file still erases, and is saved once there is room', async () => {
+  device.watch = (sql, connection) => {
+    if (connection.location() && /^\s*(INSERT|DELETE|CREATE)/.test(sql))
+      throw new Error('database or disk is full');
+  };
+  await resetProgress();
+  expect([store.get(startupAtom).status, store.get(onboardedAtom)]).toEqual(['ready', false]);
+  void send({ type: 'skipScan' });
+  await new Promise((resume) => setImmediate(resume));
+  await makeRoom();
+  await restart();
+  expect([store.get(courseAtom).cards, store.get(onboardedAtom)]).toEqual([{}, true]);
 });
 
 test('an import that does not fit says so at once, and keeps the answer that waits', async () => {

@@ -19,7 +19,7 @@ export const device = { folder: '', at: 0, watch: null, picked: null, sent: null
 export const pathOf = (name = 'flag-learning.db') => join(device.folder, name);
 
 export async function openDatabaseAsync(name) {
-  return nodeDatabase(pathOf(name), (sql, connection) => {
+  return nodeDatabase(name === ':memory:' ? name : pathOf(name), (sql, connection) => {
     // Only a power cut needs the wait for the disk. Without it a kill also lands between statements more often.
     if (!connection.isTransaction && /^(BEGIN|SELECT)/.test(sql)) connection.exec('PRAGMA synchronous = OFF');
     device.watch?.(sql, connection);
