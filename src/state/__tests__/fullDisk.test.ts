@@ -14,6 +14,7 @@ import { store } from '../store';
 import { nextEvent } from './script';
 import { device, pathOf } from './standIns';
 
+const nextTurn = () => new Promise((resume) => setImmediate(resume));
 const storedLog = () => contentsOf(pathOf()).rows.answers;
 
 let logged;
@@ -33,11 +34,12 @@ beforeEach(async () => {
     if (connection === full && /^(INSERT|DELETE)/.test(sql)) throw new Error('database or disk is full');
   };
   void send(event);
-  await new Promise((resume) => setImmediate(resume));
+  await nextTurn();
   expect(store.get(saveFaultAtom)).not.toBeNull();
 });
 
 async function makeRoom() {
+  await nextTurn();
   device.watch = null;
   store.get(saveFaultAtom).retry();
   await settled();
@@ -101,7 +103,6 @@ test('a reset that leaves no room for an empty file still erases, and is saved o
   await resetProgress();
   expect([store.get(startupAtom).status, store.get(onboardedAtom)]).toEqual(['ready', false]);
   void send({ type: 'skipScan' });
-  await new Promise((resume) => setImmediate(resume));
   await makeRoom();
   await restart();
   expect([store.get(courseAtom).cards, store.get(onboardedAtom)]).toEqual([{}, true]);
