@@ -49,12 +49,13 @@ test.each([
   expect([1, 2, 5, 22].map((count) => translatorFor(language)('when.inDays', { count }))).toEqual(expected);
 });
 
-test('every key that the code spells out exists', () => {
+test('every key, or group of keys, that the code spells out exists', () => {
   const sections = Object.keys(catalogs.en()).join('|');
   const spelled = new RegExp(`'((?:${sections})\\.[\\w.]+)'`, 'g');
   const used = globSync('src/**/*.{ts,tsx}')
     .filter((file) => !/\.test\.|__tests__/.test(file))
     .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(spelled)].map(([, key]) => key));
   expect(used.length).toBeGreaterThan(100);
-  expect(used.filter((key) => !keys.includes(key))).toEqual([]);
+  const isGroup = (key) => keys.some((other) => other.startsWith(`${key}.`));
+  expect(used.filter((key) => !keys.includes(key) && !isGroup(key))).toEqual([]);
 });

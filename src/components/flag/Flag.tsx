@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
+import { SpokenView } from '@/components/text/SpokenView';
 import { countryOf, NEPAL_OUTLINE } from '@/countries/catalog';
 import type { FlagPart, Iso2 } from '@/countries/types';
 import { useTheme } from '@/theme/theme';
@@ -35,11 +36,10 @@ export function Flag({ iso2, box, asked, label, ringed }: FlagProps): ReactNode 
   const { aspect } = countryOf(iso2);
   const width = Math.min(box.width - 2 * line.thin, (box.height - 2 * line.thin) * aspect);
   const height = width / aspect;
-  const speech = label
-    ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
-    : { 'aria-hidden': true };
+  const Box = label ? SpokenView : View;
+  const speech = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return (
-    <View style={[styles.box, box]} {...speech}>
+    <Box style={[styles.box, box]} {...speech}>
       <View style={iso2 !== 'NP' && styles.outline}>
         <Picture
           source={(asked && NAMELESS_FLAG_IMAGES[iso2]) || FLAG_IMAGES[iso2]!}
@@ -58,6 +58,6 @@ export function Flag({ iso2, box, asked, label, ringed }: FlagProps): ReactNode 
         )}
         {ringed && !asked && <Ring part={ringed} width={width} height={height} />}
       </View>
-    </View>
+    </Box>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { countryOf } from '@/countries/catalog';
@@ -82,8 +83,7 @@ export function Locator({ iso2, style, namesContinent }: LocatorProps): ReactNod
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const continent = t(`continents.${countryOf(iso2).continent}`);
   return (
-    <View
-      accessible
+    <SpokenView
       role="img"
       aria-label={t('study.map', { name: nameOf(iso2), continent })}
       style={[styles.map, style]}
@@ -99,6 +99,6 @@ export function Locator({ iso2, style, namesContinent }: LocatorProps): ReactNod
           </Text>
         </View>
       )}
-    </View>
+    </SpokenView>
   );
 }

@@ -3,7 +3,6 @@ import type { ParseKeys } from 'i18next';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
 import { Flag } from '@/components/flag/Flag';
@@ -12,6 +11,7 @@ import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { useColumnWidth } from '@/components/layout/useColumnWidth';
 import { Locator } from '@/components/locator/Locator';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { countryOf } from '@/countries/catalog';
 import { describeFlag } from '@/countries/descriptions';
@@ -33,10 +33,10 @@ const TALLEST_ASPECT = 1.4;
 function Fact({ label, value }: { label: string; value: string }): ReactNode {
   const styles = useStyles();
   return (
-    <View accessible style={styles.fact}>
+    <SpokenView style={styles.fact}>
       <Text variant="caption">{label}</Text>
       <Text variant="row">{value}</Text>
-    </View>
+    </SpokenView>
   );
 }
 
