@@ -1,10 +1,18 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
+
+import { hyphenateSync as cs } from 'hyphen/cs';
+import { hyphenateSync as de } from 'hyphen/de-1996';
+import { hyphenateSync as en } from 'hyphen/en-us';
+import { hyphenateSync as es } from 'hyphen/es';
+import { hyphenateSync as fr } from 'hyphen/fr';
+import { hyphenateSync as it } from 'hyphen/it';
+import { hyphenateSync as pl } from 'hyphen/pl';
+import { hyphenateSync as pt } from 'hyphen/pt';
 
 import type { Country } from '@/countries/types';
 import { WORD } from '@/i18n/words';
 
-const PATTERNS = { en: 'en-us', cs: 'cs', de: 'de-1996', es: 'es', fr: 'fr', it: 'it', pl: 'pl', pt: 'pt' };
+const PATTERNS = { en, cs, de, es, fr, it, pl, pt };
 type Hyphenated = keyof typeof PATTERNS;
 
 /** Names and labels are set large, in narrow places. Longer texts have a whole line. */
@@ -14,8 +22,7 @@ const LONGEST_PART = 8;
 const SHORTEST_END = 3;
 
 function split(word: string, language: Hyphenated): string[] {
-  const { hyphenateSync } = createRequire(__filename)(`hyphen/${PATTERNS[language]}`);
-  return hyphenateSync(word, { hyphenChar: '-' }).split('-');
+  return PATTERNS[language](word, { hyphenChar: '-' }).split('-');
 }
 
 function withHyphens(word: string, language: Hyphenated): string {
