@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { FlagRow } from '@/components/flag/FlagRow';
 import type { IconName } from '@/components/text/Icon';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import type { Achievement } from '@/features/awards/achievements';
 import type { Award } from '@/features/awards/award';
@@ -49,12 +50,12 @@ export function AwardRow({ award: { id, tier, continent, iso2 }, locked }: Award
     ? t(`continents.${continent}`)
     : t(`awards.achievements.${id as Achievement}.description`);
   return (
-    <View accessible style={styles.row}>
+    <SpokenView style={styles.row}>
       <Badge icon={ICONS[id] ?? 'medal'} colour={tier ?? 'mint'} locked={locked} />
       <View style={styles.words}>
         <Text variant="row">{title}</Text>
         <Text variant="caption">{locked ? t('awards.notYet', { reason }) : reason}</Text>
       </View>
-    </View>
+    </SpokenView>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/text/Icon';
+import { SpokenView } from '@/components/text/SpokenView';
 import type { Palette } from '@/theme/palette';
 import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';
@@ -21,9 +22,10 @@ interface BadgeProps {
 export function Badge({ icon, colour, locked, large, label }: BadgeProps): ReactNode {
   const styles = useStyles();
   const { colours } = useTheme();
-  const speech = label !== undefined && ({ accessible: true, role: 'img', 'aria-label': label } as const);
+  const speech = label !== undefined && ({ role: 'img', 'aria-label': label } as const);
+  const Box = speech ? SpokenView : View;
   return (
-    <View
+    <Box
       style={[
         styles.badge,
         large && styles.largeBadge,
@@ -36,6 +38,6 @@ export function Badge({ icon, colour, locked, large, label }: BadgeProps): React
         size={large ? size.iconLarge : size.icon}
         colour={locked ? 'body' : 'onAccent'}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 
 import { useStyles } from './Card.styles';
@@ -12,14 +13,15 @@ export function Card({
   ...rest
 }: ComponentProps<typeof View> & { title?: string }): ReactNode {
   const styles = useStyles();
+  const Box = rest.accessible ? SpokenView : View;
   return (
-    <View style={[styles.card, style]} {...rest}>
+    <Box style={[styles.card, style]} {...rest}>
       {title !== undefined && (
         <Text variant="row" role="heading">
           {title}
         </Text>
       )}
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/text/Icon';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import type { Palette } from '@/theme/palette';
 
@@ -20,7 +20,7 @@ interface FigureProps {
 export function Figure({ value, label, icon, sunken, testID }: FigureProps): ReactNode {
   const styles = useStyles();
   return (
-    <View accessible style={[styles.figure, sunken && styles.sunken]}>
+    <SpokenView style={[styles.figure, sunken && styles.sunken]}>
       {icon && <Icon {...icon} />}
       <Text variant="display" centred testID={testID}>
         {value}
@@ -28,6 +28,6 @@ export function Figure({ value, label, icon, sunken, testID }: FigureProps): Rea
       <Text variant="caption" centred>
         {label}
       </Text>
-    </View>
+    </SpokenView>
   );
 }

@@ -6,6 +6,7 @@ import { Card } from '@/components/card/Card';
 import { Mascot } from '@/components/mascot/Mascot';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { Icon, type IconName } from '@/components/text/Icon';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { SCORES } from '@/features/profile/profile';
 import type { ProfileScores, ProfileType } from '@/features/profile/scores';
@@ -48,9 +49,8 @@ export function ProfileCard({ profile }: { profile: ProfileScores }): ReactNode 
         const title = t(`mindCard.scores.${name}.title`);
         const value = profile[name];
         return (
-          <View
+          <SpokenView
             key={name}
-            accessible
             role="img"
             aria-label={t('mindCard.score', { title, value })}
             style={styles.score}
@@ -62,7 +62,7 @@ export function ProfileCard({ profile }: { profile: ProfileScores }): ReactNode 
               </Text>
             </View>
             <ProgressBar share={value / 100} />
-          </View>
+          </SpokenView>
         );
       })}
       <View style={styles.footer}>

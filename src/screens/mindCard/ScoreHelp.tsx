@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { SCORES } from '@/features/profile/profile';
 
@@ -11,10 +11,10 @@ export function ScoreHelp(): ReactNode {
   return (
     <Card title={t('mindCard.helpTitle')}>
       {SCORES.map((name) => (
-        <View key={name} accessible>
+        <SpokenView key={name}>
           <Text variant="group">{t(`mindCard.scores.${name}.title`)}</Text>
           <Text>{t(`mindCard.scores.${name}.help`)}</Text>
-        </View>
+        </SpokenView>
       ))}
     </Card>
   );
