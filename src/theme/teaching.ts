@@ -14,6 +14,8 @@ export const teachingSize = {
   /** The map on an introduction grows from this into the room that the words leave. */
   lowestMap: 84,
   highestMap: 300,
+  /** A map beside the flag grows by this where it can, so that the continent's name clears the country. */
+  continentRoom: 44,
   atlasMap: 180,
   globe: 52,
   /** A narrower map has no room for the globe. */

@@ -56,6 +56,7 @@ export function TeachingCard({ step, spokenFirst }: TeachingCardProps): ReactNod
   const prompt = promptOf(step, t);
   const hook = hookOf(iso2, t);
   const other = warnedOf(step);
+  const box = forStep(step);
   const beside = mapBeside(step);
   const spoken = [...spokenFirst, prompt, name, hook, continentLine(iso2, t)].filter(Boolean).join('\n');
   const shrinks = name.length > LONG_NAME && !largeText && !tablet;
@@ -66,10 +67,10 @@ export function TeachingCard({ step, spokenFirst }: TeachingCardProps): ReactNod
           {prompt}
         </Text>
       </FocusedHeading>
-      <View style={beside && styles.flagAndMap}>
+      <View style={beside && [styles.flagAndMap, { maxHeight: box.height + teachingSize.continentRoom }]}>
         <Flag
           iso2={iso2}
-          box={forStep(step)}
+          box={box}
           ringed={hookPart(iso2)}
           label={t('study.flag', { description: describeFlag(iso2, t) })}
         />

@@ -36,7 +36,13 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
     gap: space.sm,
   },
   teachingCard: { justifyContent: 'space-evenly', gap: tablet ? space.lg : space.sm, paddingTop: space.sm },
-  flagAndMap: { alignSelf: 'stretch', flexDirection: 'row', gap: space.md },
+  flagAndMap: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
   nameAndHook: { alignSelf: 'stretch', marginTop: space.xxs, gap: space.xs },
   mapBelow: {
     flexGrow: 1,
