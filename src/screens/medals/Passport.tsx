@@ -8,6 +8,7 @@ import { Card } from '@/components/card/Card';
 import { Headline } from '@/components/feedback/Headline';
 import { Flag } from '@/components/flag/Flag';
 import { LiveText } from '@/components/text/LiveText';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { COUNTRIES } from '@/countries/catalog';
@@ -65,7 +66,7 @@ export function Passport(): ReactNode {
         {stamps
           .slice(page * STAMPS_PER_PAGE, (page + 1) * STAMPS_PER_PAGE)
           .map(({ iso2, earnedAt }, index) => (
-            <View key={iso2} accessible style={styles.stamp} testID={`stamp-${iso2}`}>
+            <SpokenView key={iso2} style={styles.stamp} testID={`stamp-${iso2}`}>
               <View style={[styles.picture, { transform: [{ rotate: TILTS[index % TILTS.length]! }] }]}>
                 <Flag iso2={iso2} box={flagBox.thumbnail} />
               </View>
@@ -75,7 +76,7 @@ export function Passport(): ReactNode {
               <Text variant="caption" colour="mintText" centred>
                 {dates.format(earnedAt)}
               </Text>
-            </View>
+            </SpokenView>
           ))}
       </View>
     </Card>
