@@ -108,6 +108,8 @@ test('on a tablet the flags fill the width in columns', async ({ app, page }) =>
 
 test('the Tab key goes down the rows in order, past the recycled ones', async ({ app, page }) => {
   await openAtlas(app);
+  // Rows below the screen come a moment after it opens, sooner than any person tabs that far.
+  await app.id('atlas-row-BS').waitFor();
   await app.id('atlas-row-AF').focus();
   for (const { iso2 } of countriesByName('en').slice(1, 60)) {
     await page.keyboard.press('Tab');

@@ -95,7 +95,7 @@ test('a game shows its time left, and its answer once that has run out', async (
 
   await app.restart(new Date('2027-01-06T16:10:00-08:00'));
   await expect(app.id('open-daily')).toContainText(/Extra time: (50|49)\smin/);
-  await app.restart(new Date('2027-01-06T17:10:00-08:00'));
+  await app.restart(new Date('2027-01-20T17:10:00-08:00'));
   await app.tap('open-daily');
   await expect(app.id('daily-last-answer')).toContainText('Moldova');
 });

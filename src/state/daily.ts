@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 
 import type { Iso2 } from '@/countries/types';
-import { readDailyAttempts, saveDailyAttempts } from '@/db/repositories/dailyAttempts';
+import { readLastDailyAttempts, saveDailyAttempts } from '@/db/repositories/dailyAttempts';
 import { attemptFor, type DailyAttempt, guess } from '@/features/daily/attempt';
 import { hoursAndMinutes, msUntilNextFlag } from '@/features/daily/schedule';
 import { isoDate, MINUTE_MS, utcDay } from '@/lib/calendar';
@@ -10,7 +10,7 @@ import { readClock, tickHaptics } from '@/services/device/device';
 import { currentDatabase, enqueue, persist } from './storage';
 import { store } from './store';
 
-/** Yesterday's and today's, where they were begun. */
+/** At least the last two games, which take in today's and the one before it. */
 export const recentAttemptsAtom = atom<DailyAttempt[]>([]);
 
 const CHECK_MS = 5000;
@@ -34,10 +34,7 @@ export const nextFlagInAtom = atom((get) => hoursAndMinutes(msUntilNextFlag(get(
 export async function showDaily(): Promise<void> {
   const today = utcDay(readClock().at);
   store.set(minuteAtom, thisMinute());
-  store.set(
-    recentAttemptsAtom,
-    await readDailyAttempts(currentDatabase(), isoDate(today - 1), isoDate(today)),
-  );
+  store.set(recentAttemptsAtom, await readLastDailyAttempts(currentDatabase(), isoDate(today), 2));
 }
 
 /** Resolves with the attempt as stored. The guess goes to the date of `opened`, whatever the clock says by now. */

@@ -26,7 +26,7 @@ interface CoverProps {
   flips: boolean;
 }
 
-/** One view. A tile that was open all along draws nothing, so no screen opens with an animation to set up. */
+/** One view. A tile that was open all along draws nothing, so a game opens with no animation to set up. */
 export function Cover({ index, side, open, flips }: CoverProps): ReactNode {
   const styles = useStyles();
   const [bornOpen] = useState(open && !flips);

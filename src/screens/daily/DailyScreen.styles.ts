@@ -51,6 +51,6 @@ export const useStyles = themedStyles(({ colours, type, largeText }) => ({
     columnGap: space.sm,
   },
   guessName: { flexGrow: 1, flexShrink: 1 },
-  way: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  way: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   lastGame: { alignSelf: 'stretch' },
 }));
