@@ -1,6 +1,6 @@
 import { happen, isShown, moveTo, openFresh, openHome, openLink, pass, press, toast } from './phone';
 
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
@@ -34,7 +34,9 @@ test('Share works again after a sheet that was cancelled, failed or never answer
   ]) {
     await pass(10_000);
     sheet.mockImplementationOnce(answer);
-    await press('share-daily');
+    // `fireEvent` would wait for the sheet's answer.
+    await userEvent.press(screen.getByTestId('share-daily'));
+    await pass();
     expect(toast()).toBe(message);
   }
   expect(sheet).toHaveBeenCalledTimes(4);
@@ -44,7 +46,7 @@ test.each([
   ['import-backup', getDocumentAsync, { canceled: true, assets: null }],
   ['export-backup', shareAsync, undefined],
 ])(
-  '%s works again after its sheet was cancelled or failed',
+  '%s works again after its sheet was cancelled, failed or never answered',
   async (button, sheet, cancelled) => {
     await openHome();
     await press('tab-more', 'open-Backup');
@@ -57,8 +59,11 @@ test.each([
     expect(isShown('transfer-failure')).toBe(true);
     await close();
 
+    sheet.mockImplementationOnce(never).mockResolvedValueOnce(cancelled);
     await press(button);
-    expect(sheet).toHaveBeenCalledTimes(3);
+    await pass(10_000);
+    await press(button);
+    expect(sheet).toHaveBeenCalledTimes(4);
   },
 );
 
