@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
-import { sessionAtom } from './state/courseViews';
+import { paramsAtom, sessionAtom } from './state/courseViews';
 import { store } from './state/store';
 
 function rightOption(step) {
@@ -55,8 +55,11 @@ test('the phone’s code, on real SQLite: onboarding, links, a whole lesson and 
     expect(screen.getByTestId(landmark, { includeHiddenElements: true })).toBeOnTheScreen();
   }
   await press('open-CourseSettings');
-  await fireEvent(screen.getByTestId('lessonLength-slider'), 'valueChange', 20);
+  const { lessonLength } = store.get(paramsAtom);
+  await fireEvent(screen.getByTestId('lessonLength-slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   await pass(1000);
-  expect(screen.getByTestId('lessonLength-value')).toHaveTextContent('20');
+  expect(screen.getByTestId('lessonLength-value')).toHaveTextContent(String(lessonLength + 1));
   expect(screen.getByTestId('auto-adjust')).not.toBeChecked();
 });
