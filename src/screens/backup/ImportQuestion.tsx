@@ -1,10 +1,10 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/button/Button';
 import { Dialog } from '@/components/feedback/Dialog';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import type { Backup } from '@/features/backup/format';
 import type { CardState } from '@/features/course';
@@ -18,12 +18,12 @@ function Holdings(props: { title: string; cards: CardState[]; answers: number; t
   const styles = useStyles();
   const mastered = props.cards.filter(({ stage }) => stage === 'mastered');
   return (
-    <View accessible style={styles.holdings} testID={props.testID}>
+    <SpokenView style={styles.holdings} testID={props.testID}>
       <Text variant="row">{props.title}</Text>
       <Text>{t('backup.confirm.flags', { value: props.cards.length })}</Text>
       <Text>{t('backup.confirm.mastered', { value: mastered.length })}</Text>
       <Text>{t('backup.confirm.answers', { value: props.answers })}</Text>
-    </View>
+    </SpokenView>
   );
 }
 

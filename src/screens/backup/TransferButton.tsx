@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/button/Button';
 import { FailureDialog } from '@/components/feedback/FailureDialog';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { LiveText } from '@/components/text/LiveText';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 
 import { useStyles } from './backup.styles';
@@ -28,8 +28,7 @@ export function TransferButton({ direction, tone }: TransferButtonProps): ReactN
   if (stage.name === 'working') {
     const label = t(`backup.working.${stage.job}`);
     return (
-      <View
-        accessible
+      <SpokenView
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}
@@ -42,7 +41,7 @@ export function TransferButton({ direction, tone }: TransferButtonProps): ReactN
           {label} {t('common.percent', { value: stage.percent / 100 })}
         </Text>
         <ProgressBar share={stage.percent / 100} />
-      </View>
+      </SpokenView>
     );
   }
   return (
