@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { FlagRow } from '@/components/flag/FlagRow';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { lastGame } from '@/features/daily/attempt';
 import { minuteAtom, recentAttemptsAtom } from '@/state/daily';
@@ -17,10 +17,10 @@ export function LastAnswer({ before }: { before: string }): ReactNode {
   const last = lastGame(useAtomValue(recentAttemptsAtom), before, useAtomValue(minuteAtom));
   if (!last) return null;
   return (
-    <View accessible style={styles.lastGame} testID="daily-last-answer">
+    <SpokenView style={styles.lastGame} testID="daily-last-answer">
       <FlagRow iso2={last.iso2}>
         <Text variant="caption">{t('daily.lastAnswer')}</Text>
       </FlagRow>
-    </View>
+    </SpokenView>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/text/Icon';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import type { Iso2 } from '@/countries/types';
@@ -22,8 +23,7 @@ export function WayToAnswer({ from, to }: { from: Iso2; to: Iso2 }): ReactNode {
   const way = wayBetween(from, to);
   const rotate = `${(360 * DIRECTIONS.indexOf(way.direction)) / DIRECTIONS.length - POINTER_DEGREES}deg`;
   return (
-    <View
-      accessible
+    <SpokenView
       role="img"
       aria-label={spokenWay(nameOf(from), way, t)}
       style={styles.way}
@@ -33,6 +33,6 @@ export function WayToAnswer({ from, to }: { from: Iso2; to: Iso2 }): ReactNode {
       <View style={{ transform: [{ rotate }] }}>
         <Icon name="navigate" colour="coralText" />
       </View>
-    </View>
+    </SpokenView>
   );
 }
