@@ -10,7 +10,6 @@ import {
   type TextWidgetStyle,
 } from 'react-native-android-widget';
 
-// eslint-disable-next-line no-restricted-imports -- a table of pictures, with no view in it
 import { FLAG_IMAGES } from '@/countries/flagImages';
 import type { WidgetFrame, WidgetMode, WidgetPicture } from '@/features/widget/types';
 import { cover } from '@/theme/cover';
