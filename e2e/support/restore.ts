@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 
 import { backupText } from '@/features/backup/write';
-import { withProgress } from '@/features/course';
 import { defaultSettings } from '@/features/settings/settings';
 
 import { START } from './App';

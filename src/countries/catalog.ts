@@ -44,6 +44,8 @@ export function areNearIdentical(a: Iso2, b: Iso2): boolean {
 
 const grouped: Partial<Record<Continent, Country[]>> = {};
 
-export function countriesIn(continent: Continent): Country[] {
+/** Null is the whole world. */
+export function countriesIn(continent: Continent | null): Country[] {
+  if (continent === null) return COUNTRIES;
   return (grouped[continent] ??= COUNTRIES.filter((country) => country.continent === continent));
 }

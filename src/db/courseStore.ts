@@ -1,5 +1,5 @@
 import type { Loss } from '@/features/backup/losses';
-import { type CourseRecords, type CourseState, emptyCourse, withProgress } from '@/features/course';
+import { type CourseRecords, type CourseState, emptyCourse } from '@/features/course';
 import { defaultSettings, type Settings } from '@/features/settings/settings';
 
 import type { Database } from './database';

@@ -11,4 +11,5 @@ export const whole = (min: number, max: number) =>
 export const Count = whole(0, Number.MAX_SAFE_INTEGER);
 export const Instant = whole(-MAX_INSTANT, MAX_INSTANT);
 export const DaySchema = whole(-MAX_INSTANT / DAY_MS, MAX_INSTANT / DAY_MS);
-export const MomentSchema = v.object({ at: Instant, utcOffset: between(-24 * 60, 24 * 60) });
+export const UtcOffset = between(-24 * 60, 24 * 60);
+export const MomentSchema = v.object({ at: Instant, utcOffset: UtcOffset });

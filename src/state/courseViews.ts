@@ -1,7 +1,7 @@
 import { atom } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 
-import { type CourseState, currentStreak, dayPlan, forecast, nemesisList } from '@/features/course';
+import { type CourseState, currentStreak, dayPlan, nemesisList } from '@/features/course';
 
 import { nowAtom } from './clock';
 import { courseAtom } from './course';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { emptyCourse, ProgressSchema } from '@/features/course';
+import { emptyCourse } from '@/features/course';
 
 import { playHistory } from '../../../tools/testing/history';
 import { mend } from '../mend';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { type Loss, LOST_DOCUMENTS } from '@/features/backup/losses';
-import { ParamsSchema, ProgressSchema } from '@/features/course';
+import { ParamsSchema } from '@/features/course';
 import { ProfileSchema } from '@/features/profile/scores';
 import { SettingsSchema } from '@/features/settings/settings';
 

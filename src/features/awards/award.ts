@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { ContinentSchema, Iso2Schema } from '@/countries/schemas';
-import { Instant } from '@/lib/schemas';
+import { DaySchema, Instant } from '@/lib/schemas';
 
 export const TIERS = ['bronze', 'silver', 'gold', 'platinum'] as const;
 export type Tier = (typeof TIERS)[number];
@@ -15,6 +15,8 @@ export const AwardSchema = v.pipe(
     tier: v.optional(v.picklist(TIERS)),
     iso2: v.optional(Iso2Schema),
     earnedAt: Instant,
+    /** The date where and when it was earned. */
+    earnedDay: DaySchema,
   }),
   v.check(({ kind, iso2 }) => kind !== 'stamp' || iso2 !== undefined, 'A stamp needs a country'),
   v.check(

@@ -8,7 +8,7 @@ import { medalId, medalProgress } from './medals';
 const PERFECT_LESSON_LENGTH = 10;
 const NEMESIS_LAPSES = 3;
 
-export type Prize = Omit<Award, 'earnedAt'>;
+export type Prize = Omit<Award, 'earnedAt' | 'earnedDay'>;
 
 interface Flag {
   iso2: Iso2;
@@ -24,7 +24,6 @@ interface AnswerOutcome {
   /** The answered flag as it was before. */
   was: Flag | undefined;
   streak: number;
-  pairMended: boolean;
 }
 
 function achievements(reached: Partial<Record<Achievement, boolean>>): Prize[] {
@@ -60,12 +59,12 @@ function learningPrizes(cards: Flags): Prize[] {
   });
 }
 
-export function prizesForAnswer({ cards, iso2, was, streak, pairMended }: AnswerOutcome): Prize[] {
+export function prizesForAnswer({ cards, iso2, was, streak }: AnswerOutcome): Prize[] {
   const card = cards[iso2];
   return [
     ...(card?.stage === 'mastered' && was?.stage !== 'mastered' ? masteryPrizes(cards, card) : []),
     ...(card?.learned && !was?.learned ? learningPrizes(cards) : []),
-    ...achievements({ streak7: streak >= 7, streak30: streak >= 30, pairMended }),
+    ...achievements({ streak7: streak >= 7, streak30: streak >= 30 }),
   ];
 }
 
@@ -73,3 +72,5 @@ export function prizesForLesson({ answered, correct }: { answered: number; corre
   const perfectLesson = answered >= PERFECT_LESSON_LENGTH && correct === answered;
   return achievements({ firstLesson: true, perfectLesson });
 }
+
+export const MENDED_PAIR_PRIZES = achievements({ pairMended: true });

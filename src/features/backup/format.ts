@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { AwardSchema } from '@/features/awards/award';
-import { type AnswerLog, CardSchema, ConfusionSchema, ParamsSchema, ProgressSchema } from '@/features/course';
+import { type AnswerLog, CardSchema, ConfusionSchema, ParamsSchema } from '@/features/course';
 import { DailyAttemptSchema } from '@/features/daily/attempt';
 import { ProfileSchema } from '@/features/profile/scores';
 import { SettingsSchema } from '@/features/settings/settings';

@@ -1,40 +1,49 @@
 import * as v from 'valibot';
 
-import { Iso2Schema } from '@/countries/schemas';
+import { ContinentSchema, Iso2Schema } from '@/countries/schemas';
 import type { Award } from '@/features/awards/award';
 import { profileOf, SCORES } from '@/features/profile/profile';
-import { type ProfileScores, TalliesSchema } from '@/features/profile/scores';
-import type { Moment } from '@/lib/calendar';
+import { ProfileSchema, TalliesSchema } from '@/features/profile/scores';
 
 import type { CardState } from './card/card';
-import type { Deck } from './card/confusion';
+import { ClockSchema } from './day/clock';
+import { type Schedule, TodaySchema } from './day/schedule';
 import { RunsSchema } from './day/streak';
-import { TodaySchema, withParams } from './day/today';
-import { chanceKnown, firstKnowledge } from './learner/knowledge';
-import { LearnerSchema } from './learner/learner';
-import { firstMemory } from './learner/memory';
-import { AdjustingSchema } from './params/autoAdjust';
-import { type CourseParams, DEFAULT_PARAMS, fitParam, type ParamName } from './params/params';
-import { PreferencesSchema } from './params/preferences';
+import { chanceKnown, firstEstimate, LearnerSchema } from './learner/estimate';
+import { AdjustingSchema, FIRST_ADJUSTING } from './params/autoAdjust';
+import { DEFAULT_PARAMS, ParamsSchema } from './params/params';
+import { type Preferences, PreferencesSchema } from './params/preferences';
 
-export const ProgressSchema = v.object({
-  ...PreferencesSchema.entries,
-  ...RunsSchema.entries,
-  today: v.nullable(TodaySchema),
-  ...LearnerSchema.entries,
-  ...AdjustingSchema.entries,
-  storiesRead: v.array(Iso2Schema),
-  tallies: TalliesSchema,
+/** A check that has been begun. */
+const CheckSchema = v.object({
+  area: v.nullable(ContinentSchema),
+  left: v.array(Iso2Schema),
+  missed: v.array(Iso2Schema),
 });
-export type Progress = v.InferOutput<typeof ProgressSchema>;
+
+/** The records of which there is only one. Each is stored on its own, under its name here. */
+export const CourseDocumentsSchema = v.object({
+  params: ParamsSchema,
+  preferences: PreferencesSchema,
+  adjusting: AdjustingSchema,
+  learner: LearnerSchema,
+  clock: v.nullable(ClockSchema),
+  today: v.nullable(TodaySchema),
+  runs: RunsSchema,
+  check: v.nullable(CheckSchema),
+  wanted: v.array(Iso2Schema),
+  /** Ids of the awards that no screen has announced yet. */
+  unannounced: v.array(v.string()),
+  /** Null before any answer. */
+  profile: v.nullable(ProfileSchema),
+  tallies: TalliesSchema,
+  storiesRead: v.array(Iso2Schema),
+});
+export type CourseDocuments = v.InferOutput<typeof CourseDocumentsSchema>;
 
 /** All that is stored of the course, but for the log. */
-export interface Course extends Deck {
+export interface Course extends Schedule, CourseDocuments {
   awards: Award[];
-  params: CourseParams;
-  /** Null before any answer. */
-  profile: ProfileScores | null;
-  progress: Progress;
 }
 
 export function emptyCourse(): Course & { session: null } {
@@ -42,58 +51,49 @@ export function emptyCourse(): Course & { session: null } {
     cards: {},
     confusions: {},
     awards: [],
+    ...firstEstimate(),
     params: DEFAULT_PARAMS,
+    preferences: { onboarded: false, mindScanDone: false, typingEnabled: false, focus: null },
+    adjusting: FIRST_ADJUSTING,
+    clock: null,
+    today: null,
+    runs: { run: null, runBefore: null },
+    check: null,
+    wanted: [],
+    unannounced: [],
     profile: null,
-    progress: {
-      onboarded: false,
-      mindScanDone: false,
-      typingEnabled: false,
-      startContinent: null,
-      run: null,
-      runBefore: null,
-      today: null,
-      knowledge: firstKnowledge(),
-      memory: firstMemory(),
-      shownInScan: [],
-      recentResults: [],
-      earlierLength: null,
-      storiesRead: [],
-      tallies: {
-        answers: 0,
-        detailAsked: 0,
-        detailRight: 0,
-        rightMs: null,
-        scanContinent: null,
-        scanRecall: null,
-      },
+    tallies: {
+      answers: 0,
+      detailAsked: 0,
+      detailRight: 0,
+      rightMs: null,
+      scanContinent: null,
+      scanRecall: null,
     },
+    storiesRead: [],
     session: null,
   };
 }
 
-export function withCard<S extends Course>(state: S, card: CardState): S {
-  return { ...state, cards: { ...state.cards, [card.iso2]: card } };
+export function withPreferences<S extends Course>(state: S, change: Partial<Preferences>): S {
+  return { ...state, preferences: { ...state.preferences, ...change } };
 }
 
-export function withProgress<S extends Course>(state: S, change: Partial<Progress>): S {
-  return { ...state, progress: { ...state.progress, ...change } };
+export function withCards<S extends Course>(state: S, ...changed: CardState[]): S {
+  if (changed.length === 0) return state;
+  const cards = { ...state.cards };
+  for (const card of changed) cards[card.iso2] = card;
+  return { ...state, cards };
 }
 
 export function withProfile<S extends Course>(state: S): S {
-  const { cards, progress } = state;
+  const { cards, preferences, tallies, storiesRead } = state;
   const profile = profileOf({
-    ...progress,
+    tallies,
+    storiesRead,
     isKnown: (iso2) => (cards[iso2]?.lastCorrectStreak ?? 0) > 0,
     presumed: (country) =>
-      progress.mindScanDone && !(country.iso2 in cards) ? chanceKnown(progress.knowledge, country) : 0,
+      preferences.mindScanDone && !(country.iso2 in cards) ? chanceKnown(state, country) : 0,
   });
   return SCORES.every((name) => profile[name] === state.profile?.[name]) ? state : { ...state, profile };
-}
-
-export function setParam<S extends Course>(state: S, param: ParamName, value: number, now: Moment): S {
-  if (!Number.isFinite(value) || fitParam(param, value) === state.params[param]) return state;
-  const params = { ...state.params, [param]: fitParam(param, value), autoAdjust: false };
-  if (param === 'newPerDay') return withParams(state, params, now);
-  if (param === 'lessonLength') return withProgress({ ...state, params }, { earlierLength: null });
-  return { ...state, params };
 }

@@ -6,7 +6,6 @@ import { Card } from '@/components/card/Card';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { Text } from '@/components/text/Text';
 import type { Iso2 } from '@/countries/types';
-import { daysUntilDue, masteryProgress } from '@/features/course';
 import { standingOf } from '@/features/map/tiles';
 import { daysAhead } from '@/i18n/days';
 import { nowAtom } from '@/state/clock';

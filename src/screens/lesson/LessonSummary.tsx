@@ -16,7 +16,7 @@ import { Figure } from '@/components/stats/Figure';
 import { Pill } from '@/components/stats/Pill';
 import { Text } from '@/components/text/Text';
 import { COUNTRIES } from '@/countries/catalog';
-import { type Adjustment, daysUntilDue, type Summary } from '@/features/course';
+import type { Adjustment, Summary } from '@/features/course';
 import { daysAhead } from '@/i18n/days';
 import { nowAtom } from '@/state/clock';
 import { send } from '@/state/course';

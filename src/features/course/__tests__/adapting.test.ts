@@ -3,10 +3,8 @@ import { MINUTE_MS } from '@/lib/calendar';
 
 import { rightReply } from '../../../../tools/testing/player';
 import { card, FLAGS, knowing, questionsOf, Student, wrongReply } from '../../../../tools/testing/student';
-import { withProgress } from '../course';
-import { nextFlagToAsk, nextNewFlag } from '../day/newFlags';
-import { chanceKnown, firstKnowledge } from '../learner/knowledge';
-import { valuesForTaught } from '../learner/memory';
+import { chanceKnown } from '../learner/estimate';
+import { firstKnowledge } from '../learner/knowledge';
 import { DEFAULT_PARAMS } from '../params/params';
 
 const count = (screens, kind) => screens.filter((screen) => screen.kind === kind).length;

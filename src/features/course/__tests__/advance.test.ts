@@ -10,7 +10,7 @@ import { possibleReplies, rightReply } from '../../../../tools/testing/player';
 import { card, FLAGS, Student, wrongReply } from '../../../../tools/testing/student';
 import { CardSchema } from '../card/card';
 import { ConfusionSchema } from '../card/confusion';
-import { emptyCourse, ProgressSchema } from '../course';
+import { emptyCourse } from '../course';
 import { AnswerSchema } from '../learner/log';
 import { PARAM_RANGES, ParamsSchema } from '../params/params';
 

@@ -4,7 +4,6 @@ import { DAY_MS, localDay } from '@/lib/calendar';
 
 import { card, NOON } from '../../../../tools/testing/student';
 import { afterAnswer } from '../card/afterAnswer';
-import { masteryProgress } from '../card/mastery';
 
 const timeAt = (at) => ({ at, utcOffset: 0, day: localDay({ at, utcOffset: 0 }) });
 const RULES = { targetRetention: 0.9, typingEnabled: false };

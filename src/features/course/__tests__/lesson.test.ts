@@ -13,8 +13,6 @@ import {
   Student,
   wrongReply,
 } from '../../../../tools/testing/student';
-import { isNearMastery } from '../card/mastery';
-import { forecast } from '../day/plan';
 
 const introduced = (screens) => screens.filter(({ kind }) => kind === 'introduction').map(({ iso2 }) => iso2);
 const notDue = { dueAt: NOON + 4 * DAY_MS };

@@ -3,7 +3,7 @@ import { DAY_MS } from '@/lib/calendar';
 
 import { rightReply } from '../../../../tools/testing/player';
 import { card, FLAGS, NOON, Student, wrongReply } from '../../../../tools/testing/student';
-import { nemesisList } from '../card/nemesis';
+import { nemesisList } from '../day/nemesis';
 
 const notDue = { dueAt: NOON + 9 * DAY_MS };
 const others = (count, fields) =>

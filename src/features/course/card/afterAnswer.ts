@@ -1,50 +1,58 @@
-import type { CourseTime } from '../time';
-import type { CardState } from './card';
-import { grownStability, isDue, lapsed, scheduled } from './formulas';
-import { levelled } from './levels';
-import { stageOf } from './mastery';
-import { recentMisses } from './nemesis';
+import { localDay } from '@/lib/calendar';
 
-export interface CardRules {
+import type { CourseTime } from '../time';
+import { type CardState, recentMisses } from './card';
+import { grownStability, lapsed, scheduled } from './formulas';
+import { atLevel, levelled } from './levels';
+import { couldBeMastered, stageOf } from './mastery';
+
+export interface AnswerTerms {
+  time: CourseTime;
   targetRetention: number;
   typingEnabled: boolean;
+  /** The flag was due. */
+  isReview: boolean;
+  /** The longest stability that the recall estimate supports, this answer included. */
+  supported: number;
 }
 
-/** What every answer changes, whether it is a review or practice. */
-function tallied(card: CardState, correct: boolean, time: CourseTime, rules: CardRules): CardState {
-  const misses = recentMisses(card, time.at);
+function grows(card: CardState, { time, supported }: AnswerTerms): boolean {
+  if (localDay({ at: card.dueAt, utcOffset: time.utcOffset }) <= time.day) return true;
+  return card.lastGrowthDay !== time.day && grownStability(card) <= supported;
+}
+
+function withFormulas(card: CardState, correct: boolean, terms: AnswerTerms): CardState {
+  const { time, targetRetention, isReview } = terms;
+  let next = card;
+  if (!correct && card.lastLapseDay !== time.day) next = lapsed(card, time);
+  if (correct && grows(card, terms))
+    next = { ...card, stability: grownStability(card), lastGrowthDay: time.day };
+  return isReview || next !== card ? scheduled(next, time.at, targetRetention) : card;
+}
+
+function counted(card: CardState, correct: boolean, { day }: CourseTime, mayMaster: boolean): CardState {
   const next = {
-    ...levelled(card, correct, rules.typingEnabled),
+    ...card,
     reps: card.reps + 1,
     lastCorrectStreak: correct ? card.lastCorrectStreak + 1 : 0,
+    lastNamedDay: day,
+    lastAnswerDay: day,
     learned: card.learned || correct,
-    missedAt: correct ? misses : [...misses, time.at],
   };
-  return { ...next, stage: stageOf(next, time) };
+  return { ...next, stage: stageOf(next, mayMaster) };
 }
 
-/** A flag that was asked before it was taught: the answer chose its starting values, and they stand. */
-export function afterFirstSight(
-  card: CardState,
-  correct: boolean,
-  time: CourseTime,
-  rules: CardRules,
-): CardState {
-  const started = scheduled({ ...card, knownBefore: correct }, time.at, rules.targetRetention);
-  return tallied(started, correct, time, rules);
+/** A flag that was asked before it was taught. The answer chose its starting values, and a miss is held against nobody. */
+export function afterFirstSight(card: CardState, correct: boolean, terms: AnswerTerms): CardState {
+  const started = scheduled({ ...card, levelStreak: Number(correct) }, terms.time.at, terms.targetRetention);
+  return counted(started, correct, terms.time, false);
 }
 
-export function afterAnswer(
-  card: CardState,
-  correct: boolean,
-  time: CourseTime,
-  rules: CardRules,
-): CardState {
-  const isReview = card.stability < 1 || isDue(card, time);
-  const isLapse = !correct && card.lastLapseDay !== time.day;
-  let next = card;
-  if (isLapse) next = lapsed(card, time);
-  else if (correct && isReview) next = { ...card, stability: grownStability(card) };
-  if (isLapse || isReview) next = scheduled(next, time.at, rules.targetRetention);
-  return tallied(next, correct, time, rules);
+export function afterAnswer(card: CardState, correct: boolean, terms: AnswerTerms): CardState {
+  const { time, typingEnabled } = terms;
+  const next = withFormulas(card, correct, terms);
+  const placed =
+    card.stage === 'new' && correct ? atLevel(next, 'choice4') : levelled(next, correct, typingEnabled);
+  const missedAt = [...recentMisses(card, time.at), ...(correct ? [] : [time.at])];
+  return counted({ ...placed, missedAt }, correct, time, couldBeMastered(card, time));
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { Iso2Schema } from '@/countries/schemas';
 import type { Iso2 } from '@/countries/types';
+import { DAY_MS } from '@/lib/calendar';
 import { between, Count, DaySchema, Instant } from '@/lib/schemas';
 
 import type { CourseTime } from '../time';
@@ -27,20 +28,23 @@ export const CardSchema = v.object({
   /** Right answers running, and misses, at the current level. */
   levelStreak: Count,
   levelMisses: Count,
-  /** When `dueAt` was set. */
-  scheduledAt: Instant,
   firstSeenDay: DaySchema,
+  /** The last day on which it was shown with its name, as the answer or beside one. */
+  lastNamedDay: DaySchema,
+  lastAnswerDay: v.nullable(DaySchema),
+  lastGrowthDay: v.nullable(DaySchema),
   lastLapseDay: v.nullable(DaySchema),
   /** Answered right at least once. */
   learned: v.boolean(),
-  /** Answered right before it was ever taught. */
-  knownBefore: v.boolean(),
   /** Times of the wrong answers of the last 30 days, oldest first. */
   missedAt: v.array(Instant),
 });
 export type CardState = v.InferOutput<typeof CardSchema>;
 
 export type StartingValues = Pick<CardState, 'stability' | 'difficulty' | 'level'>;
+
+/** Only the flags that the learner has met. */
+export type Cards = Record<Iso2, CardState>;
 
 export function newCard(iso2: Iso2, values: StartingValues, { at, day }: CourseTime): CardState {
   return {
@@ -53,19 +57,18 @@ export function newCard(iso2: Iso2, values: StartingValues, { at, day }: CourseT
     lastCorrectStreak: 0,
     levelStreak: 0,
     levelMisses: 0,
-    scheduledAt: at,
     firstSeenDay: day,
+    lastNamedDay: day,
+    lastAnswerDay: null,
+    lastGrowthDay: null,
     lastLapseDay: null,
     learned: false,
-    knownBefore: false,
     missedAt: [],
   };
 }
 
-/** Passed at first sight, and never missed since. */
-export function wasAlwaysKnown({ knownBefore, lapses }: CardState): boolean {
-  return knownBefore && lapses === 0;
-}
+const NEMESIS_WINDOW_MS = 30 * DAY_MS;
 
-/** Only the flags that the learner has met. */
-export type Cards = Record<Iso2, CardState>;
+export function recentMisses({ missedAt }: CardState, at: number): number[] {
+  return missedAt.filter((missed) => at - missed < NEMESIS_WINDOW_MS);
+}

@@ -2,9 +2,8 @@ import * as v from 'valibot';
 
 import { countryOf, isIso2 } from '@/countries/catalog';
 import type { Iso2 } from '@/countries/types';
-import type { Day } from '@/lib/calendar';
 import { maxBy } from '@/lib/math';
-import { Count, DaySchema } from '@/lib/schemas';
+import { Count } from '@/lib/schemas';
 
 import type { Cards } from './card';
 
@@ -16,9 +15,7 @@ function isPairKey(key: string): boolean {
 export const ConfusionSchema = v.object({
   /** The two codes in alphabetical order: `HU-IT`. */
   pairKey: v.pipe(v.string(), v.check(isPairKey, 'Not a sorted pair of countries')),
-  count: Count,
-  /** The last day on which a right side-by-side answer lowered the count. */
-  loweredDay: v.nullable(DaySchema),
+  count: v.pipe(Count, v.minValue(1)),
 });
 export type ConfusionCount = v.InferOutput<typeof ConfusionSchema>;
 
@@ -45,21 +42,12 @@ export function otherOfPair(pairKey: string, iso2: Iso2): Iso2 {
   return first === iso2 ? second : first;
 }
 
-export function raiseConfusion(confusions: Confusions, pairKey: string): Confusions {
-  const { count = 0, loweredDay = null } = confusions[pairKey] ?? {};
-  return { ...confusions, [pairKey]: { pairKey, count: count + 1, loweredDay } };
-}
-
-/** A right side-by-side answer lowers the count by one, once a day. */
-export function lowerConfusion(confusions: Confusions, pairKey: string, day: Day): Confusions {
-  const pair = confusions[pairKey];
-  if (!pair || pair.count === 0 || pair.loweredDay === day) return confusions;
-  return { ...confusions, [pairKey]: { pairKey, count: pair.count - 1, loweredDay: day } };
-}
-
-/** A pair at zero only says that it was lowered today. Kept any longer, such pairs would pile up for years. */
-export function withoutMended(confusions: Confusions): Confusions {
-  return Object.fromEntries(Object.entries(confusions).filter(([, { count }]) => count > 0));
+/** A pair whose count reaches zero is mended, and forgotten. */
+export function changeConfusion(confusions: Confusions, pairKey: string, by: 1 | -1): Confusions {
+  const { [pairKey]: pair, ...others } = confusions;
+  const count = (pair?.count ?? 0) + by;
+  if (count > 0) return { ...confusions, [pairKey]: { pairKey, count } };
+  return pair ? others : confusions;
 }
 
 /** The pairs that a lesson sets side by side: highest count first; among equals, the one with the latest miss. */
@@ -67,7 +55,7 @@ export function pairsToDrill({ confusions, cards }: Deck): string[] {
   const lastMiss = ({ pairKey }: ConfusionCount): number =>
     Math.max(...flagsOfPair(pairKey).map((iso2) => cards[iso2]?.missedAt.at(-1) ?? 0));
   return Object.values(confusions)
-    .filter(({ pairKey, count }) => count > 0 && flagsOfPair(pairKey).some((iso2) => iso2 in cards))
+    .filter(({ pairKey }) => flagsOfPair(pairKey).some((iso2) => iso2 in cards))
     .map((pair) => ({ pair, missed: lastMiss(pair) }))
     .sort(
       (a, b) =>
@@ -85,7 +73,7 @@ export function nearestLookAlike(iso2: Iso2): Iso2 {
 
 /** The flag that this one is most often confused with, else its nearest look-alike. */
 export function twinOf({ confusions }: Deck, iso2: Iso2): Iso2 {
-  const own = Object.values(confusions).filter(({ pairKey, count }) => count > 0 && pairKey.includes(iso2));
+  const own = Object.values(confusions).filter(({ pairKey }) => pairKey.includes(iso2));
   const worst = maxBy(own, ({ count }) => count);
   return worst ? otherOfPair(worst.pairKey, iso2) : nearestLookAlike(iso2);
 }

@@ -1,42 +1,48 @@
-import { DAY_MS, type Moment } from '@/lib/calendar';
+import * as v from 'valibot';
 
-import type { CardState } from '../card/card';
-import { withoutMended } from '../card/confusion';
-import type { CourseTime } from '../time';
-import { type Schedule, todayOf, withToday } from './today';
+import { DAY_MS, localDay, type Moment } from '@/lib/calendar';
+import { Count, DaySchema, Instant, UtcOffset } from '@/lib/schemas';
 
-/** A card answered in the future counts as answered now, and keeps its gap. */
-function broughtBack(card: CardState, { at, day }: CourseTime): CardState {
-  const ahead = Math.max(0, card.scheduledAt - at);
-  return {
-    ...card,
-    scheduledAt: card.scheduledAt - ahead,
-    dueAt: card.dueAt - ahead,
-    firstSeenDay: Math.min(card.firstSeenDay, day),
-    lastLapseDay: card.lastLapseDay === null ? null : Math.min(card.lastLapseDay, day),
-    missedAt: card.missedAt.map((missed) => Math.min(missed, at)),
-  };
+import type { Context, CourseTime } from '../time';
+
+/** Time zones span 26 hours, so travel can turn the date back by two days. More than that is a changed clock. */
+export const MAX_DAYS_WEST = 2;
+/** On a clock that is known to be off, a longer leap is another change of the clock, and no absence. */
+const MAX_SHIFTED_ABSENCE = 365;
+
+/** The course's time at the last sight of a flag. Nothing else moves it, so opening the app changes nothing. */
+export const ClockSchema = v.object({
+  at: Instant,
+  day: DaySchema,
+  /** The time zone in which that day began. */
+  utcOffset: UtcOffset,
+  /** Whole days added to the device's clock, for as long as that is behind. */
+  shift: Count,
+});
+export type Clock = v.InferOutput<typeof ClockSchema>;
+
+function shiftFor({ day, shift }: Clock, now: Moment): number {
+  const behind = day - localDay(now);
+  if (behind <= MAX_DAYS_WEST) return 0;
+  const elapsed = shift - behind;
+  return elapsed >= -MAX_DAYS_WEST && elapsed <= MAX_SHIFTED_ABSENCE ? shift : behind;
 }
 
-/** Mends what a clock that ran ahead left in the future. A clock set back by hours needs no mending. */
-export function mendClock<S extends Schedule>(state: S, time: CourseTime): S {
-  const isAhead = (at: number): boolean => at > time.at + DAY_MS;
-  const stranded = Object.values(state.cards).filter((card) =>
-    isAhead(Math.max(card.scheduledAt, ...card.missedAt)),
-  );
-  if (stranded.length === 0) return state;
-  return {
-    ...state,
-    cards: {
-      ...state.cards,
-      ...Object.fromEntries(stranded.map((card) => [card.iso2, broughtBack(card, time)])),
-    },
-  };
+/** A new day must have begun both here and where the last one began, so that no flight makes a day count twice. */
+export function courseTime({ clock }: { clock: Clock | null }, now: Moment): CourseTime {
+  const { utcOffset } = now;
+  if (!clock) return { at: Math.round(now.at), utcOffset, day: localDay(now) };
+  const at = Math.round(now.at) + shiftFor(clock, now) * DAY_MS;
+  const day = localDay({ at, utcOffset });
+  const isNewDay = day > clock.day && localDay({ at, utcOffset: clock.utcOffset }) > clock.day;
+  return { at: Math.max(at, clock.at), utcOffset, day: isNewDay ? day : clock.day };
 }
 
-export function rollDay<S extends Schedule>(state: S, now: Moment): S {
-  const today = todayOf(state, now);
-  if (today === state.progress.today) return state;
-  const confusions = withoutMended(state.confusions);
-  return mendClock(withToday({ ...state, confusions }, now, today), { ...now, day: today.day });
+export function clockAfterSight(clock: Clock | null, { at, day, utcOffset, device }: Context): Clock {
+  return {
+    at,
+    day,
+    utcOffset: clock?.day === day ? clock.utcOffset : utcOffset,
+    shift: clock ? shiftFor(clock, device) : 0,
+  };
 }

@@ -1,93 +1,61 @@
-import { COUNTRIES } from '@/countries/catalog';
-import { localDay, type Moment } from '@/lib/calendar';
+import type { Moment } from '@/lib/calendar';
 
-import type { CardState } from '../card/card';
-import { pairsToDrill } from '../card/confusion';
-import { isDue } from '../card/formulas';
-import { flagsToMeet } from './newFlags';
-import type { Runs } from './streak';
-import { courseTime, type Schedule, todayOf } from './today';
+import { courseTime } from './clock';
+import { dueDay } from './due';
+import { flagsKnown } from './known';
+import type { Schedule } from './schedule';
+import { todayOf, workload, type Workload } from './today';
 
 const FORECAST_DAYS = 7;
-/** Even the shortest lesson gets through this much of the plan, since its last miss has no room for a retry. */
-const FEWEST_PLACES = 2;
-
-export interface Workload {
-  /** Reviews due today, within the cap. */
-  due: number;
-  /** All that are due, whatever the cap. */
-  allDue: number;
-  newLeft: number;
-  /** More is due than the cap allows, so new flags wait. */
-  newPaused: boolean;
-}
 
 export interface DayPlan extends Workload {
-  /** About how many lessons the plan takes. */
+  /** The lessons that today asks for, and those of them that are left. */
+  goal: number;
   lessons: number;
   done: boolean;
-  /** The next flags to return once today's plan is done. `inDays` is 0 for later today. */
+  /** Reviews on each of the next seven days, tomorrow first. What today leaves or a cap holds back moves to the day after. */
+  forecast: number[];
+  /** The next flags to return after today. */
   nextReturn: { inDays: number; count: number } | null;
-  /** Days since the last answer; 0 before the first. */
+  known: number;
+  /** How many more are known than a week ago. */
+  weekGain: number;
+  /** Days since the last sight of a flag; 0 before the first. */
   daysAway: number;
-  allMastered: boolean;
 }
 
-export function workload(state: Schedule, now: Moment, allDue: number): Workload {
-  const today = todayOf(state, now);
-  const due = Math.min(allDue, Math.max(0, state.params.reviewCap - today.reviews));
-  const unmet = flagsToMeet(state, today.day).length;
-  const isBehind = allDue > due;
-  const allowance = today.extraNew + (isBehind ? 0 : Math.max(0, today.newPerDay - today.taught));
-  return { due, allDue, newLeft: Math.min(unmet, allowance), newPaused: isBehind && unmet > 0 };
-}
-
-/** 0 for a flag that is due today, or overdue. */
-export function daysUntilDue(card: CardState, now: Moment): number {
-  return Math.max(0, localDay({ at: card.dueAt, utcOffset: now.utcOffset }) - localDay(now));
-}
-
-/** Confused pairs and retries take places too: most of a short lesson, for a learner who misses often. */
-function lessonsFor(state: Schedule, questions: number): number {
-  const { recentResults } = state.progress;
-  const missShare = recentResults.filter((correct) => !correct).length / Math.max(1, recentResults.length);
-  const places = Math.round(state.params.lessonLength * (1 - missShare)) - pairsToDrill(state).length;
-  return Math.ceil(questions / Math.max(FEWEST_PLACES, places));
-}
-
-export function dayPlan(state: Schedule & { progress: Runs }, now: Moment): DayPlan {
-  const time = courseTime(state, now);
-  const cards = Object.values(state.cards);
-  const waiting = cards.filter((card) => !isDue(card, time));
-  const load = workload(state, now, cards.length - waiting.length);
-  const heldOver = Array<number>(load.allDue - load.due).fill(1);
-  const returns = [...waiting.map((card) => daysUntilDue(card, now)), ...heldOver];
-  const inDays = Math.min(...returns);
-  const count = Math.min(state.params.reviewCap, returns.filter((days) => days === inDays).length);
-  const questions = load.due + load.newLeft;
-  return {
-    ...load,
-    lessons: lessonsFor(state, questions),
-    done: questions === 0,
-    nextReturn: count > 0 ? { inDays, count } : null,
-    daysAway: Math.max(0, time.day - (state.progress.run?.lastActiveDate ?? time.day)),
-    allMastered: cards.filter(({ stage }) => stage === 'mastered').length === COUNTRIES.length,
-  };
-}
-
-/** Reviews on each of the next seven days, tomorrow first. What the cap holds back moves to the day after. */
-export function forecast(state: Schedule, now: Moment): number[] {
-  const time = courseTime(state, now);
-  const cards = Object.values(state.cards);
-  const returns = cards
-    .filter((card) => !isDue(card, time))
-    .map((card) => Math.max(1, daysUntilDue(card, now)));
-  const { due, allDue } = workload(state, now, cards.length - returns.length);
-  let heldOver = allDue - due;
+function forecastOf(returns: number[], heldOver: number, cap: number): number[] {
+  let waiting = heldOver;
   return Array.from({ length: FORECAST_DAYS }, (_, index) => {
-    const waiting = heldOver + returns.filter((days) => days === index + 1).length;
-    const reviews = Math.min(waiting, state.params.reviewCap);
-    heldOver = waiting - reviews;
+    waiting += returns.filter((days) => days === index + 1).length;
+    const reviews = Math.min(waiting, cap);
+    waiting -= reviews;
     return reviews;
   });
+}
+
+export function dayPlan(state: Schedule, now: Moment): DayPlan {
+  const time = courseTime(state, now);
+  const today = todayOf(state, time);
+  const dueDays = Object.values(state.cards).map((card) => dueDay(state, card, time) - time.day);
+  const returns = dueDays.filter((days) => days > 0);
+  const load = workload(state, today, dueDays.length - returns.length);
+  const goal = load.due + load.newLeft === 0 ? Math.min(today.goal, today.lessons) : today.goal;
+  const lessons = Math.max(0, goal - today.lessons);
+  const heldOver = lessons === 0 ? load.allDue : load.allDue - load.due;
+  const forecast = forecastOf(returns, heldOver, state.params.reviewCap);
+  const inDays = heldOver > 0 ? 1 : Math.min(...returns);
+  const count = forecast[inDays - 1] ?? returns.filter((days) => days === inDays).length;
+  const known = flagsKnown(state, time);
+  return {
+    ...load,
+    goal,
+    lessons,
+    done: lessons === 0,
+    forecast,
+    nextReturn: count > 0 ? { inDays, count } : null,
+    known,
+    weekGain: known - (today.week[0]?.known ?? known),
+    daysAway: time.day - (state.clock?.day ?? time.day),
+  };
 }

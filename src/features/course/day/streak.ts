@@ -1,20 +1,22 @@
 import * as v from 'valibot';
 
-import { localDay, type Moment } from '@/lib/calendar';
-import { maxBy } from '@/lib/math';
+import { DAY_MS, localDay, type Moment } from '@/lib/calendar';
 import { Count, DaySchema, MomentSchema } from '@/lib/schemas';
 
-import { MAX_DAYS_WEST } from './today';
+/** How many days without a lesson a clock that ran ahead may hide. */
+const DOUBTFUL_DAYS = 7;
+const HALF_A_DAY_MS = DAY_MS / 2;
 
+/** Days running with an answer, by the device's own dates. */
 const RunSchema = v.object({ streak: Count, lastActiveDate: DaySchema, lastActive: MomentSchema });
+type Run = v.InferOutput<typeof RunSchema>;
+
 export const RunsSchema = v.object({
-  /** The day streak as of the last answer; `currentStreak` says whether it still stands. */
   run: v.nullable(RunSchema),
-  /** The run before the last break, in case the break was a wrong clock. */
+  /** The run before the date last leapt, in case the leap was a wrong clock. */
   runBefore: v.nullable(RunSchema),
 });
 export type Runs = v.InferOutput<typeof RunsSchema>;
-type Run = v.InferOutput<typeof RunSchema>;
 
 /** Days since the last answer, by the kinder time zone: a flight east can swallow a whole date. */
 function daysIdle({ lastActiveDate, lastActive }: Run, now: Moment): number {
@@ -25,33 +27,51 @@ function daysIdle({ lastActiveDate, lastActive }: Run, now: Moment): number {
   );
 }
 
-/**
- * The run that an answer would carry on. One that ends in the future was made on a wrong clock, and counts;
- * the run before it counts again once the clock is back at its last day.
- */
-function standingRun({ run, runBefore }: Runs, now: Moment): Run | undefined {
-  const standing = run && daysIdle(run, now) <= 1 ? [run] : [];
-  if (runBefore && Math.abs(daysIdle(runBefore, now)) <= 1) standing.push(runBefore);
-  return maxBy(standing, ({ streak }) => streak);
+const wasSetBack = ({ lastActive }: Run, now: Moment): boolean => now.at < lastActive.at - HALF_A_DAY_MS;
+
+/** The last answer was given on a clock that had been set back. */
+export function isOnLateClock({ run, runBefore }: Runs): boolean {
+  return run !== null && runBefore !== null && run.lastActiveDate < runBefore.lastActiveDate;
 }
 
-/** Days running with at least one answer. Today's may still be to come. */
-export function currentStreak(state: { progress: Runs }, now: Moment): number {
-  return standingRun(state.progress, now)?.streak ?? 0;
+/** The date leapt ahead, and has now come back to where it would have been. */
+export function isBackFromAhead(runs: Runs, now: Moment): boolean {
+  const { run, runBefore } = runs;
+  if (!run || !runBefore || isOnLateClock(runs) || !wasSetBack(run, now)) return false;
+  const gap = localDay(now) - runBefore.lastActiveDate;
+  return gap >= 0 && gap <= run.streak + DOUBTFUL_DAYS;
 }
 
-export function runsAfterAnswer(progress: Runs, now: Moment): Runs {
-  const today = localDay(now);
-  const lastActive = { at: now.at, utcOffset: now.utcOffset };
-  const standing = standingRun(progress, now);
-  if (!standing) return { run: { streak: 1, lastActiveDate: today, lastActive }, runBefore: progress.run };
-  if (standing.lastActiveDate > today + MAX_DAYS_WEST) {
-    return { run: { streak: standing.streak, lastActiveDate: today, lastActive }, runBefore: standing };
+/** The streak as it stands, and as it will after an answer today. A clock that has proved wrong never breaks it. */
+function streakAt(runs: Runs, now: Moment): { stands: number; answered: number; runBefore: Run | null } {
+  const { run, runBefore } = runs;
+  if (!run) return { stands: 0, answered: 1, runBefore };
+  const gap = runBefore ? localDay(now) - runBefore.lastActiveDate : -1;
+  const isCorrected = isBackFromAhead(runs, now) || (isOnLateClock(runs) && gap >= 0);
+  if (runBefore && isCorrected) {
+    const counted = isOnLateClock(runs) ? run.streak + 2 : runBefore.streak + run.streak + 1;
+    const answered = Math.max(run.streak, Math.min(runBefore.streak + gap, counted));
+    return { stands: Math.max(run.streak, runBefore.streak, answered - 1), answered, runBefore: null };
   }
-  const run = {
-    streak: standing.streak + (today > standing.lastActiveDate ? 1 : 0),
-    lastActiveDate: Math.max(today, standing.lastActiveDate),
-    lastActive,
-  };
-  return { run, runBefore: standing === progress.run ? progress.runBefore : null };
+  const isLate = isOnLateClock(runs);
+  const idle = daysIdle(run, now);
+  if (wasSetBack(run, now))
+    return { stands: run.streak, answered: run.streak, runBefore: isLate ? runBefore : run };
+  if (idle > 1) return { stands: 0, answered: 1, runBefore: runBefore && run.streak === 1 ? runBefore : run };
+  return { stands: run.streak, answered: run.streak + Number(localDay(now) > run.lastActiveDate), runBefore };
+}
+
+/** Today's answer may still be to come. */
+export function currentStreak({ runs }: { runs: Runs }, now: Moment): number {
+  return streakAt(runs, now).stands;
+}
+
+export function runsAfterAnswer(runs: Runs, now: Moment): Runs {
+  const { answered, runBefore } = streakAt(runs, now);
+  const { run } = runs;
+  const today = localDay(now);
+  // After a flight west the date waits for the calendar, so that none is counted twice.
+  const lastActiveDate = run && !wasSetBack(run, now) ? Math.max(today, run.lastActiveDate) : today;
+  const lastActive = { at: Math.round(now.at), utcOffset: now.utcOffset };
+  return { run: { streak: answered, lastActiveDate, lastActive }, runBefore };
 }

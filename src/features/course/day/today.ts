@@ -1,51 +1,74 @@
-import * as v from 'valibot';
+import { clamp } from '@/lib/math';
 
-import { localDay, type Moment } from '@/lib/calendar';
-import { Count, DaySchema } from '@/lib/schemas';
-
-import type { Deck } from '../card/confusion';
-import type { Learner } from '../learner/learner';
-import type { Adjusting } from '../params/autoAdjust';
-import { type CourseParams, param } from '../params/params';
-import type { Preferences } from '../params/preferences';
+import { recentAccuracy } from '../params/autoAdjust';
+import type { CourseParams } from '../params/params';
 import type { CourseTime } from '../time';
+import { dueCards } from './due';
+import { flagsKnown } from './known';
+import { flagsToMeet } from './newFlags';
+import type { Schedule, Today } from './schedule';
 
-/** Time zones span 26 hours, so travel can turn the date back by two days. More than that is a changed clock. */
-export const MAX_DAYS_WEST = 2;
+const MAX_GOAL = 3;
+const WEEK = 7;
 
-export const TodaySchema = v.object({
-  day: DaySchema,
-  /** `newPerDay` as the day began, since auto-adjust's change counts from tomorrow. */
-  newPerDay: param('newPerDay'),
-  taught: Count,
-  /** What is left of "Learn five more". */
-  extraNew: Count,
-  reviews: Count,
-});
-export type Today = v.InferOutput<typeof TodaySchema>;
-
-/** What planning a day reads of the course. */
-export interface Schedule extends Deck {
-  params: CourseParams;
-  progress: Preferences & Learner & Adjusting & { today: Today | null };
+export interface Workload {
+  /** Reviews due today, within the cap. */
+  due: number;
+  /** All that are due, whatever the cap. */
+  allDue: number;
+  newLeft: number;
+  /** More is due than three lessons or the cap can hold, so new flags wait. */
+  newPaused: boolean;
 }
 
-/** Today's counters. After a flight west the day waits for the calendar, so that none is counted twice. */
-export function todayOf({ progress: { today }, params }: Schedule, now: Moment): Today {
-  const day = localDay(now);
-  if (today && day <= today.day && today.day - day <= MAX_DAYS_WEST) return today;
-  return { day, newPerDay: params.newPerDay, taught: 0, extraNew: 0, reviews: 0 };
+/** One place goes to a new flag, and each miss takes one for its pair. */
+function reviewsPerLesson({ params, adjusting }: Schedule): number {
+  const missShare = 1 - recentAccuracy(adjusting);
+  return Math.max(1, params.lessonLength / (1 + missShare) - 1);
 }
 
-export function courseTime(state: Schedule, now: Moment): CourseTime {
-  return { at: now.at, utcOffset: now.utcOffset, day: todayOf(state, now).day };
+export function workload(state: Schedule, today: Today, allDue: number): Workload {
+  const capLeft = Math.max(0, state.params.reviewCap - today.reviews);
+  const isBehind = allDue > Math.min(capLeft, MAX_GOAL * state.params.lessonLength);
+  const unmet = flagsToMeet(state, today.day).length;
+  const allowance = isBehind ? 0 : Math.max(0, today.newPerDay - today.taught);
+  return {
+    due: Math.min(allDue, capLeft),
+    allDue,
+    newLeft: Math.min(unmet, allowance),
+    newPaused: isBehind && unmet > 0,
+  };
 }
 
-export function withToday<S extends Schedule>(state: S, now: Moment, change: Partial<Today>): S {
-  return { ...state, progress: { ...state.progress, today: { ...todayOf(state, now), ...change } } };
+/** The day as stored once it has a sight. Until then it is worked out afresh, and comes to the same at any hour. */
+export function todayOf(state: Schedule, time: CourseTime): Today {
+  const { day } = time;
+  if (state.today?.day === day) return state.today;
+  const earlier = state.today?.week.filter((past) => past.day > day - WEEK) ?? [];
+  const week = [...earlier, { day, known: flagsKnown(state, time) }];
+  const today = { day, goal: 0, lessons: 0, newPerDay: state.params.newPerDay, taught: 0, reviews: 0, week };
+  const { due, newLeft } = workload(state, today, dueCards(state, time).length);
+  const lessons = clamp(Math.ceil(due / reviewsPerLesson(state)), 1, MAX_GOAL);
+  return { ...today, goal: due + newLeft === 0 ? 0 : lessons };
 }
 
-/** Numbers chosen by the learner or by MindScan count from now. */
-export function withParams<S extends Schedule>(state: S, params: CourseParams, now: Moment): S {
-  return withToday({ ...state, params }, now, { newPerDay: params.newPerDay });
+export function withToday<S extends Schedule>(
+  state: S,
+  time: CourseTime,
+  change: (today: Today) => Partial<Today>,
+): S {
+  const today = todayOf(state, time);
+  return { ...state, today: { ...today, ...change(today) } };
+}
+
+/** Numbers chosen by the learner or by MindScan count from now, and auto-adjust owes no step back to earlier ones. */
+export function withParams<S extends Schedule>(state: S, params: CourseParams): S {
+  const { today, adjusting } = state;
+  const changesNew = today && params.newPerDay !== state.params.newPerDay;
+  return {
+    ...state,
+    params,
+    adjusting: adjusting.found ? { ...adjusting, found: null } : adjusting,
+    today: changesNew ? { ...today, newPerDay: params.newPerDay } : today,
+  };
 }

@@ -36,45 +36,32 @@ export function isUntested({ skill }: Knowledge): boolean {
   return skill.mean === FIRST_SKILL.mean && skill.variance === FIRST_SKILL.variance;
 }
 
-function logOdds({ skill, continents }: Knowledge, { continent, familiarity }: Country): number {
+/** What is known of a flag before the learner has seen it. */
+export type Fame = Pick<Country, 'continent' | 'familiarity'>;
+
+export function logOddsKnown({ skill, continents }: Knowledge, { continent, familiarity }: Fame): number {
   return skill.mean + continents[continent].mean + FAME_SPAN * (0.5 - familiarity / COUNTRIES.length);
 }
 
-export function chanceKnown(knowledge: Knowledge, country: Country): number {
-  return sigmoid(logOdds(knowledge, country));
-}
 
-/** The chance if the learner is one standard deviation better than they have shown so far. */
-export function hopefulChanceKnown(knowledge: Knowledge, country: Country): number {
-  const doubt = Math.sqrt(knowledge.skill.variance + knowledge.continents[country.continent].variance);
-  return sigmoid(logOdds(knowledge, country) + doubt);
-}
 
-export function expectedFlagsKnown(knowledge: Knowledge): number {
-  return COUNTRIES.reduce((sum, country) => sum + chanceKnown(knowledge, country), 0);
-}
 
-/** `guess` is the chance of a lucky answer: 1/k among k options. */
-export function chanceRight(known: number, guess: number): number {
-  return guess + (1 - guess) * known;
-}
 
 /** Bayes' rule for an answer on a flag that the course has not taught, summed over a grid of ratings. */
 export function learnFromFirstSight(
   knowledge: Knowledge,
-  country: Country,
-  correct: boolean,
-  guess: number,
+  country: Fame,
+  likelihood: { ifKnown: number; ifUnknown: number },
 ): Knowledge {
   const continent = knowledge.continents[country.continent];
   const variance = knowledge.skill.variance + continent.variance;
-  const centre = logOdds(knowledge, country);
+  const centre = logOddsKnown(knowledge, country);
   let total = 0;
   let first = 0;
   let second = 0;
   for (let z = -4; z <= 4; z += 0.5) {
-    const right = chanceRight(sigmoid(centre + z * Math.sqrt(variance)), guess);
-    const weight = Math.exp((-z * z) / 2) * (correct ? right : 1 - right);
+    const known = sigmoid(centre + z * Math.sqrt(variance));
+    const weight = Math.exp((-z * z) / 2) * (known * likelihood.ifKnown + (1 - known) * likelihood.ifUnknown);
     total += weight;
     first += weight * z;
     second += weight * z * z;
@@ -93,4 +80,9 @@ export function learnFromFirstSight(
     skill: revise(knowledge.skill),
     continents: { ...knowledge.continents, [country.continent]: revise(continent) },
   };
+}
+
+/** The standard deviation of `logOddsKnown`. */
+export function doubtAbout({ skill, continents }: Knowledge, { continent }: Fame): number {
+  return Math.sqrt(skill.variance + continents[continent].variance);
 }

@@ -6,6 +6,7 @@ export const PreferencesSchema = v.object({
   onboarded: v.boolean(),
   mindScanDone: v.boolean(),
   typingEnabled: v.boolean(),
-  startContinent: v.nullable(ContinentSchema),
+  /** Where new flags and practice come from. Null is the whole world. */
+  focus: v.nullable(ContinentSchema),
 });
 export type Preferences = v.InferOutput<typeof PreferencesSchema>;

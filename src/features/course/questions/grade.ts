@@ -3,47 +3,38 @@ import type { Iso2 } from '@/countries/types';
 
 import { nearestLookAlike } from '../card/confusion';
 import type { AnswerLog } from '../learner/log';
-import type { Feedback, Question, Reply } from './steps';
+import type { Feedback, Introduction, Question, Reply } from './steps';
 
 export interface Grade {
   correct: boolean;
   /** The country that the learner took the flag for, if they named one. */
   chosen: Iso2 | null;
-  /** The chance that this reply would have been right by luck. */
-  guess: number;
-}
-
-function guessChance(question: Question): number {
-  if (question.kind === 'typing') return 0;
-  return question.kind === 'swipe' ? 1 / 2 : 1 / question.options.length;
+  gaveUp?: boolean;
 }
 
 /** Null for a reply that this question cannot have. */
 export function grade(question: Question, reply: Reply): Grade | null {
-  const guess = guessChance(question);
   const { iso2 } = question;
-  if ('chosen' in reply && reply.chosen === null) return { correct: false, chosen: null, guess };
+  if ('chosen' in reply && reply.chosen === null) return { correct: false, chosen: null, gaveUp: true };
   switch (question.kind) {
     case 'swipe':
       if (!('matches' in reply)) return null;
       return {
         correct: reply.matches === (question.claimed === iso2),
         chosen: reply.matches ? question.claimed : null,
-        guess,
       };
     case 'continent':
       if (!('continent' in reply)) return null;
-      return { correct: reply.continent === countryOf(iso2).continent, chosen: null, guess };
+      return { correct: reply.continent === countryOf(iso2).continent, chosen: null };
     case 'typing':
       if (!('chosen' in reply) || !reply.chosen || !isIso2(reply.chosen)) return null;
       return {
         correct: reply.chosen === iso2 || differOnlyInShade(iso2, reply.chosen),
         chosen: reply.chosen,
-        guess,
       };
     default:
       if (!('chosen' in reply) || !reply.chosen || !question.options.includes(reply.chosen)) return null;
-      return { correct: reply.chosen === iso2, chosen: reply.chosen, guess };
+      return { correct: reply.chosen === iso2, chosen: reply.chosen };
   }
 }
 
@@ -53,8 +44,25 @@ export function contrastFor({ kind, iso2 }: Question, { correct, chosen }: Grade
   return { iso2: nearestLookAlike(iso2), why: 'lookAlike' };
 }
 
-export function shownAs(question: Question): AnswerLog['shownAs'] {
-  if (question.kind === 'swipe' || question.kind === 'typing' || question.kind === 'pair')
-    return question.kind;
-  return question.options.length === 4 ? 'choice4' : 'choice6';
+/** What the log keeps of a screen. */
+export function shapeOf(
+  screen: Question | Introduction,
+): Pick<AnswerLog, 'shownAs' | 'options' | 'direction'> {
+  switch (screen.kind) {
+    case 'introduction':
+    case 'typing':
+      return { shownAs: screen.kind, options: '', direction: 'name' };
+    case 'swipe':
+      return { shownAs: screen.kind, options: screen.claimed, direction: 'name' };
+    case 'continent':
+      return { shownAs: screen.kind, options: screen.options.join(' '), direction: 'name' };
+    case 'pair':
+      return { shownAs: screen.kind, options: screen.options.join(' '), direction: 'flag' };
+    default:
+      return {
+        shownAs: screen.options.length === 4 ? 'choice4' : 'choice6',
+        options: screen.options.join(' '),
+        direction: screen.kind === 'pickFlag' ? 'flag' : 'name',
+      };
+  }
 }

@@ -12,6 +12,8 @@ export interface ChoiceQuestion {
   kind: 'pickName' | 'pickFlag' | 'pair';
   iso2: Iso2;
   options: Iso2[];
+  /** The wrong option that this question is meant to set the flag against. */
+  against?: Iso2;
 }
 
 interface TypingQuestion {
@@ -42,6 +44,8 @@ export type ScanTask = 'memorise' | 'recognition' | 'lookAlike' | 'continent' | 
 export type Step = (Question | Introduction) & {
   id: number;
   scanTask?: ScanTask;
+  /** A lesson or a check asks a flag that the course has not taught, so a miss is no mistake. */
+  isNew?: boolean;
   /** MindScan's recall task stays hidden until this time. */
   notBefore?: number;
 };
@@ -52,8 +56,6 @@ export type Reply = { matches: boolean } | { chosen: Iso2 | null } | { continent
 export interface Feedback {
   reply: Reply;
   correct: boolean;
-  /** A lesson asked a flag that it had not taught, so a miss is no mistake. */
-  untaught: boolean;
   /** The flag to show beside the right one: after a miss, or after typing a flag that differs only in shade. */
   contrast: { iso2: Iso2; why: 'chosen' | 'lookAlike' } | null;
 }

@@ -1,31 +1,35 @@
 import type { Iso2 } from '@/countries/types';
-import type { Prize } from '@/features/awards/awards';
 
 import type { Course } from '../course';
+import { flagsKnown } from '../day/known';
 import type { AnswerLog } from '../learner/log';
 import type { Adjustment } from '../params/autoAdjust';
 import type { Grade } from '../questions/grade';
 import type { Feedback, Introduction, Question, Step } from '../questions/steps';
-import type { Context } from '../time';
+import type { Context, CourseTime } from '../time';
 
 export interface Summary {
   answered: number;
   correct: number;
-  /** Answered right for the first time. */
-  learned: Iso2[];
-  mastered: Iso2[];
   /** Every flag that was asked, in order of first appearance. */
   asked: Iso2[];
+  /** Those of them that were asked for the first time. */
+  fresh: Iso2[];
+  /** Those whose last answer was wrong. */
+  missed: Iso2[];
+  /** Fresh flags whose last answer was right. */
+  learned: Iso2[];
+  mastered: Iso2[];
+  /** Flags known as the study began. */
+  knownBefore: number;
   awardIds: string[];
   adjustments: Adjustment[];
-  /** The lesson length from before auto-adjust shortened it, once accuracy has recovered. */
-  offeredLength: number | null;
 }
 
-/** What a lesson, a Nemesis Fix and a MindScan have in common, and screens read. It is never stored. */
+/** What a lesson, a Nemesis Fix, a MindScan and a check have in common, and screens read. It is never stored. */
 export interface Study {
-  mode: 'lesson' | 'fix' | 'scan';
-  /** Null once the session is over. */
+  mode: 'lesson' | 'fix' | 'scan' | 'check';
+  /** Null once it is over. */
   step: Step | null;
   /** Set from an answer until `next`. */
   feedback: Feedback | null;
@@ -41,41 +45,30 @@ export interface Study {
 
 export type Studying<S extends Study = Study> = Course & { session: S };
 
-export type Screen = Question | Introduction;
+export type Screen = (Question | Introduction) & Omit<Step, 'id' | 'kind'>;
 
-export interface Answer {
+export interface Answer extends Grade {
   step: Step & Question;
-  result: Grade;
-  ms: number;
+  row: AnswerLog;
+  /** The flag was due as the question came up. */
+  isReview: boolean;
 }
 
-/** What sets one kind of study apart from the others. */
+/** What sets one kind of study apart from the others. The estimate has already learned from each sight. */
 export interface StudyRules<S extends Study> {
   nextScreen(state: Studying<S>, context: Context): Screen | undefined;
-  planned?(state: Studying<S>, screen: Screen): Studying<S>;
+  /** A screen to show in place of the question, if the learner does not know it. That is then no answer. */
+  insteadOfMiss?(state: Studying<S>, step: Step): Screen | undefined;
   introduced?(state: Studying<S>, iso2: Iso2, context: Context): Studying<S>;
-  answered(state: Studying<S>, answer: Answer, context: Context): { state: Studying<S>; log?: AnswerLog };
+  answered(state: Studying<S>, answer: Answer, context: Context): Studying<S>;
   finished?(state: Studying<S>, context: Context): Studying<S>;
 }
 
-export function newStudy(length: number | null): Omit<Study, 'mode'> {
-  return {
-    length,
-    step: null,
-    feedback: null,
-    upcoming: null,
-    summary: {
-      answered: 0,
-      correct: 0,
-      learned: [],
-      mastered: [],
-      asked: [],
-      awardIds: [],
-      adjustments: [],
-      offeredLength: null,
-    },
-    shown: [],
-  };
+export function newStudy(state: Course, time: CourseTime, length: number | null): Omit<Study, 'mode'> {
+  const flags = { asked: [], fresh: [], missed: [], learned: [], mastered: [] };
+  const knownBefore = flagsKnown(state, time);
+  const summary = { answered: 0, correct: 0, ...flags, knownBefore, awardIds: [], adjustments: [] };
+  return { length, step: null, feedback: null, upcoming: null, summary, shown: [] };
 }
 
 export function withSession<T extends Studying>(state: T, change: Partial<T['session']>): T {
@@ -84,15 +77,4 @@ export function withSession<T extends Studying>(state: T, change: Partial<T['ses
 
 export function withSummary<T extends Studying>(state: T, change: Partial<Summary>): T {
   return { ...state, session: { ...state.session, summary: { ...state.session.summary, ...change } } };
-}
-
-/** An award is earned once, and kept. */
-export function grant<T extends Studying>(state: T, prizes: Prize[], earnedAt: number): T {
-  const fresh = prizes.filter(({ id }) => !state.awards.some((award) => award.id === id));
-  if (fresh.length === 0) return state;
-  const awards = [...state.awards, ...fresh.map((prize) => ({ ...prize, earnedAt }))];
-  return withSummary(
-    { ...state, awards },
-    { awardIds: [...state.session.summary.awardIds, ...fresh.map(({ id }) => id)] },
-  );
 }

@@ -1,21 +1,21 @@
+import { countryOf } from '@/countries/catalog';
 import type { Iso2 } from '@/countries/types';
-import { DAY_MS } from '@/lib/calendar';
 import { clamp, maxBy } from '@/lib/math';
 import { pick } from '@/lib/random';
 
-import { type CardState, wasAlwaysKnown } from '../../card/card';
+import type { CardState } from '../../card/card';
 import { flagsOfPair, otherOfPair } from '../../card/confusion';
-import { isDue } from '../../card/formulas';
-import { isNearMastery } from '../../card/mastery';
-import { nextFlagToAsk, nextNewFlag } from '../../day/newFlags';
-import { workload, type Workload } from '../../day/plan';
-import { todayOf } from '../../day/today';
-import { choiceQuestion, introductionOf, questionAgainst, questionFor } from '../../questions/questions';
+import { couldBeMastered } from '../../card/mastery';
+import { isDue } from '../../day/due';
+import { flagsToMeet, isProbablyKnown } from '../../day/newFlags';
+import { todayOf, workload, type Workload } from '../../day/today';
+import { recall } from '../../learner/estimate';
+import { introductionOf, nameAmongSix, questionAgainst, questionFor } from '../../questions/questions';
 import type { Question } from '../../questions/steps';
 import type { Context } from '../../time';
 import type { Screen } from '../study';
-import { practiceCard, pressingPractice } from './practice';
-import type { InLesson } from './state';
+import { practiceCard } from './practice';
+import { type InLesson, MAX_INTRODUCTIONS } from './state';
 
 /** No flag is introduced in these last places, so that its question can come later. */
 const CLOSING_PLACES = 3;
@@ -24,10 +24,6 @@ const SCREENS_BEFORE_QUESTION = 2;
 const ROOMY_LESSON = 10;
 /** Introduced flags that a child holds in mind before the first is asked. */
 const HELD_IN_MIND = 3;
-/** In a backlog, a flag still being learned has little to lose: it waits like one with a gap of this many days. */
-const LEARNING_PATIENCE = 3;
-/** And a flag that the learner has always known waits this many times as long as another. */
-const KNOWN_PATIENCE = 4;
 
 /** The next place of a lesson, and what it may be filled from. */
 interface Place {
@@ -35,11 +31,11 @@ interface Place {
   context: Context;
   /** Questions still to come. */
   left: number;
-  /** Those of them that no first question, retry or pair is waiting for. */
+  /** Those of them that no first question or pair is waiting for. */
   free: number;
   /** Introduced in this lesson, and not yet asked. */
   untested: CardState[];
-  /** The other flags in play. */
+  /** The other flags in play, but for the last one shown: no flag is asked twice running. */
   cards: CardState[];
   due: CardState[];
   load: Workload;
@@ -47,62 +43,62 @@ interface Place {
 
 type Filler = (place: Place) => Screen | undefined;
 
-function cardsOf({ cards }: InLesson, flags: Iso2[]): CardState[] {
-  return flags.flatMap((iso2) => cards[iso2] ?? []);
-}
-
-/** No flag is asked twice running. */
-function rested({ state }: Place, cards: CardState[]): CardState[] {
-  const last = state.session.shown.at(-1);
-  return cards.filter(({ iso2 }) => iso2 !== last);
-}
-
 function ask({ state, context }: Place, card: CardState | undefined): Question | undefined {
-  return card && questionFor(state, card, context.random);
+  return card && questionFor(state, card, context);
 }
 
-function isFullLesson({ session, params }: InLesson): boolean {
-  return session.length === params.lessonLength;
+function meet({ state, context }: Place, iso2: Iso2): Screen {
+  const isAsked = state.session.asksUntaught && isProbablyKnown(state, countryOf(iso2));
+  return isAsked
+    ? { ...nameAmongSix(state, iso2, context.random), isNew: true }
+    : introductionOf(state, iso2);
 }
 
-const confusedPair: Filler = (place) => {
-  const { state, context, untested } = place;
+const demandedFlag: Filler = (place) => {
+  const { demanded, shown } = place.state.session;
+  const iso2 = demanded.find((flag) => !shown.includes(flag));
+  if (iso2 === undefined) return undefined;
+  return iso2 in place.state.cards ? ask(place, place.state.cards[iso2]) : meet(place, iso2);
+};
+
+const confusedPair: Filler = ({ state, context, cards, due }) => {
+  const need = (card: CardState): number =>
+    Number(due.includes(card)) -
+    recall(state, countryOf(card.iso2), context.at) -
+    2 * Number(couldBeMastered(card, context));
   for (const pairKey of state.session.pairs) {
-    const sides = rested(place, cardsOf(state, flagsOfPair(pairKey))).filter(
-      (card) => !untested.includes(card),
+    const card = maxBy(
+      cards.filter(({ iso2 }) => flagsOfPair(pairKey).includes(iso2)),
+      need,
     );
-    const card = maxBy(sides, (side) => (isNearMastery(side) ? -1 : (side.missedAt.at(-1) ?? 0)));
-    if (card) return questionAgainst(state, card, otherOfPair(pairKey, card.iso2), context.random);
+    if (card) return questionAgainst(state, card, otherOfPair(pairKey, card.iso2), context);
   }
   return undefined;
 };
 
-/** The time waited, in gaps. */
-function urgency(card: CardState, at: number): number {
-  const waited = (at - card.scheduledAt) / DAY_MS / (card.stability < 1 ? LEARNING_PATIENCE : card.stability);
-  return wasAlwaysKnown(card) ? waited / KNOWN_PATIENCE : waited;
-}
-
-/** The most urgent reviews get the lesson's places, in any order: a fixed one would be learned as a clue. */
+/** The weakest reviews get the lesson's places, in any order: a fixed one would be learned as a clue. A miss is followed by the surest. */
 const dueReview: Filler = (place) => {
-  const { context, free, load } = place;
+  const { state, context, free, load } = place;
   if (load.due === 0) return undefined;
-  const placed = rested(place, place.due)
-    .sort((a, b) => urgency(b, context.at) - urgency(a, context.at))
-    .slice(0, clamp(free, 1, load.due));
-  return ask(place, pick(placed, context.random));
+  const weakestFirst = place.due
+    .map((card) => ({ card, chance: recall(state, countryOf(card.iso2), context.at) }))
+    .sort((a, b) => a.chance - b.chance);
+  const isStruggling = state.adjusting.recentResults.at(-1) === false;
+  const next = isStruggling
+    ? weakestFirst.at(-1)
+    : pick(weakestFirst.slice(0, clamp(free, 1, load.due)), context.random);
+  return ask(place, next?.card);
 };
 
-const pressing: Filler = (place) =>
-  ask(place, rested(place, pressingPractice(place.state, place.cards, place.context))[0]);
-
-const newFlag: Filler = ({ state, context, left, untested, load }) => {
-  const flag = load.newLeft > 0 ? nextNewFlag(state, context.day) : undefined;
+const newFlag: Filler = (place) => {
+  const { state, context, left, untested, load } = place;
+  const { introductions, length } = state.session;
+  const [flag] = load.newLeft > 0 && introductions < MAX_INTRODUCTIONS ? flagsToMeet(state, context.day) : [];
   if (!flag) return undefined;
-  if (flag.ask) return choiceQuestion(state, flag.iso2, 6, context.random);
-  if (left <= CLOSING_PLACES && isFullLesson(state)) return undefined;
-  const isLastChance = left <= CLOSING_PLACES + 1;
-  return untested.length < HELD_IN_MIND || isLastChance ? introductionOf(state, flag.iso2) : undefined;
+  const screen = meet(place, flag.iso2);
+  if (left <= CLOSING_PLACES && length === state.params.lessonLength && screen.kind === 'introduction')
+    return undefined;
+  return untested.length < HELD_IN_MIND || left <= CLOSING_PLACES + 1 ? screen : undefined;
 };
 
 const firstQuestion: Filler = (place) => {
@@ -113,59 +109,45 @@ const firstQuestion: Filler = (place) => {
   );
 };
 
-/** A pass costs nothing of the day's new flags, so asking goes on until a miss goes over them. */
-const probablyKnown: Filler = ({ state, context, load }) => {
-  const { newPerDay, taught } = todayOf(state, context);
-  if (load.newPaused || newPerDay === 0 || taught > newPerDay || !isFullLesson(state)) return undefined;
-  const iso2 = nextFlagToAsk(state, context.day);
-  return iso2 === undefined ? undefined : choiceQuestion(state, iso2, 6, context.random);
+const practice: Filler = (place) => {
+  const { state, context, cards, due, untested } = place;
+  return ask(place, practiceCard(state, cards, due, context) ?? untested[0] ?? Object.values(state.cards)[0]);
 };
-
-const retry: Filler = (place) =>
-  ask(place, rested(place, cardsOf(place.state, place.state.session.retries))[0]);
-
-const practice: Filler = (place) =>
-  ask(place, practiceCard(place.cards, place.state.session, place.context) ?? place.untested[0]);
 
 /** What may take the next place, first choice first. */
 function fillersFor(place: Place): Filler[] {
-  const { state, left, free, untested, load } = place;
-  const { started, length } = state.session;
+  const { state, context, left, free, untested, load } = place;
+  const { started, length, pairs } = state.session;
   if (left <= untested.length) return [() => ask(place, untested[0])];
-  if (free <= 0) return [confusedPair, firstQuestion, retry, dueReview, practice];
-  const inOrder = [confusedPair, dueReview, pressing, newFlag, firstQuestion, probablyKnown, practice];
+  if (free <= 0) return [demandedFlag, confusedPair, firstQuestion, dueReview, practice];
   // A new flag that is sure of its place comes early: the longer before its question, the more that teaches.
-  const isOwed = started.length === 0 && (length ?? 0) >= ROOMY_LESSON;
-  const hasRoom = free - load.due - pressingPractice(state, place.cards, place.context).length > 1;
-  return isOwed || hasRoom ? [newFlag, ...inOrder] : inOrder;
+  const hasRoom = free > load.due || (started.length === 0 && (length ?? 0) >= ROOMY_LESSON);
+  const isPairsTurn = context.random() * free < pairs.length;
+  return [
+    demandedFlag,
+    ...(hasRoom ? [newFlag] : []),
+    ...(isPairsTurn ? [confusedPair] : []),
+    dueReview,
+    firstQuestion,
+    practice,
+  ];
 }
 
 /** Chooses one screen at a time, from the state as it now is, so that each answer shapes the rest of the lesson. */
 export function nextLessonScreen(state: InLesson, context: Context): Screen | undefined {
-  const { length, summary, started, retries, pairs } = state.session;
+  const { length, summary, started, pairs, shown } = state.session;
   const left = (length ?? 0) - summary.answered;
   if (left <= 0) return undefined;
-  const untested = cardsOf(state, started).filter(({ stage }) => stage === 'new');
-  const cards = Object.values(state.cards).filter((card) => !untested.includes(card));
-  const due = cards.filter((card) => isDue(card, context));
-  const free = left - untested.length - retries.length - pairs.length;
-  const load = workload(state, context, due.length);
+  const untested = started.flatMap((iso2) => state.cards[iso2] ?? []).filter(({ stage }) => stage === 'new');
+  const last = shown.at(-1);
+  const cards = Object.values(state.cards).filter((card) => card.iso2 !== last && !untested.includes(card));
+  const due = cards.filter((card) => isDue(state, card, context));
+  const free = left - untested.length - pairs.length;
+  const load = workload(state, todayOf(state, context), due.length);
   const place = { state, context, left, free, untested, cards, due, load };
   for (const filler of fillersFor(place)) {
     const screen = filler(place);
     if (screen) return screen;
   }
   return undefined;
-}
-
-/** The confused pairs that still wait for their question once this screen is shown. */
-export function pairsAfter({ session, cards }: InLesson, screen: Screen): string[] {
-  const card = cards[screen.iso2];
-  if (!card || !(screen.kind === 'pair' || ('options' in screen && isNearMastery(card))))
-    return session.pairs;
-  const options: string[] = screen.options;
-  const served = session.pairs.find(
-    (key) => key.includes(card.iso2) && options.includes(otherOfPair(key, card.iso2)),
-  );
-  return session.pairs.filter((key) => key !== served);
 }

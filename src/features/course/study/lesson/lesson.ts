@@ -1,76 +1,100 @@
-import { prizesForLesson } from '@/features/awards/awards';
-import { excluding, including } from '@/lib/lists';
+import { areNearIdentical, isIso2 } from '@/countries/catalog';
+import type { Iso2 } from '@/countries/types';
+import { MENDED_PAIR_PRIZES, prizesForLesson } from '@/features/awards/awards';
+import { excluding } from '@/lib/lists';
 
-import { newCard } from '../../card/card';
-import { pairsToDrill } from '../../card/confusion';
-import { isDue } from '../../card/formulas';
-import { type Course, withProgress } from '../../course';
-import { workload } from '../../day/plan';
-import { todayOf, withToday } from '../../day/today';
-import { valuesForTaught } from '../../learner/memory';
-import { autoAdjust } from '../../params/autoAdjust';
-import type { Context } from '../../time';
-import { recordAnswer, withStarted } from '../answer';
-import { grant, newStudy, type Studying, type StudyRules, withSession, withSummary } from '../study';
-import { nextLessonScreen, pairsAfter } from './filling';
-import type { InLesson } from './state';
+import { changeConfusion, pairKeyOf, pairsToDrill } from '../../card/confusion';
+import type { Course } from '../../course';
+import { flagsToMeet } from '../../day/newFlags';
+import { dayPlan } from '../../day/plan';
+import { todayOf, withToday, workload } from '../../day/today';
+import { adjustmentsBetween, autoAdjust, noteResult } from '../../params/autoAdjust';
+import { introductionOf } from '../../questions/questions';
+import type { Context, CourseTime } from '../../time';
+import { recordAnswer } from '../answer';
+import { grant } from '../awarding';
+import { startCard } from '../starting';
+import { type Answer, newStudy, type StudyRules, withSession, withSummary } from '../study';
+import { nextLessonScreen } from './filling';
+import { type InLesson, type Lesson, MAX_INTRODUCTIONS } from './state';
 
 const LEARN_MORE = 5;
 /** With fewer flags in play, a lesson asks each once. */
 const FLAGS_FOR_FULL_LESSON = 3;
 
-export function allowMoreFlags(state: Course, context: Context): Course {
-  return withToday(state, context, { extraNew: Math.max(LEARN_MORE, todayOf(state, context).extraNew) });
-}
-
-export function openLesson(state: Course, context: Context): InLesson {
-  const cards = Object.values(state.cards);
-  const due = cards.filter((card) => isDue(card, context));
-  const inPlay = cards.length + workload(state, context, due.length).newLeft;
-  if (inPlay === 0) return openLesson(allowMoreFlags(state, context), context);
-  const length = inPlay < FLAGS_FOR_FULL_LESSON ? inPlay : state.params.lessonLength;
-  return {
-    ...state,
-    session: { ...newStudy(length), mode: 'lesson', pairs: pairsToDrill(state), retries: [], started: [] },
-  };
-}
-
-function adjusted(state: InLesson): InLesson {
-  const news = autoAdjust(state.params, state.progress);
-  let next = withSummary(state, news);
-  for (const { param, from, to } of news.adjustments) {
-    next = { ...next, params: { ...next.params, [param]: to } };
-    if (param === 'lessonLength')
-      next = withProgress(next, { earlierLength: state.progress.earlierLength ?? from });
+/** The next five new flags, no two of them near-identical. */
+export function fiveMore(state: Course, { day }: CourseTime): Iso2[] {
+  const flags: Iso2[] = [];
+  for (const { iso2 } of flagsToMeet(state, day)) {
+    if (flags.length < LEARN_MORE && !flags.some((other) => areNearIdentical(iso2, other))) flags.push(iso2);
   }
-  return next;
+  return flags;
 }
 
-export function takeOfferedLength<T extends Studying>(state: T): T {
-  const lessonLength = state.session.summary.offeredLength;
-  if (lessonLength === null) return state;
-  const restored = withProgress(
-    { ...state, params: { ...state.params, lessonLength } },
-    { earlierLength: null },
+export function openLesson(state: Course, context: Context, flags: Iso2[] = []): InLesson {
+  const { lessonLength } = state.params;
+  const met = Object.keys(state.cards).length;
+  const { newLeft } = workload(state, todayOf(state, context), 0);
+  const chosen =
+    met + newLeft + flags.length === 0 ? fiveMore(state, context) : [...new Set(flags)].filter(isIso2);
+  const unmet = chosen.filter((iso2) => !(iso2 in state.cards)).slice(0, MAX_INTRODUCTIONS);
+  const demanded = [...unmet, ...chosen.filter((iso2) => iso2 in state.cards)].slice(0, lessonLength);
+  const inPlay = met + Math.max(newLeft, unmet.length);
+  const session: Lesson = {
+    ...newStudy(state, context, inPlay < FLAGS_FOR_FULL_LESSON ? inPlay : lessonLength),
+    mode: 'lesson',
+    demanded,
+    pairs: pairsToDrill(state),
+    started: [],
+    introductions: 0,
+    asksUntaught: met > 0 || state.preferences.mindScanDone,
+  };
+  return { ...state, session };
+}
+
+/** A right answer against the other flag of a pair takes one off its count. */
+function withPairDrilled(state: InLesson, { step, correct }: Answer, context: Context): InLesson {
+  if (!('against' in step) || step.against === undefined) return state;
+  const pairKey = pairKeyOf(step.iso2, step.against);
+  const drilled = withSession(state, { pairs: excluding(state.session.pairs, pairKey) });
+  if (!correct || !(pairKey in state.confusions)) return drilled;
+  const confusions = changeConfusion(state.confusions, pairKey, -1);
+  return grant({ ...drilled, confusions }, pairKey in confusions ? [] : MENDED_PAIR_PRIZES, context);
+}
+
+function answered(state: InLesson, answer: Answer, context: Context): InLesson {
+  const { iso2, isNew } = answer.step;
+  const { started } = state.session;
+  const noted = { ...state, adjusting: noteResult(state.adjusting, answer.correct) };
+  const recorded = recordAnswer(
+    isNew ? withSession(noted, { started: [...started, iso2] }) : noted,
+    answer,
+    context,
   );
-  return withSummary(restored, { offeredLength: null });
+  return withPairDrilled(recorded, answer, context);
 }
 
-export const lessonRules: StudyRules<InLesson['session']> = {
+function finished(state: InLesson, context: Context): InLesson {
+  const { summary } = state.session;
+  if (summary.answered === 0) return state;
+  const counted = withToday(state, context, ({ lessons }) => ({ lessons: lessons + 1 }));
+  // Stored, so that a goal that has shrunk never grows back.
+  const { goal } = dayPlan(counted, context.device);
+  const tuned = { ...withToday(counted, context, () => ({ goal })), ...autoAdjust(state) };
+  const adjustments = adjustmentsBetween(state.params, tuned.params);
+  return grant(withSummary(tuned, { adjustments }), prizesForLesson(summary), context);
+}
+
+export const lessonRules: StudyRules<Lesson> = {
   nextScreen: nextLessonScreen,
-  planned: (state, screen) => withSession(state, { pairs: pairsAfter(state, screen) }),
+  insteadOfMiss: (state, { iso2, isNew }) => (isNew ? introductionOf(state, iso2) : undefined),
   introduced(state, iso2, context) {
-    const taught = withStarted(state, newCard(iso2, valuesForTaught(state.progress), context), context);
-    return withSession(taught, { started: [...state.session.started, iso2] });
-  },
-  answered(state, answer, context) {
-    const { iso2 } = answer.step;
-    const { started, retries } = state.session;
-    const noted = withSession(state, {
-      started: iso2 in state.cards ? started : [...started, iso2],
-      retries: (answer.result.correct ? excluding : including)(retries, iso2),
+    const { started, introductions } = state.session;
+    return withSession(startCard(state, iso2, false, context), {
+      started: [...started, iso2],
+      introductions: introductions + 1,
     });
-    return recordAnswer(noted, answer, context);
   },
-  finished: (state, { at }) => grant(adjusted(state), prizesForLesson(state.session.summary), at),
+  answered,
+  finished,
 };

@@ -1,36 +1,22 @@
 import { countryOf } from '@/countries/catalog';
 import type { Iso2 } from '@/countries/types';
-import { DAY_MS } from '@/lib/calendar';
 import { maxBy } from '@/lib/math';
 
 import type { CardState } from '../../card/card';
-import { isDue } from '../../card/formulas';
-import { isNearMastery, lacksOnlyStreak } from '../../card/mastery';
-import { chanceKnown, type Knowledge } from '../../learner/knowledge';
-import { fallsShort } from '../../learner/memory';
-import type { Context, CourseTime } from '../../time';
-import type { Study } from '../study';
+import { lacksOnlyStreak } from '../../card/mastery';
+import { isInFocus } from '../../day/newFlags';
+import { recall } from '../../learner/estimate';
+import type { Context } from '../../time';
 import type { InLesson } from './state';
 
-const RECENT_MISS_MS = 3 * DAY_MS;
 /** A flag from so few screens ago is still in mind. */
 const FRESH_SCREENS = 3;
-/** Second looks end at these streaks: one look after a pass; after a lapse, its retry and five looks. */
-const STREAK_AFTER_PASS = 2;
-const STREAK_AFTER_LAPSE = 6;
-/** A pass on a flag this likely to be known needs no second look. */
-const BEYOND_DOUBT = 0.9;
-/** A look on the eve of a review would only give its answer away. */
-const WELL_BEFORE_MS = 1.5 * DAY_MS;
+/** With fewer of the focus's flags to choose from, practice comes from everywhere. */
+const FLAGS_FOR_FOCUS = 2;
+/** A turn taken outweighs any need. */
+const TURN = 10;
 
-function need(card: CardState, at: number): number {
-  if (lacksOnlyStreak(card)) return 4;
-  if (card.stage === 'mastered') return 0;
-  if (at - (card.missedAt.at(-1) ?? -Infinity) < RECENT_MISS_MS) return 3;
-  return 1 + card.levelStreak / 2;
-}
-
-/** How often each flag has been shown. The last few count as more than any other, the very last as most. */
+/** How often each flag has been shown. The last few count as more than any other. */
 function turnsTaken(shown: Iso2[]): Map<Iso2, number> {
   const turns = new Map<Iso2, number>();
   for (const iso2 of shown) turns.set(iso2, (turns.get(iso2) ?? 0) + 1);
@@ -38,46 +24,33 @@ function turnsTaken(shown: Iso2[]): Map<Iso2, number> {
   return turns;
 }
 
-/**
- * The flag for a place that nothing else needs. Flags take turns, and within a turn the neediest goes first.
- * Among equals it is a draw that favours short gaps, so that neither the flags nor their order repeat each day.
- */
-export function practiceCard(cards: CardState[], { shown }: Study, context: Context): CardState | undefined {
+/** In whole steps by kind, and within a kind the least certain first. Flags already seen today wait for all others. */
+function need(state: InLesson, card: CardState, context: Context): number {
+  const doubt = 1 - recall(state, countryOf(card.iso2), context.at);
+  const isRested = card.lastNamedDay < context.day;
+  // After a slip, two right answers today let tomorrow's first light the tile again.
+  const isClimbingBack = card.lapses > 0 && card.lastCorrectStreak < 2;
+  if (lacksOnlyStreak(card) && (isRested || isClimbingBack)) return 3 + doubt;
+  if (!isRested) return doubt * context.random();
+  return (card.stage === 'mastered' ? 1 : 2) + doubt;
+}
+
+/** The flag for a place that nothing else needs. Flags take turns, and one that was just missed gets an extra turn. */
+export function practiceCard(
+  state: InLesson,
+  cards: CardState[],
+  due: CardState[],
+  context: Context,
+): CardState | undefined {
+  const { shown, summary } = state.session;
   // A due flag that is still here is over the day's cap.
-  const allowed = cards.filter(
-    (card) => lacksOnlyStreak(card) || !(isNearMastery(card) || isDue(card, context)),
-  );
+  const overCap = new Set(due);
+  const allowed = cards.filter((card) => !overCap.has(card));
+  const focused = allowed.filter(({ iso2 }) => isInFocus(state, countryOf(iso2)));
+  const pool = [focused, allowed].find(({ length }) => length >= FLAGS_FOR_FOCUS) ?? cards;
   const turns = turnsTaken(shown);
-  return maxBy(allowed.length > 0 ? allowed : cards, (card) => {
-    const draw = context.random() ** card.stability / 2;
-    return need(card, context.at) + draw - 10 * (turns.get(card.iso2) ?? 0);
+  return maxBy(pool, (card) => {
+    const waits = (turns.get(card.iso2) ?? 0) - (summary.missed.includes(card.iso2) ? 1.5 : 0);
+    return need(state, card, context) - TURN * waits;
   });
-}
-
-/** A long gap that rests on a pass that may have been luck, or that a lapse has put in doubt. It is checked on later days. */
-function needsSecondLook(card: CardState, knowledge: Knowledge, { at, day }: CourseTime): boolean {
-  const isInDoubt =
-    card.lapses > 0
-      ? card.lastCorrectStreak < STREAK_AFTER_LAPSE
-      : card.lastCorrectStreak < STREAK_AFTER_PASS &&
-        chanceKnown(knowledge, countryOf(card.iso2)) < BEYOND_DOUBT;
-  return (
-    isInDoubt &&
-    !isNearMastery(card) &&
-    day > (card.lastLapseDay ?? card.firstSeenDay) &&
-    card.dueAt - at > WELL_BEFORE_MS
-  );
-}
-
-/** Practice that goes before more new flags: the streak for a first lit tile, and second looks for one who falls short. */
-export function pressingPractice(state: InLesson, cards: CardState[], time: CourseTime): CardState[] {
-  const hasLitTile = cards.some(({ stage }) => stage === 'mastered');
-  const takesSecondLooks = fallsShort(state.progress.memory);
-  return cards.filter((card) =>
-    lacksOnlyStreak(card)
-      ? !hasLitTile
-      : takesSecondLooks &&
-        needsSecondLook(card, state.progress.knowledge, time) &&
-        !state.session.shown.includes(card.iso2),
-  );
 }

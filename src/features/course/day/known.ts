@@ -1,0 +1,34 @@
+import { countriesIn, countryOf } from '@/countries/catalog';
+import type { Continent } from '@/countries/types';
+import { DAY_MS, type Moment } from '@/lib/calendar';
+
+import type { CardState } from '../card/card';
+import { recall } from '../learner/estimate';
+import type { CourseTime } from '../time';
+import { courseTime } from './clock';
+import { dueDay } from './due';
+import type { Schedule } from './schedule';
+
+/** The estimate's sum for tomorrow, over the flags met. */
+export function flagsKnown(state: Schedule, { at }: CourseTime, area: Continent | null = null): number {
+  let sum = 0;
+  for (const country of countriesIn(area))
+    if (country.iso2 in state.cards) sum += recall(state, country, at + DAY_MS);
+  return Math.round(sum);
+}
+
+/** How one flag is doing, for the screens. */
+export interface Outlook {
+  /** The chance of naming it tomorrow. */
+  recall: number;
+  /** 0 for a flag that is due. */
+  returnsIn: number;
+}
+
+export function outlookOf(state: Schedule, card: CardState, now: Moment): Outlook {
+  const time = courseTime(state, now);
+  return {
+    recall: recall(state, countryOf(card.iso2), time.at + DAY_MS),
+    returnsIn: Math.max(0, dueDay(state, card, time) - time.day),
+  };
+}
