@@ -1,5 +1,5 @@
 import { emptyCourse } from '@/features/course';
-import { DAY_MS, utcDay } from '@/lib/calendar';
+import { utcDay } from '@/lib/calendar';
 
 import { START } from './App';
 
@@ -19,23 +19,25 @@ export function dueCard(iso2, change = {}) {
     level: 'choice4',
     levelStreak: 0,
     levelMisses: 0,
-    scheduledAt: NOW - 2 * DAY_MS,
     firstSeenDay: utcDay(NOW) - 40,
+    lastNamedDay: utcDay(NOW) - 2,
+    lastAnswerDay: utcDay(NOW) - 2,
+    lastGrowthDay: utcDay(NOW) - 2,
     lastLapseDay: null,
     learned: true,
-    knownBefore: false,
     missedAt: [],
     ...change,
   };
 }
 
-export function courseWith(cards, { params, progress, ...rest } = {}) {
-  const empty = emptyCourse();
-  return {
-    ...empty,
-    cards: Object.fromEntries(cards.map((card) => [card.iso2, card])),
-    params: { ...empty.params, ...params },
-    progress: { ...empty.progress, ...progress },
-    ...rest,
-  };
+const isFilled = (part) => part !== null && !Array.isArray(part);
+
+/** Each of `parts` that is an object, as `params` or `preferences`, may be partial. */
+export function courseWith(cards, parts = {}) {
+  const course = { ...emptyCourse(), cards: Object.fromEntries(cards.map((card) => [card.iso2, card])) };
+  for (const [name, part] of Object.entries(parts)) {
+    if (!(name in course)) throw new Error(`A course has no ${name}`);
+    course[name] = isFilled(part) ? { ...course[name], ...part } : part;
+  }
+  return course;
 }

@@ -8,7 +8,7 @@ import { START } from './App';
 /** The text of a backup file that holds this course, past onboarding. `settings` may be partial. */
 export function backupOf(course, { answers = [], settings = {}, dailyAttempts = [], time = START } = {}) {
   return backupText({
-    course: withProgress(course, { onboarded: true }),
+    course: { ...course, preferences: { ...course.preferences, onboarded: true } },
     settings: { ...defaultSettings(['en']), ...settings },
     dailyAttempts,
     answers,

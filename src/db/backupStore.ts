@@ -13,12 +13,11 @@ import { saveDocuments } from './repositories/documents';
 /** Puts the backup's records in place of all others. Call it inside a transaction. */
 export async function storeBackup(
   db: Database,
-  { cards, confusions, awards, params, profile, progress, settings, dailyAttempts, answers }: Backup,
+  { exportedAt, records, cards, traces, confusions, awards, dailyAttempts, answers, ...documents }: Backup,
   onProgress: (share: number) => void,
 ): Promise<void> {
   await eraseEverything(db);
-  await saveCourseRecords(db, { cards, confusions, awards, params, progress, answers: [] });
-  await saveDocuments(db, { settings, profile: profile ?? undefined });
+  await saveCourseRecords(db, { cards, traces, confusions, awards, documents, answers: [], mendedPairs: [] });
   await saveDailyAttempts(db, dailyAttempts);
   for (let from = 0; from < answers.length; from += BATCH_ROWS) {
     onProgress(from / answers.length);

@@ -8,14 +8,16 @@ import { readAwards, saveAwards } from './repositories/awards';
 import { readCards, saveCards } from './repositories/cards';
 import { deleteConfusions, readConfusions, saveConfusions } from './repositories/confusions';
 import { readDocuments, saveDocuments } from './repositories/documents';
+import { readTraces, saveTraces } from './repositories/traces';
 
 /** Call it inside a transaction. */
 export async function saveCourseRecords(db: Database, records: CourseRecords): Promise<void> {
-  const { answers, cards, confusions, mendedPairs, awards, ...documents } = records;
+  const { answers, cards, traces, confusions, mendedPairs, awards, documents } = records;
   await appendAnswers(db, answers);
   await saveCards(db, cards);
+  await saveTraces(db, traces);
   await saveConfusions(db, confusions);
-  if (mendedPairs) await deleteConfusions(db, mendedPairs);
+  if (mendedPairs.length > 0) await deleteConfusions(db, mendedPairs);
   await saveAwards(db, awards);
   await saveDocuments(db, documents);
 }
@@ -23,10 +25,17 @@ export async function saveCourseRecords(db: Database, records: CourseRecords): P
 /** The whole of a course, into empty tables. Call it inside a transaction. */
 export function saveCourse(
   db: Database,
-  { session, cards, confusions, ...rest }: CourseState,
+  { session, cards, traces, confusions, awards, ...documents }: CourseState,
 ): Promise<void> {
-  const lists = { cards: Object.values(cards), confusions: Object.values(confusions), answers: [] };
-  return saveCourseRecords(db, { ...rest, ...lists, profile: rest.profile ?? undefined });
+  return saveCourseRecords(db, {
+    cards: Object.values(cards),
+    traces: Object.values(traces),
+    confusions: Object.values(confusions),
+    awards,
+    documents,
+    answers: [],
+    mendedPairs: [],
+  });
 }
 
 function byKey<T>(records: T[], keyOf: (record: T) => string): Record<string, T> {
@@ -44,8 +53,9 @@ export async function readCourse(
 ): Promise<{ course: CourseState; settings?: Settings; losses: Loss[] }> {
   const losses: Loss[] = [];
   const empty = emptyCourse();
-  const [cards, confusions, awards, { settings, ...documents }] = await Promise.all([
+  const [cards, traces, confusions, awards, { settings, ...documents }] = await Promise.all([
     readCards(db, losses),
+    readTraces(db, losses),
     readConfusions(db, losses),
     readAwards(db, losses),
     readDocuments(db, { ...empty, settings: fallbackSettings }, losses),
@@ -54,11 +64,13 @@ export async function readCourse(
     ...empty,
     ...documents,
     cards: byKey(cards, ({ iso2 }) => iso2),
+    traces: byKey(traces, ({ iso2 }) => iso2),
     confusions: byKey(confusions, ({ pairKey }) => pairKey),
     awards,
   };
   if (!losses[0]) return { course, settings, losses };
   if (cards.length + awards.length + Object.keys(documents).length === 0) throw new Error(losses[0].detail);
   // Whoever has met a flag is past onboarding, whatever was lost.
-  return { course: cards.length > 0 ? withProgress(course, { onboarded: true }) : course, settings, losses };
+  const onboarded = course.preferences.onboarded || cards.length > 0;
+  return { course: { ...course, preferences: { ...course.preferences, onboarded } }, settings, losses };
 }

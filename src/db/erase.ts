@@ -1,6 +1,6 @@
 import type { Database } from './database';
 
-const TABLES = ['cards', 'answers', 'confusions', 'awards', 'dailyAttempts', 'documents'];
+const TABLES = ['cards', 'traces', 'answers', 'confusions', 'awards', 'dailyAttempts', 'documents'];
 
 export function eraseEverything(db: Database): Promise<void> {
   return db.execAsync(TABLES.map((table) => `DELETE FROM ${table};`).join(''));

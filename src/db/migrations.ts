@@ -43,6 +43,27 @@ export const MIGRATIONS = [
   ) STRICT;
   CREATE TABLE documents (name TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
   `,
+  `
+  CREATE TABLE traces (iso2 TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
+  ALTER TABLE answers RENAME TO earlierAnswers;
+  CREATE TABLE answers (
+    position INTEGER PRIMARY KEY,
+    id TEXT NOT NULL,
+    iso2 TEXT NOT NULL,
+    shownAs TEXT NOT NULL,
+    chosenIso2 TEXT,
+    correct INTEGER,
+    ms INTEGER NOT NULL,
+    at INTEGER NOT NULL,
+    mode TEXT NOT NULL,
+    utcOffset REAL,
+    options TEXT,
+    direction TEXT,
+    gaveUp INTEGER NOT NULL
+  ) STRICT;
+  INSERT INTO answers SELECT *, NULL, NULL, NULL, 0 FROM earlierAnswers;
+  DROP TABLE earlierAnswers;
+  `,
 ];
 
 export class NewerDatabaseError extends Error {

@@ -66,7 +66,9 @@ export async function readRows(
 }
 
 export interface RecordTable<T> {
-  name: Loss['of'];
+  name: string;
+  /** What the learner is told that a lost record was. */
+  loss: Loss['of'];
   schema: v.GenericSchema<unknown, T>;
   /** The record that a row holds, unchecked. */
   unpack: (row: Row) => unknown;
@@ -79,7 +81,7 @@ export interface RecordTable<T> {
 /** Every record that can be read, a batch at a time. The others are added to `losses`. */
 export function readBatches<T>(
   db: Database,
-  { name, schema, unpack, partial, sparse }: RecordTable<T>,
+  { name, loss, schema, unpack, partial, sparse }: RecordTable<T>,
   losses: Loss[],
   onBatch: (records: T[]) => void | Promise<void>,
 ): Promise<void> {
@@ -88,7 +90,7 @@ export function readBatches<T>(
     const checked = v.safeParse(schema, value);
     if (checked.success) return checked.output;
     const mended = partial && mend(schema, value, partial.fallback());
-    const of = partial && mended ? partial.loss : name;
+    const of = partial && mended ? partial.loss : loss;
     losses.push({ of, count: 1, detail: describeIssue(`${name} ${row.place}`, checked.issues) });
     return mended;
   };
@@ -96,7 +98,7 @@ export function readBatches<T>(
     db,
     name,
     (rows) => onBatch(rows.map(recordIn).filter((record) => record !== undefined)),
-    (rowids, detail) => losses.push({ of: name, count: sparse ? null : rowids, detail }),
+    (rowids, detail) => losses.push({ of: loss, count: sparse ? null : rowids, detail }),
   );
 }
 

@@ -9,11 +9,9 @@ import {
   type CourseState,
   emptyCourse,
 } from '@/features/course';
-import { i18n } from '@/i18n/translator';
 import { readClock, tickHaptics } from '@/services/device/device';
 
 import { nowAtom } from './clock';
-import { showToast } from './overlays';
 import { enqueue, persist, saveFaultAtom, saveFaultSetAsideAtom } from './storage';
 import { store } from './store';
 
@@ -38,8 +36,8 @@ export function latestCourse(): { course: CourseState; unsaved: AnswerLog[] } {
   return { course: writing?.after ?? store.get(courseAtom), unsaved: writing?.answers ?? [] };
 }
 
-function isEmpty(records: CourseRecords): boolean {
-  return Object.values(records).every((part) => !part || (Array.isArray(part) && part.length === 0));
+function isEmpty({ documents, ...lists }: CourseRecords): boolean {
+  return [Object.keys(documents), ...Object.values(lists)].every((list) => list.length === 0);
 }
 
 function take(event: CourseEvent): Promise<void> {
@@ -55,9 +53,6 @@ function take(event: CourseEvent): Promise<void> {
     if (!isEmpty(records)) {
       writing = { before: course, after: state, answers: records.answers };
       await persist((db) => saveCourseRecords(db, records)).finally(() => (writing = null));
-    }
-    if (state.progress.mindScanDone && !course.progress.mindScanDone) {
-      showToast(i18n.t('scan.ready', { value: state.params.newPerDay }));
     }
     showCourse(state);
   });

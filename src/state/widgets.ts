@@ -27,14 +27,15 @@ export function followWidgets(): void {
     if (!stale || store.get(foregroundAtom)) return;
     stale = false;
     const { lang, theme } = store.get(settingsAtom);
+    const now = readClock();
     const snapshot = widgetSnapshot({
-      at: readClock().at,
+      at: now.at,
       language: lang,
       theme,
       t: translatorFor(lang),
       random: Math.random,
       attempts: store.get(recentAttemptsAtom),
-      nemesisAt: (at) => nemesisList(store.get(courseAtom), at),
+      nemesisAt: (at) => nemesisList(store.get(courseAtom), { ...now, at }),
     });
     // The widgets keep their last snapshot, and the next leaving tries again.
     publish(snapshot).catch(() => (stale = true));

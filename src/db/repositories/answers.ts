@@ -5,7 +5,11 @@ import { type Database, readNumber, upsert } from '../database';
 import { readBatches, type RecordTable } from '../readable';
 
 export function appendAnswers(db: Database, answers: AnswerLog[]): Promise<void> {
-  const rows = answers.map((answer) => ({ ...answer, correct: Number(answer.correct) }));
+  const rows = answers.map((answer) => ({
+    ...answer,
+    correct: answer.correct === null ? null : Number(answer.correct),
+    gaveUp: Number(answer.gaveUp),
+  }));
   return upsert(db, 'answers', rows);
 }
 
@@ -16,8 +20,13 @@ export function countAnswers(db: Database): Promise<number> {
 
 const ANSWERS: RecordTable<AnswerLog> = {
   name: 'answers',
+  loss: 'answers',
   schema: AnswerSchema,
-  unpack: (row) => ({ ...row, correct: row.correct === 1 }),
+  unpack: (row) => ({
+    ...row,
+    correct: row.correct === null ? null : row.correct === 1,
+    gaveUp: row.gaveUp === 1,
+  }),
 };
 
 /** All of the log that can be read, in the order given, a batch at a time. */

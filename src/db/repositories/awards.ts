@@ -17,6 +17,7 @@ export function saveAwards(db: Database, awards: Award[]): Promise<void> {
 
 const AWARDS: RecordTable<Award> = {
   name: 'awards',
+  loss: 'awards',
   schema: AwardSchema,
   unpack: (row) => ({ ...row, ...fromJson(row.subject) }),
 };

@@ -19,6 +19,7 @@ const LONG_AGO = { at: 0, utcOffset: 0, day: 0 };
 
 const CARDS: RecordTable<CardState> = {
   name: 'cards',
+  loss: 'cards',
   schema: CardSchema,
   unpack: (row) => ({ ...row, ...fromJson(row.counters) }),
   partial: {

@@ -22,6 +22,7 @@ export async function deleteConfusions(db: Database, pairKeys: string[]): Promis
 
 const CONFUSIONS: RecordTable<ConfusionCount> = {
   name: 'confusions',
+  loss: 'confusions',
   schema: ConfusionSchema,
   unpack: (row) => ({ ...row, ...fromJson(row.counters) }),
   sparse: true,

@@ -18,6 +18,7 @@ export function saveDailyAttempts(db: Database, attempts: DailyAttempt[]): Promi
 
 const ATTEMPTS: RecordTable<DailyAttempt> = {
   name: 'dailyAttempts',
+  loss: 'dailyAttempts',
   schema: DailyAttemptSchema,
   unpack: (row) => ({ ...row, guesses: fromJson(row.guesses), solved: row.solved === 1 }),
 };

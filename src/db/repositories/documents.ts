@@ -1,29 +1,21 @@
 import * as v from 'valibot';
 
 import { type Loss, LOST_DOCUMENTS } from '@/features/backup/losses';
-import { ParamsSchema } from '@/features/course';
-import { ProfileSchema } from '@/features/profile/scores';
+import { CourseDocumentsSchema } from '@/features/course';
 import { SettingsSchema } from '@/features/settings/settings';
 
 import { type Database, upsert } from '../database';
 import { describeIssue, fromJson, mend } from '../mend';
 import { readRows } from '../readable';
 
-const DocumentsSchema = v.partial(
-  v.object({
-    params: ParamsSchema,
-    profile: ProfileSchema,
-    progress: ProgressSchema,
-    settings: SettingsSchema,
-  }),
-);
+const DocumentsSchema = v.partial(v.object({ ...CourseDocumentsSchema.entries, settings: SettingsSchema }));
 
 /** The records of which there is only one. Each is missing until it is first written. */
 type Documents = v.InferOutput<typeof DocumentsSchema>;
 
 export function saveDocuments(db: Database, documents: Documents): Promise<void> {
   const rows = Object.entries(documents).flatMap(([name, body]) =>
-    body ? [{ name, body: JSON.stringify(body) }] : [],
+    body === undefined ? [] : [{ name, body: JSON.stringify(body) }],
   );
   return upsert(db, 'documents', rows);
 }
@@ -60,7 +52,7 @@ export async function readDocuments(
     const checked = v.safeParse(schema, value);
     if (!checked.success) losses.push({ of, count: 1, detail: describeIssue(name, checked.issues) });
     const document = checked.success ? checked.output : mend(schema, value, defaults[name]);
-    if (document) documents[name] = document;
+    if (document !== undefined) documents[name] = document;
   }
   return documents;
 }

@@ -1,15 +1,20 @@
 import * as v from 'valibot';
 
 import { AwardSchema } from '@/features/awards/award';
-import { type AnswerLog, CardSchema, ConfusionSchema, ParamsSchema } from '@/features/course';
+import {
+  type AnswerLog,
+  CardSchema,
+  ConfusionSchema,
+  CourseDocumentsSchema,
+  TraceSchema,
+} from '@/features/course';
 import { DailyAttemptSchema } from '@/features/daily/attempt';
-import { ProfileSchema } from '@/features/profile/scores';
 import { SettingsSchema } from '@/features/settings/settings';
 import { Count } from '@/lib/schemas';
 
 export const BACKUP_APP = 'flag-learning';
 /** Of backups and of the database alike: it is the number of migrations. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /** A second record with the same key would silently replace the first. */
 function listKeyedBy<Item extends v.GenericSchema>(key: keyof v.InferOutput<Item> & string, item: Item) {
@@ -30,12 +35,18 @@ export const BackupSchema = v.object({
     v.check((text) => !Number.isNaN(Date.parse(text)), 'No such time'),
   ),
   /** How many records each list holds. */
-  records: v.optional(v.record(v.string(), Count)),
+  records: v.object({
+    cards: Count,
+    traces: Count,
+    confusions: Count,
+    awards: Count,
+    dailyAttempts: Count,
+    answers: Count,
+  }),
   settings: SettingsSchema,
-  params: ParamsSchema,
-  profile: v.nullable(ProfileSchema),
-  progress: ProgressSchema,
+  ...CourseDocumentsSchema.entries,
   cards: listKeyedBy('iso2', CardSchema),
+  traces: listKeyedBy('iso2', TraceSchema),
   confusions: listKeyedBy('pairKey', ConfusionSchema),
   awards: listKeyedBy('id', AwardSchema),
   dailyAttempts: listKeyedBy('date', DailyAttemptSchema),

@@ -61,7 +61,7 @@ export async function readBackup(
   if (!body.success) return invalid(body.issues[0]);
 
   const unchecked = earlier.concat(body.output.answers);
-  const refusal = miscounted(body.output.records ?? {}, { ...body.output, answers: unchecked });
+  const refusal = miscounted(body.output.records, { ...body.output, answers: unchecked });
   if (refusal) return refusal;
   const answers: AnswerLog[] = [];
   for (let index = 0; index < unchecked.length; index++) {

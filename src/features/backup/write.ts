@@ -39,9 +39,10 @@ function inKeyOrder<T>(records: Record<string, T>): T[] {
  * pieces, since a long log would not fit in one string.
  */
 export function backupPieces({ course, settings, dailyAttempts, answers, at }: BackupSource): string[] {
-  const { session, cards, confusions, awards, ...documents } = course;
+  const { session, cards, traces, confusions, awards, ...documents } = course;
   const lists = {
     cards: inKeyOrder(cards),
+    traces: inKeyOrder(traces),
     confusions: inKeyOrder(confusions),
     awards,
     dailyAttempts,
