@@ -1,13 +1,17 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { LANGUAGES, type Country, type Iso2, type Language } from '@/countries/types';
 import { capitalOf } from './capitals';
+import { buildCentres } from './centres/build';
 import { CODES, continentOf, nameOf } from './cldr';
 import { coloursOf } from './colours';
 import { FAMILIARITY_ORDER } from './familiarity';
 import { PRINTED_NAMES } from './flags/printedNames';
 import { blurInscription, renderFlag, type Picture } from './flags/render';
+import { buildHyphens } from './hyphens/build';
 import { appearanceOf, type Appearance } from './likeness';
+import { buildLocator } from './locator/build';
 import { lookAlikesOf } from './lookAlikes';
+import { buildNames } from './names/build';
 import { tileOf } from './tiles';
 
 const FLAGS = 'assets/flags';
@@ -78,7 +82,7 @@ ${requires(NAMELESS_FLAGS, Object.keys(PRINTED_NAMES))}
 `;
 }
 
-async function build(): Promise<void> {
+async function buildCountries(): Promise<void> {
   const flags = await Promise.all(CODES.map(flagOf));
   const appearances = new Map(flags.map(({ iso2, appearance }) => [iso2, appearance]));
   const rows = await Promise.all(flags.map((flag) => rowOf(flag, appearances)));
@@ -91,7 +95,15 @@ async function build(): Promise<void> {
     'src/countries/countries.json',
     `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`,
   );
-  console.log(`Wrote ${rows.length} countries and their flags.`);
+}
+
+async function build(): Promise<void> {
+  await buildCountries();
+  await buildLocator();
+  await buildNames();
+  await buildCentres();
+  buildHyphens();
+  console.log(`Wrote ${CODES.length} countries, with their flags, maps and names.`);
 }
 
 void build();
