@@ -59,6 +59,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="Lesson" getComponent={() => LessonScreen} options={STUDY} />
             <Stack.Screen name="Nemesis" getComponent={() => NemesisScreen} />
             <Stack.Screen name="Fix" getComponent={() => FixScreen} options={STUDY} />
+            <Stack.Screen name="Rescan" getComponent={() => MindScanScreen} options={STUDY} />
             <Stack.Screen name="Daily" getComponent={() => DailyScreen} />
             <Stack.Screen name="FlagDetail" getComponent={() => FlagDetailScreen} />
             <Stack.Screen name="CourseSettings" getComponent={() => CourseSettingsScreen} />

@@ -26,7 +26,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const { largeText, tablet } = useTheme();
-  const { due } = useAtomValue(planAtom);
+  const plan = useAtomValue(planAtom);
+  // Once the goal is met, nothing is owed.
+  const due = plan.done ? 0 : plan.due;
   // Five large labels can't share a phone's width; the top bar names the chosen tab in full size.
   const labelled = tablet || !largeText;
   return (

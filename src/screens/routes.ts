@@ -1,12 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Iso2 } from '@/countries/types';
+import type { CourseEvent } from '@/features/course';
 
 export type TabRoutes = Record<'Home' | 'Atlas' | 'Map' | 'Medals' | 'More', undefined>;
 
 export type PlainRoute =
   | 'Onboarding'
   | 'MindScan'
+  | 'Rescan'
   | 'Restore'
   | 'Nemesis'
   | 'Daily'
@@ -20,7 +22,7 @@ export type PlainRoute =
 
 export type StackRoutes = Record<PlainRoute, undefined> & {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Lesson: { start: 'startLesson' | 'learnMore' };
+  Lesson: Extract<CourseEvent, { type: 'startLesson' | 'learnMore' | 'startCheck' }>;
   FlagDetail: { iso2: Iso2 };
   Fix: { timed: boolean };
 };

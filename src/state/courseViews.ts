@@ -1,7 +1,19 @@
 import { atom } from 'jotai';
 import { selectAtom } from 'jotai/utils';
 
-import { type CourseState, currentStreak, dayPlan, nemesisList } from '@/features/course';
+import {
+  type CardState,
+  type CourseState,
+  courseTime,
+  currentStreak,
+  datedAwards,
+  dayPlan,
+  flagsPresumed,
+  focusOf,
+  nemesisList,
+  type Outlook,
+  outlookOf,
+} from '@/features/course';
 
 import { nowAtom } from './clock';
 import { courseAtom } from './course';
@@ -14,14 +26,27 @@ const settledAtom = selectAtom<CourseState, CourseState>(courseAtom, (course, se
 );
 
 export const cardsAtom = atom((get) => get(settledAtom).cards);
-export const awardsAtom = atom((get) => get(settledAtom).awards);
+export const awardsAtom = atom((get) => datedAwards(get(settledAtom), get(nowAtom)));
+export const unannouncedAtom = atom((get) => get(settledAtom).unannounced);
 export const paramsAtom = atom((get) => get(settledAtom).params);
 export const profileAtom = atom((get) => get(settledAtom).profile);
-export const preferencesAtom = atom((get) => get(settledAtom).progress);
-export const answerCountAtom = atom((get) => get(settledAtom).progress.tallies.answers);
+export const preferencesAtom = atom((get) => get(settledAtom).preferences);
+export const checkAtom = atom((get) => get(settledAtom).check);
+export const answerCountAtom = atom((get) => get(settledAtom).tallies.answers);
 export const flagsMetAtom = atom((get) => Object.keys(get(cardsAtom)).length);
-export const onboardedAtom = atom((get) => get(preferencesAtom).onboarded);
 export const planAtom = atom((get) => dayPlan(get(settledAtom), get(nowAtom)));
-export const forecastAtom = atom((get) => forecast(get(settledAtom), get(nowAtom)));
 export const streakAtom = atom((get) => currentStreak(get(settledAtom), get(nowAtom)));
-export const nemesisAtom = atom((get) => nemesisList(get(settledAtom), get(nowAtom).at));
+export const nemesisAtom = atom((get) => nemesisList(get(settledAtom), get(nowAtom)));
+export const focusAtom = atom((get) => focusOf(get(settledAtom), get(nowAtom)));
+export const flagsPresumedAtom = atom((get) =>
+  flagsPresumed(get(settledAtom), courseTime(get(settledAtom), get(nowAtom))),
+);
+export const outlookAtom = atom((get) => {
+  const [course, now] = [get(settledAtom), get(nowAtom)];
+  return (card: CardState): Outlook => outlookOf(course, card, now);
+});
+
+/** Onboarding lasts until MindScan's result has been left. */
+export const onboardedAtom = selectAtom<CourseState, boolean>(courseAtom, ({ session, preferences }, was) =>
+  session?.mode === 'scan' && was !== undefined ? was : preferences.onboarded,
+);

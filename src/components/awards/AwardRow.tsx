@@ -7,7 +7,7 @@ import type { IconName } from '@/components/text/Icon';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import type { Achievement } from '@/features/awards/achievements';
-import type { Award } from '@/features/awards/award';
+import type { Prize } from '@/features/awards/awards';
 
 import { useStyles } from './awards.styles';
 import { Badge } from './Badge';
@@ -29,7 +29,7 @@ const ICONS: Record<string, IconName> = {
 } satisfies Record<Achievement, IconName>;
 
 interface AwardRowProps {
-  award: Omit<Award, 'earnedAt'>;
+  award: Prize;
   /** Not earned yet. */
   locked?: boolean;
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/card/Card';
 import { Pill } from '@/components/stats/Pill';
 import { ProgressBar } from '@/components/stats/ProgressBar';
+import { SpokenView } from '@/components/text/SpokenView';
 import { nemesisAtom } from '@/state/courseViews';
 
 import { useStyles } from './Flag.styles';
@@ -19,17 +20,17 @@ export function NemesisList(): ReactNode {
   const most = Math.max(...nemeses.map(({ misses }) => misses));
   return (
     <Card title={t('nemesis.listTitle')}>
-      {nemeses.map(({ iso2, misses }) => (
-        <View key={iso2} accessible testID="nemesis-row">
-          <FlagRow iso2={iso2}>
+      {nemeses.map(({ iso2, misses, mended }) => (
+        <SpokenView key={iso2} testID="nemesis-row">
+          <FlagRow iso2={iso2} trailing={mended && <Pill tone="mint" label={t('nemesis.mended')} />}>
             <View style={styles.misses}>
               <View style={styles.missBar}>
-                <ProgressBar share={misses / most} colour="coral" />
+                <ProgressBar share={misses / most} colour={mended ? 'mint' : 'coral'} />
               </View>
               <Pill tone="coral" label={t('nemesis.misses', { count: misses })} />
             </View>
           </FlagRow>
-        </View>
+        </SpokenView>
       ))}
     </Card>
   );

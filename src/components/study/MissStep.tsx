@@ -66,13 +66,13 @@ function Compared({ iso2, mark, ringed }: ComparedProps): ReactNode {
 }
 
 /** Saying "I don't know" is no mistake, and neither is missing a flag that was never taught. */
-const isExcused = ({ reply, untaught }: Feedback): boolean =>
-  untaught || ('chosen' in reply && reply.chosen === null);
+const isExcused = ({ isNew }: Step, { reply }: Feedback): boolean =>
+  isNew === true || ('chosen' in reply && reply.chosen === null);
 
-function verdictKey(feedback: Feedback): ParseKeys {
+function verdictKey(step: Step, feedback: Feedback): ParseKeys {
   const { correct, reply } = feedback;
   if (correct) return 'study.closeEnough';
-  if (isExcused(feedback)) return 'study.hereItIs';
+  if (isExcused(step, feedback)) return 'study.hereItIs';
   return 'matches' in reply && !reply.matches ? 'study.didMatch' : 'study.wrong';
 }
 
@@ -84,8 +84,8 @@ export function MissStep({ step, feedback }: { step: Step; feedback: Feedback })
   const language = useAtomValue(languageAtom);
   const { correct, contrast } = feedback;
   // Typing a flag that differs only in shade is no miss.
-  const gentle = correct || isExcused(feedback);
-  const verdict = t(verdictKey(feedback));
+  const gentle = correct || isExcused(step, feedback);
+  const verdict = t(verdictKey(step, feedback));
   const { iso2 } = step;
   const { roomy } = useFlagBoxes();
   const words = roomy ? 'lead' : 'body';

@@ -57,7 +57,7 @@ export function OpenStep({ step, spokenFirst }: OpenStepProps): ReactNode {
         />
       </Row>
     );
-  } else if (step.scanTask) {
+  } else if ('options' in step) {
     dock = (
       <Button
         tone="plain"

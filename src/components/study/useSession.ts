@@ -1,14 +1,14 @@
 import { atom, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 
-import type { Study } from '@/features/course';
+import type { CourseEvent, Study } from '@/features/course';
 import { send } from '@/state/course';
 import { sessionAtom } from '@/state/courseViews';
 
-/** Opens a session for as long as the screen is mounted. Null until its first step is ready. */
-export function useSession(start: 'startLesson' | 'learnMore' | 'startFix' | 'startScan'): Study | null {
+/** Opens a session for as long as the screen is mounted. Null until its first step is ready. `start` must not change. */
+export function useSession(start: CourseEvent): Study | null {
   useEffect(() => {
-    void send({ type: start });
+    void send(start);
     return () => void send({ type: 'leave' });
   }, [start]);
   return useAtomValue(sessionAtom);

@@ -10,7 +10,7 @@ export function promptOf(step: Step, t: TFunction): string {
   if (step.scanTask === 'memorise' || step.scanTask === 'speed' || step.scanTask === 'recall') {
     return t(`scan.prompt.${step.scanTask}`);
   }
-  return t(`study.prompt.${step.kind}`);
+  return t(`study.prompt.${step.isNew ? 'untaught' : step.kind}`);
 }
 
 /** The country whose name the step shows, if it shows one. */

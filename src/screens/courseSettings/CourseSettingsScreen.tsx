@@ -8,11 +8,10 @@ import { Dialog } from '@/components/feedback/Dialog';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { Group } from '@/components/settings/Group';
-import { ChoiceRow, ToggleRow } from '@/components/settings/rows';
-import { CONTINENTS } from '@/countries/types';
+import { ToggleRow } from '@/components/settings/rows';
 import { PARAM_RANGES, type ParamName } from '@/features/course';
 import { send } from '@/state/course';
-import { paramsAtom, preferencesAtom } from '@/state/courseViews';
+import { paramsAtom } from '@/state/courseViews';
 import { resetProgress } from '@/state/startup';
 
 import { ParamSlider } from './ParamSlider';
@@ -52,7 +51,6 @@ function ResetProgress(): ReactNode {
 export function CourseSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const params = useAtomValue(paramsAtom);
-  const { startContinent } = useAtomValue(preferencesAtom);
   return (
     <GestureHandlerRootView>
       <Screen bar={<PageBar title={t('more.courseSettings')} />}>
@@ -68,17 +66,6 @@ export function CourseSettingsScreen(): ReactNode {
         <Group title={t('course.numbers')}>
           {(Object.keys(PARAM_RANGES) as ParamName[]).map((param) => (
             <ParamSlider key={param} param={param} stored={params[param]} />
-          ))}
-        </Group>
-        <Group title={t('course.startWith')} choiceLabel={t('course.startWith')}>
-          {[null, ...CONTINENTS].map((continent) => (
-            <ChoiceRow
-              key={continent}
-              title={t(`continents.${continent ?? 'world'}`)}
-              chosen={continent === startContinent}
-              testID={`start-with-${continent ?? 'world'}`}
-              onPress={() => send({ type: 'setStartContinent', continent })}
-            />
           ))}
         </Group>
         <ResetProgress />

@@ -14,7 +14,10 @@ import type { Summary } from '@/features/course';
 export function FixResult({ summary: { answered, correct, awardIds } }: { summary: Summary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dock = <Button label={t('common.done')} testID="fix-done" onPress={() => navigation.goBack()} />;
+  // The timer ends a Fix, so a tap meant for an answer may land here.
+  const dock = (
+    <Button label={t('common.done')} testID="fix-done" destructive onPress={() => navigation.goBack()} />
+  );
   return (
     <Screen dock={dock} testID="fix-result">
       <Headline mood={2 * correct > answered ? 'happy' : 'calm'} title={t('fix.over')} />

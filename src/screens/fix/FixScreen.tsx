@@ -13,13 +13,14 @@ import { send } from '@/state/course';
 
 import { FixResult } from './FixResult';
 
+const START = { type: 'startFix' } as const;
 const FIX_SECONDS = 60;
 const UNTIMED_QUESTIONS = 15;
 
 export function FixScreen({ route }: NativeStackScreenProps<StackRoutes, 'Fix'>): ReactNode {
   const { t } = useTranslation();
   const { timed } = route.params;
-  const session = useSession('startFix');
+  const session = useSession(START);
   const foreground = useAtomValue(foregroundAtom);
   const asking = session?.step != null && !awaitsContinue(session);
   const seconds = useCountdown(FIX_SECONDS, timed && asking && foreground);

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { DAY_MS, localDay } from '@/lib/calendar';
 import { nowAtom } from '@/state/clock';
-import { forecastAtom } from '@/state/courseViews';
+import { planAtom } from '@/state/courseViews';
 import { size, space } from '@/theme/tokens';
 
 import { useStyles } from './HomeScreen.styles';
@@ -16,7 +17,7 @@ export function Forecast(): ReactNode {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const now = useAtomValue(nowAtom);
-  const reviews = useAtomValue(forecastAtom);
+  const reviews = useAtomValue(planAtom).forecast;
   const most = Math.max(...reviews);
   if (most === 0) return null;
   const weekdays = new Intl.DateTimeFormat(i18n.language, { weekday: 'short', timeZone: 'UTC' });
@@ -26,9 +27,8 @@ export function Forecast(): ReactNode {
         {reviews.map((count, index) => {
           const day = weekdays.format((localDay(now) + index + 1) * DAY_MS);
           return (
-            <View
+            <SpokenView
               key={index}
-              accessible
               role="img"
               aria-label={t('home.forecastDay', { day, count })}
               style={styles.day}
@@ -36,13 +36,13 @@ export function Forecast(): ReactNode {
               <Text variant="tab">{count}</Text>
               <View
                 style={[
-                  styles.bar,
+                  styles.dayBar,
                   count === 0 && styles.emptyBar,
                   { height: space.xs + (size.row * count) / most },
                 ]}
               />
               <Text variant="caption">{day}</Text>
-            </View>
+            </SpokenView>
           );
         })}
       </View>

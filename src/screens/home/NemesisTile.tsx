@@ -13,11 +13,13 @@ export function NemesisTile(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nemeses = useAtomValue(nemesisAtom);
-  const [worst] = nemeses;
+  const open = nemeses.filter(({ mended }) => !mended);
+  const [worst] = open;
+  const calm = nemeses.length > 0 ? 'nemesis.allMended' : 'nemesis.none';
   return (
     <Tile
       title={t('nemesis.title')}
-      caption={worst ? t('nemesis.tile', { count: nemeses.length }) : t('nemesis.none')}
+      caption={worst ? t('nemesis.tile', { count: open.length }) : t(calm)}
       picture={
         worst ? (
           <Flag iso2={worst.iso2} box={flagBox.medium} />

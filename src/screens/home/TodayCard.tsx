@@ -9,70 +9,103 @@ import { Button } from '@/components/button/Button';
 import { Card } from '@/components/card/Card';
 import { Row } from '@/components/layout/Row';
 import { Figure } from '@/components/stats/Figure';
+import { Icon } from '@/components/text/Icon';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { COUNTRIES } from '@/countries/catalog';
-import type { DayPlan } from '@/features/course';
+import type { CardState, DayPlan } from '@/features/course';
 import { daysAhead } from '@/i18n/days';
-import { flagsMetAtom, planAtom } from '@/state/courseViews';
-import { space } from '@/theme/tokens';
+import { cardsAtom, focusAtom, planAtom } from '@/state/courseViews';
+import { size, space } from '@/theme/tokens';
 
 import { useStyles } from './HomeScreen.styles';
 
 const LONG_ABSENCE_DAYS = 7;
 
-function wordsFor(plan: DayPlan, met: number, t: TFunction): { title: string; message: string } {
+function wordsFor(plan: DayPlan, cards: CardState[], t: TFunction): { title: string; message: string } {
   if (!plan.done) {
+    const lessons = t('home.lessons', { count: plan.lessons });
     return plan.daysAway >= LONG_ABSENCE_DAYS
-      ? { title: t('home.welcomeBack'), message: t('home.welcomeBackMessage') }
-      : { title: t('home.today'), message: t('home.lessons', { count: plan.lessons }) };
+      ? { title: t('home.welcomeBack'), message: `${t('home.welcomeBackMessage')} ${lessons}` }
+      : { title: t('home.today'), message: lessons };
   }
-  if (met === 0) return { title: t('home.today'), message: t('home.noNewPlanned') };
+  if (cards.length === 0) return { title: t('home.today'), message: t('home.noNewPlanned') };
   const next = plan.nextReturn;
-  const done = next?.inDays === 0 ? 'home.doneForNow' : 'home.done';
+  const allMastered = cards.filter(({ stage }) => stage === 'mastered').length === COUNTRIES.length;
   return {
-    title: t(plan.allMastered ? 'home.allMastered' : done),
+    title: t(allMastered ? 'home.allMastered' : 'home.done'),
     message: next ? t('home.nextReturn', { count: next.count, when: daysAhead(next.inDays, t) }) : '',
   };
 }
 
+function GoalMarks({ goal, lessons }: DayPlan): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const done = goal - lessons;
+  return (
+    <SpokenView
+      role="img"
+      aria-label={t('home.goalMarks', { done, total: goal })}
+      style={styles.marks}
+      testID="goal"
+    >
+      {Array.from({ length: goal }, (_, index) => (
+        <View key={index} style={[styles.mark, index < done && styles.filled]}>
+          {index < done && <Icon name="checkmark" size={size.iconSmall} colour="onAccent" />}
+        </View>
+      ))}
+    </SpokenView>
+  );
+}
+
+/** The day's goal. Once it is met, whatever is left is offered and never owed. */
 export function TodayCard(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const plan = useAtomValue(planAtom);
-  const met = useAtomValue(flagsMetAtom);
-  const { title, message } = wordsFor(plan, met, t);
-  const startLesson = (): void => navigation.navigate('Lesson', { start: 'startLesson' });
+  const focus = useAtomValue(focusAtom);
+  const cards = Object.values(useAtomValue(cardsAtom));
+  const { title, message } = wordsFor(plan, cards, t);
+  const hasWork = plan.due + plan.newLeft > 0;
+  const start = (type: 'startLesson' | 'learnMore') => (): void => navigation.navigate('Lesson', { type });
   return (
     <Card testID={plan.done ? 'plan-done' : 'plan-open'}>
       <View style={styles.heading}>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
+        <View style={styles.line}>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          {plan.goal > 0 && <GoalMarks {...plan} />}
+        </View>
         <Text>{message}</Text>
       </View>
-      {plan.done ? (
-        <>
-          {met < COUNTRIES.length && (
-            <Button
-              label={t('home.learnMore')}
-              testID="learn-more"
-              onPress={() => navigation.navigate('Lesson', { start: 'learnMore' })}
-            />
-          )}
-          {met > 0 && (
-            <Button tone="plain" label={t('home.practise')} testID="start-lesson" onPress={startLesson} />
-          )}
-        </>
-      ) : (
-        <>
-          <Row gap={space.sm}>
-            <Figure sunken value={plan.due} label={t('home.due')} testID="due-count" />
-            <Figure sunken value={plan.newLeft} label={t('home.new')} testID="new-count" />
-          </Row>
-          {plan.newPaused && <Text>{t('home.newPaused')}</Text>}
-          <Button icon="play" label={t('home.start')} testID="start-lesson" onPress={startLesson} />
-        </>
+      {hasWork && (
+        <Row gap={space.sm}>
+          <Figure sunken value={plan.due} label={t('home.due')} testID="due-count" />
+          <Figure sunken value={plan.newLeft} label={t('home.new')} testID="new-count" />
+        </Row>
+      )}
+      {plan.newPaused && !plan.done && <Text>{t('home.newPaused')}</Text>}
+      {focus.unmet === 0 && cards.length < COUNTRIES.length && <Text>{t('home.focusMet')}</Text>}
+      {!plan.done && (
+        <Button icon="play" label={t('home.start')} testID="start-lesson" onPress={start('startLesson')} />
+      )}
+      {plan.done && cards.length > 0 && (
+        <Button
+          tone="plain"
+          label={t(hasWork ? 'home.oneMore' : 'home.practise')}
+          testID="start-lesson"
+          onPress={start('startLesson')}
+        />
+      )}
+      {plan.done && focus.canMeetMore && (
+        <Button
+          tone={hasWork ? 'plain' : 'mint'}
+          label={t('home.learnMore')}
+          testID="learn-more"
+          onPress={start('learnMore')}
+        />
       )}
     </Card>
   );

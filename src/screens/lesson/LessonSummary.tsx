@@ -16,60 +16,54 @@ import { Figure } from '@/components/stats/Figure';
 import { Pill } from '@/components/stats/Pill';
 import { Text } from '@/components/text/Text';
 import { COUNTRIES } from '@/countries/catalog';
+import type { Iso2 } from '@/countries/types';
 import type { Adjustment, Summary } from '@/features/course';
 import { daysAhead } from '@/i18n/days';
-import { nowAtom } from '@/state/clock';
 import { send } from '@/state/course';
-import { cardsAtom, flagsMetAtom, planAtom } from '@/state/courseViews';
+import { cardsAtom, flagsMetAtom, outlookAtom, planAtom } from '@/state/courseViews';
 import { space } from '@/theme/tokens';
+
+import { KnownChange } from './KnownChange';
 
 const GREAT_FROM = 0.8;
 
 function adjustmentKey({ param, from, to }: Adjustment): ParseKeys {
-  return `summary.adjusted.${param === 'newPerDay' ? (to > from ? 'moreNew' : 'fewerNew') : param}`;
+  if (param === 'newPerDay') return to > from ? 'summary.adjusted.moreNew' : 'summary.adjusted.fewerNew';
+  return param === 'lessonLength' && to > from ? 'summary.adjusted.longer' : `summary.adjusted.${param}`;
 }
 
-function Adjustments({ summary: { adjustments, offeredLength } }: { summary: Summary }): ReactNode {
+function Adjustments({ adjustments }: Summary): ReactNode {
   const { t } = useTranslation();
   const allMet = useAtomValue(flagsMetAtom) === COUNTRIES.length;
   // With no new flag left, more of them a day is no news.
   const news = adjustments.filter(({ param }) => !allMet || param !== 'newPerDay');
-  if (news.length === 0 && offeredLength === null) return null;
+  if (news.length === 0) return null;
   return (
     <Card title={t('summary.adjustedTitle')} testID="adjustments">
       {news.map((adjustment) => (
         <Text key={adjustment.param}>{t(adjustmentKey(adjustment), { value: adjustment.to })}</Text>
       ))}
-      {offeredLength !== null && (
-        <>
-          <Text>{t('summary.offerLength', { value: offeredLength })}</Text>
-          <Button
-            tone="plain"
-            label={t('summary.takeLength')}
-            onPress={() => send({ type: 'takeOfferedLength' })}
-          />
-        </>
-      )}
     </Card>
   );
 }
 
-function Returns({ summary: { asked, learned } }: { summary: Summary }): ReactNode {
+/** A row for each flag that was asked. Those that the figures count wear a pill. */
+function Returns({ asked, learned, mastered }: Summary): ReactNode {
   const { t } = useTranslation();
   const cards = useAtomValue(cardsAtom);
-  const now = useAtomValue(nowAtom);
-  const soonestFirst = asked.flatMap((iso2) => cards[iso2] ?? []).sort((a, b) => a.dueAt - b.dueAt);
+  const outlook = useAtomValue(outlookAtom);
+  const soonestFirst = asked
+    .flatMap((iso2) => (cards[iso2] ? { iso2, ...outlook(cards[iso2]) } : []))
+    .sort((a, b) => a.returnsIn - b.returnsIn);
+  const pillOf = (iso2: Iso2): ReactNode => {
+    if (mastered.includes(iso2)) return <Pill tone="mint" label={t('map.standing.mastered')} />;
+    return learned.includes(iso2) && <Pill tone="yellow" label={t('summary.learnedPill')} />;
+  };
   return (
-    <Card title={t('summary.returnsTitle')}>
-      {soonestFirst.map((card) => (
-        <FlagRow
-          key={card.iso2}
-          iso2={card.iso2}
-          trailing={learned.includes(card.iso2) && <Pill tone="yellow" label={t('summary.new')} />}
-        >
-          <Text variant="caption">
-            {t('summary.returns', { when: daysAhead(daysUntilDue(card, now), t) })}
-          </Text>
+    <Card title={t('summary.returnsTitle')} testID="returns">
+      {soonestFirst.map(({ iso2, returnsIn }) => (
+        <FlagRow key={iso2} iso2={iso2} trailing={pillOf(iso2)}>
+          <Text variant="caption">{t('summary.returns', { when: daysAhead(returnsIn, t) })}</Text>
         </FlagRow>
       ))}
     </Card>
@@ -79,9 +73,11 @@ function Returns({ summary: { asked, learned } }: { summary: Summary }): ReactNo
 export function LessonSummary({ summary }: { summary: Summary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { done } = useAtomValue(planAtom);
+  const { done, lessons, known } = useAtomValue(planAtom);
   const accuracy = summary.correct / Math.max(1, summary.answered);
-  const great = accuracy >= GREAT_FROM;
+  const knownFell = known < summary.knownBefore;
+  const hasBadNews = knownFell || summary.adjustments.some(({ from, to }) => to < from);
+  const great = accuracy >= GREAT_FROM && !hasBadNews;
   const dock = (
     <Row>
       <Button
@@ -105,8 +101,10 @@ export function LessonSummary({ summary }: { summary: Summary }): ReactNode {
         <Headline
           mood={great ? 'happy' : 'calm'}
           title={t(great ? 'summary.great' : 'summary.good')}
-          message={t(done ? 'summary.planDone' : 'summary.planOpen')}
+          message={done ? t('home.done') : t('home.lessons', { count: lessons })}
         />
+        <KnownChange before={summary.knownBefore} />
+        {knownFell && <Text centred>{t('summary.knownFell')}</Text>}
         <Row gap={space.sm}>
           <Figure
             value={t('common.percent', { value: accuracy })}
@@ -118,18 +116,20 @@ export function LessonSummary({ summary }: { summary: Summary }): ReactNode {
             value={summary.learned.length}
             label={t('summary.learned')}
             icon={{ name: 'flag', colour: 'coralText' }}
+            testID="learned-count"
           />
           <Figure
             value={summary.mastered.length}
             label={t('summary.mastered')}
             icon={{ name: 'star', colour: 'yellowText' }}
+            testID="mastered-count"
           />
         </Row>
         <EarnedAwards ids={summary.awardIds} />
-        <Adjustments summary={summary} />
-        <Returns summary={summary} />
+        <Adjustments {...summary} />
+        <Returns {...summary} />
       </Screen>
-      <Confetti />
+      {!hasBadNews && <Confetti />}
     </>
   );
 }

@@ -13,6 +13,7 @@ import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { COUNTRIES } from '@/countries/catalog';
 import { dateFormat } from '@/i18n/dates';
+import { DAY_MS } from '@/lib/calendar';
 import { awardsAtom } from '@/state/courseViews';
 import { languageAtom } from '@/state/settings';
 import { flagBox, motion } from '@/theme/tokens';
@@ -27,10 +28,12 @@ export function Passport(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const nameOf = useCountryName();
-  const dates = dateFormat(useAtomValue(languageAtom));
+  const dates = dateFormat(useAtomValue(languageAtom), 'UTC');
   const [turns, setTurns] = useState(0);
   const stamps = useAtomValue(awardsAtom)
-    .flatMap(({ kind, iso2, earnedAt }) => (kind === 'stamp' && iso2 ? [{ iso2, earnedAt }] : []))
+    .flatMap(({ kind, iso2, earnedAt, earnedDay }) =>
+      kind === 'stamp' && iso2 ? [{ iso2, earnedAt, earnedDay }] : [],
+    )
     .sort((a, b) => b.earnedAt - a.earnedAt);
   if (stamps.length === 0) {
     return <Headline mood="calm" title={t('medals.noStamps')} message={t('medals.noStampsHelp')} />;
@@ -65,7 +68,7 @@ export function Passport(): ReactNode {
       <View style={styles.stamps}>
         {stamps
           .slice(page * STAMPS_PER_PAGE, (page + 1) * STAMPS_PER_PAGE)
-          .map(({ iso2, earnedAt }, index) => (
+          .map(({ iso2, earnedDay }, index) => (
             <SpokenView key={iso2} style={styles.stamp} testID={`stamp-${iso2}`}>
               <View style={[styles.picture, { transform: [{ rotate: TILTS[index % TILTS.length]! }] }]}>
                 <Flag iso2={iso2} box={flagBox.thumbnail} />
@@ -74,7 +77,7 @@ export function Passport(): ReactNode {
                 {nameOf(iso2)}
               </Text>
               <Text variant="caption" colour="mintText" centred>
-                {dates.format(earnedAt)}
+                {dates.format(earnedDay * DAY_MS)}
               </Text>
             </SpokenView>
           ))}

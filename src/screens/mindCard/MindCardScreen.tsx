@@ -32,7 +32,7 @@ export function MindCardScreen(): ReactNode {
         icon="play"
         label={t('home.start')}
         testID="earn-mind-card"
-        onPress={() => navigation.navigate('Lesson', { start: done ? 'learnMore' : 'startLesson' })}
+        onPress={() => navigation.navigate('Lesson', { type: done ? 'learnMore' : 'startLesson' })}
       />
     );
     return (

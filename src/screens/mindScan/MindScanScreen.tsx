@@ -10,6 +10,9 @@ import { useSession } from '@/components/study/useSession';
 import { secondsUntil } from '@/state/clock';
 
 import { ScanBar } from './ScanBar';
+import { ScanResult } from './ScanResult';
+
+const START = { type: 'startScan' } as const;
 
 /** A quick learner reaches the recall task before its minute is up. */
 function RecallWait({
@@ -38,12 +41,12 @@ function RecallWait({
   );
 }
 
-/** Its end, like Skip, completes onboarding, and the navigator then shows Home. */
 export function MindScanScreen(): ReactNode {
   const { t } = useTranslation();
-  const session = useSession('startScan');
+  const session = useSession(START);
   const [waited, setWaited] = useState(false);
-  if (!session?.step) return null;
+  if (!session) return null;
+  if (!session.step) return <ScanResult summary={session.summary} />;
   const { step, feedback, summary } = session;
   const total = session.length ?? 0;
   const position = t('lesson.spokenPosition', { position: summary.answered + (feedback ? 0 : 1), total });

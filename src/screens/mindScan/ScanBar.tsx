@@ -4,26 +4,29 @@ import { View } from 'react-native';
 
 import { Tappable } from '@/components/button/Tappable';
 import { Bar } from '@/components/layout/Bar';
+import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { send } from '@/state/course';
 
 import { useStyles } from './MindScanScreen.styles';
+import { useCloseScan } from './useCloseScan';
 
 export function ScanBar({ done, total, label }: { done: number; total: number; label: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const close = useCloseScan('skipScan');
   return (
     <Bar>
-      <View accessible role="img" aria-label={label} style={styles.dots} testID="scan-dots">
+      <SpokenView role="img" aria-label={label} style={styles.dots} testID="scan-dots">
         {Array.from({ length: total }, (_, index) => (
           <View key={index} style={[styles.dot, index < done && styles.filled]} />
         ))}
-      </View>
+      </SpokenView>
       <Tappable
         label={t('onboarding.skip')}
         style={styles.skip}
         testID="skip-scan"
-        onPress={() => send({ type: 'skipScan' })}
+        onPress={done === 0 ? close : () => send({ type: 'skipScan' })}
       >
         <Text variant="row">{t('onboarding.skip')}</Text>
       </Tappable>

@@ -34,6 +34,12 @@ export function MoreScreen(): ReactNode {
       <Group title={t('more.learning')}>
         <PageRow route="CourseSettings" icon="options-outline" title={t('more.courseSettings')} />
         <PageRow route="MindCard" icon="sparkles-outline" title={t('more.mindCard')} />
+        <PageRow
+          route="Rescan"
+          icon="scan-outline"
+          title={t('more.mindScan')}
+          description={t('more.mindScanHelp')}
+        />
         <ToggleRow
           icon="text-outline"
           title={t('more.typing')}

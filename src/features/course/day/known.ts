@@ -7,6 +7,7 @@ import { recall } from '../learner/estimate';
 import type { CourseTime } from '../time';
 import { courseTime } from './clock';
 import { dueDay } from './due';
+import { flagsToMeet } from './newFlags';
 import type { Schedule } from './schedule';
 
 /** The estimate's sum for tomorrow, over the flags met. */
@@ -30,5 +31,27 @@ export function outlookOf(state: Schedule, card: CardState, now: Moment): Outloo
   return {
     recall: recall(state, countryOf(card.iso2), time.at + DAY_MS),
     returnsIn: Math.max(0, dueDay(state, card, time) - time.day),
+  };
+}
+
+export interface Focus {
+  continent: Continent | null;
+  known: number;
+  total: number;
+  /** Its flags that have yet to join the course, and whether any may today. */
+  unmet: number;
+  canMeetMore: boolean;
+}
+
+export function focusOf(state: Schedule, now: Moment): Focus {
+  const time = courseTime(state, now);
+  const continent = state.preferences.focus;
+  const flags = countriesIn(continent);
+  return {
+    continent,
+    known: flagsKnown(state, time, continent),
+    total: flags.length,
+    unmet: flags.filter(({ iso2 }) => !state.cards[iso2]).length,
+    canMeetMore: flagsToMeet(state, time.day).length > 0,
   };
 }

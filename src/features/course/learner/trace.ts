@@ -7,6 +7,9 @@ import { between, Instant } from '@/lib/schemas';
 /** Sights closer together than this many days are one sitting. */
 export const SITTING = 0.25;
 
+/** The share of a flag's misses that each later recall makes up for. */
+const FORGIVEN = 0.35;
+
 const LIMIT = 1e9;
 const Amount = between(0, LIMIT);
 
@@ -41,7 +44,7 @@ export function traceAfter(trace: Trace, gap: number, recalled: number, expected
     ...trace,
     held: (1 + trace.held + gap) ** recalled - 1,
     rights: trace.rights + recalled,
-    misses: trace.misses + 1 - recalled,
+    misses: trace.misses * (1 - FORGIVEN * recalled) + 1 - recalled,
     knack: trace.knack + recalled - expected,
   };
 }

@@ -7,19 +7,19 @@ import { between } from '@/lib/schemas';
  * with the one trait that links them, a good memory. Fitted to simulated learners and real logs (docs/recall.md).
  */
 const PRIOR = {
-  base: [1.47, 0.48, 0.78],
-  held: [0.27, 0.13, 0.13],
-  rights: [0.76, 0.11, -0.08],
-  misses: [-0.04, 0.21, -0.44],
-  stumbles: [-0.21, 0.1, 0.12],
-  knack: [0.11, 0.12, 0],
+  base: [1.48, 0.38, 0.86],
+  held: [0.31, 0.12, 0.13],
+  rights: [0.77, 0.22, -0.13],
+  misses: [0.18, 0.17, -0.5],
+  stumbles: [-0.21, 0.15, 0.09],
+  knack: [0.17, 0.15, 0.08],
   /** What each e-fold of the gap takes off the log-odds of recall. */
-  decay: [0.64, 0.24, 0],
+  decay: [0.65, 0.24, 0],
   /** What being in the same sitting adds, and what having known the flag before. */
-  fresh: [0.4, 0.3, 0],
+  fresh: [0.45, 0.4, 0],
   lead: [4, 1.3, 0],
   /** The log-odds of twice the share of taps that slip. */
-  slips: [-3.6, 1.6, 0],
+  slips: [-3.6, 1.5, 0],
 } satisfies Record<string, [mean: number, spread: number, goodMemory: number]>;
 
 type Name = keyof typeof PRIOR;

@@ -1,0 +1,44 @@
+import { useAtomValue } from 'jotai';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/text/Icon';
+import { SpokenView } from '@/components/text/SpokenView';
+import { Text } from '@/components/text/Text';
+import { planAtom } from '@/state/courseViews';
+import { size } from '@/theme/tokens';
+
+import { useStyles } from './lesson.styles';
+
+/** Flags known, before and after. */
+export function KnownChange({ before }: { before: number }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const after = useAtomValue(planAtom).known;
+  return (
+    <SpokenView
+      role="img"
+      aria-label={t('summary.knownSpoken', { before, after })}
+      style={styles.change}
+      testID="known-change"
+    >
+      <Text variant="group" centred>
+        {t('summary.known')}
+      </Text>
+      <View style={styles.numbers}>
+        {after !== before && (
+          <>
+            <Text variant="display" colour="body">
+              {before}
+            </Text>
+            <Icon name="arrow-forward" size={size.thumb} colour="body" />
+          </>
+        )}
+        <Text variant="hero" colour={after > before ? 'mintText' : 'heading'}>
+          {after}
+        </Text>
+      </View>
+    </SpokenView>
+  );
+}
