@@ -24,26 +24,32 @@ test('there is no profile before an answer, and then the scores follow the answe
     return student.state.profile;
   };
   expect(profileAfter(wrongReply)).toMatchObject({ detail: 0, geography: 0, story: 4, speed: 0, breadth: 0 });
-  // Ten right among six, 3 s an answer, and 15 flags of 195.
+  // Five flags of 195, 3 s an answer, and nothing yet among six.
   expect(profileAfter(rightReply)).toMatchObject({
-    detail: 83,
+    detail: 0,
     story: 4,
     speed: 38,
-    breadth: 8,
-    type: 'detailDetective',
+    breadth: 3,
+    type: 'sprinter',
   });
+});
+
+test('ten right among six make a Detail Detective', () => {
+  const student = new Student();
+  student.play(rightReply, { type: 'startCheck', area: 'EU', screens: 10 });
+  expect(student.state.profile).toMatchObject({ detail: 83, breadth: 5, type: 'detailDetective' });
 });
 
 test("a story counts once, on top of MindScan's recall", () => {
   const student = new Student({ skip: false });
   student.play(rightReply, { type: 'startScan' });
   expect(student.state.profile).toMatchObject({ story: 10, geography: 10 });
-  expect(student.send({ type: 'storyRead', iso2: 'NP' }).profile.story).toBe(14);
-  expect(student.send({ type: 'storyRead', iso2: 'NP' }).progress).toBeUndefined();
+  expect(student.send({ type: 'storyRead', iso2: 'NP' }).documents.profile.story).toBe(14);
+  expect(student.send({ type: 'storyRead', iso2: 'NP' }).documents).toEqual({});
 });
 
 function speedAfter(answers) {
-  const tallies = answers.reduce(tallyAnswer, new Student().state.progress.tallies);
+  const tallies = answers.reduce(tallyAnswer, new Student().state.tallies);
   return profileOf({ tallies, storiesRead: [], isKnown: () => false, presumed: () => 0 }).speed;
 }
 const answers = (length, ms, isRight, shownAs = 'choice4') =>
@@ -61,7 +67,7 @@ test.each([2, 4, 6, 15])('quick guesses that hit one time in %i earn no speed', 
   expect(speedAfter(answers(4 * odds, 400, (index) => index % odds === odds - 1))).toBe(0);
 });
 
-const needsOf = ({ state }) => cardNeeds(state.profile, state.progress.tallies.answers);
+const needsOf = ({ state }) => cardNeeds(state.profile, state.tallies.answers);
 function playLessons(student, count, replyTo) {
   for (let day = 0; day < count; day++) student.play(replyTo) && student.wait(1);
   return student;

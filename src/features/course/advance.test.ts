@@ -3,16 +3,16 @@ import * as v from 'valibot';
 
 import { CONTINENTS } from '@/countries/types';
 import { AwardSchema } from '@/features/awards/award';
-import { ProfileSchema } from '@/features/profile/scores';
 import { pick } from '@/lib/random';
 
-import { possibleReplies, rightReply } from '../../../../tools/testing/player';
-import { card, FLAGS, Student, wrongReply } from '../../../../tools/testing/student';
-import { CardSchema } from '../card/card';
-import { ConfusionSchema } from '../card/confusion';
-import { emptyCourse } from '../course';
-import { AnswerSchema } from '../learner/log';
-import { PARAM_RANGES, ParamsSchema } from '../params/params';
+import { possibleReplies, rightReply } from '../../../tools/testing/player';
+import { card, dontKnow, FLAGS, NOTHING, Student, wrongReply } from '../../../tools/testing/student';
+import { CardSchema } from './card/card';
+import { ConfusionSchema } from './card/confusion';
+import { CourseDocumentsSchema, emptyCourse } from './course';
+import { AnswerSchema } from './learner/log';
+import { TraceSchema } from './learner/trace';
+import { PARAM_RANGES } from './params/params';
 
 function deepFreeze(value) {
   if (typeof value !== 'object' || value === null || Object.isFrozen(value)) return;
@@ -23,21 +23,26 @@ function deepFreeze(value) {
 function store(stored, records) {
   for (const each of records.answers) v.parse(AnswerSchema, each);
   for (const each of records.cards) stored.cards[each.iso2] = v.parse(CardSchema, each);
+  for (const each of records.traces) stored.traces[each.iso2] = v.parse(TraceSchema, each);
   for (const each of records.confusions) stored.confusions[each.pairKey] = v.parse(ConfusionSchema, each);
-  for (const pairKey of records.mendedPairs ?? []) delete stored.confusions[pairKey];
+  for (const pairKey of records.mendedPairs) delete stored.confusions[pairKey];
   for (const each of records.awards) {
     const index = stored.awards.findIndex(({ id }) => id === each.id);
     stored.awards[index < 0 ? stored.awards.length : index] = v.parse(AwardSchema, each);
   }
-  if (records.params) stored.params = v.parse(ParamsSchema, records.params);
-  if (records.profile) stored.profile = v.parse(ProfileSchema, records.profile);
-  if (records.progress) stored.progress = v.parse(ProgressSchema, records.progress);
+  for (const [name, document] of Object.entries(records.documents))
+    stored[name] = v.parse(CourseDocumentsSchema.entries[name], document);
 }
 
 const plain = (...types) => fc.constantFrom(...types).map((type) => ({ type }));
+const anyArea = fc.constantFrom(null, ...CONTINENTS);
 const anyEvent = fc.oneof(
   plain('startLesson', 'startLesson', 'learnMore', 'startFix', 'startScan'),
-  plain('startLesson', 'skipScan', 'timeUp', 'leave', 'takeOfferedLength', 'tick'),
+  plain('startLesson', 'skipScan', 'timeUp', 'leave', 'awardsSeen', 'tick'),
+  fc.oneof(
+    fc.record({ type: fc.constant('startCheck'), area: anyArea }),
+    fc.record({ type: fc.constant('learnFlags'), flags: fc.array(fc.constantFrom('XX', ...FLAGS)) }),
+  ),
   fc.oneof(
     fc.record({
       type: fc.constant('setParam'),
@@ -45,14 +50,16 @@ const anyEvent = fc.oneof(
       value: fc.oneof(fc.double(), fc.nat(30)),
     }),
     fc.record({ type: fc.constantFrom('setAutoAdjust', 'setTyping'), on: fc.boolean() }),
-    fc.record({ type: fc.constant('setStartContinent'), continent: fc.constantFrom(null, ...CONTINENTS) }),
+    fc.record({ type: fc.constant('setFocus'), continent: anyArea }),
     fc.record({ type: fc.constant('storyRead'), iso2: fc.constantFrom(...FLAGS) }),
   ),
 );
 const anyTurn = fc.record({
   event: anyEvent,
-  screens: fc.nat(20),
-  days: fc.constantFrom(0, 0, 0.3, 1, 1, 4, 30, -1, 365, -365),
+  screens: fc.nat(25),
+  accuracy: fc.constantFrom(0, 0.6, 0.6, 1),
+  ms: fc.constantFrom(0, 900.5, 3000, -5, NaN, Infinity, 4e10),
+  days: fc.constantFrom(0, 0, 0.3, 1, 1, 4, 30, -1, 365, -365, 20_000, -25_000),
   utcOffset: fc.constantFrom(0, 0, 540, -480),
 });
 
@@ -67,18 +74,16 @@ test('after any events on any clock, the records are valid and rebuild the state
         store(stored, records);
         deepFreeze(student.state);
       };
-      for (const { event, screens, days, utcOffset } of turns) {
+      for (const { event, screens, accuracy, ms, days, utcOffset } of turns) {
         student.utcOffset = utcOffset;
         keep(student.wait(days));
         keep(student.send(event));
         for (let screen = 0; screen < screens && student.step; screen++) {
           const { step } = student;
           if (step.kind !== 'introduction') {
-            keep(
-              student.answer(
-                student.random() < 0.6 ? rightReply(step) : pick(possibleReplies(step), student.random),
-              ),
-            );
+            const guess = pick([...possibleReplies(step), dontKnow()], student.random);
+            const reply = student.random() < accuracy ? rightReply(step) : guess;
+            keep(student.send({ type: 'answer', stepId: step.id, reply, ms }));
           }
           keep(student.next());
         }
@@ -86,10 +91,8 @@ test('after any events on any clock, the records are valid and rebuild the state
       }
     },
   );
-  fc.assert(property, { seed: 2, numRuns: 25 });
+  fc.assert(property, { seed: 2, numRuns: 30 });
 });
-
-const NOTHING = { cards: [], answers: [], confusions: [], awards: [] };
 
 function atFirstQuestion() {
   const student = new Student({
@@ -121,6 +124,7 @@ test('an answer stores its own card only, and leaves the rest as the same object
   const { state: before, step } = student;
   const records = student.answer(rightReply(step));
   expect(records.cards.map(({ iso2 }) => iso2)).toEqual([step.iso2]);
+  expect(records.traces.map(({ iso2 }) => iso2)).toEqual([step.iso2]);
   expect(records.answers).toMatchObject([
     { iso2: step.iso2, chosenIso2: step.iso2, shownAs: 'choice4', mode: 'lesson', correct: true },
   ]);
@@ -135,8 +139,21 @@ test('a reply that the question does not offer is ignored', () => {
     expect(student.answer(reply)).toEqual(NOTHING);
 });
 
-test('a tick stores nothing until the day changes', () => {
-  const student = new Student();
-  expect(student.wait(0.1)).toEqual(NOTHING);
-  expect(student.wait(1).progress).toBeDefined();
+test('a miss stays on screen until Continue, however long that takes', () => {
+  const student = atFirstQuestion();
+  student.answer(wrongReply(student.step));
+  const { session } = student.state;
+  expect(session.feedback).toMatchObject({ correct: false, contrast: { why: 'chosen' } });
+  student.wait(2);
+  student.send({ type: 'timeUp' });
+  expect(student.state.session).toBe(session);
+});
+
+test('a late tap on a lesson that was left answers nothing in the next', () => {
+  const student = atFirstQuestion();
+  student.carryOn(rightReply, 1);
+  const { step } = student;
+  student.send({ type: 'leave' });
+  student.send({ type: 'startLesson' });
+  expect(student.send({ type: 'answer', stepId: step.id, reply: dontKnow(), ms: 80 })).toEqual(NOTHING);
 });

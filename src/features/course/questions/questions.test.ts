@@ -4,7 +4,7 @@ import { seededRandom } from '@/lib/seeded';
 
 import { possibleReplies } from '../../../../tools/testing/player';
 import { card, FLAGS, questionsOf, Student } from '../../../../tools/testing/student';
-import { choiceQuestion, swipeQuestion } from '../questions/questions';
+import { choiceQuestion, nameAmongSix, swipeQuestion } from './questions';
 
 /** Players who know no flags, each with a trick. `met` are the flags that they have been shown. */
 const TRICKS = {
@@ -19,7 +19,7 @@ const TRICKS = {
 
 test.each(Object.keys(TRICKS))('"%s" scores chance on swipe cards and among four', (name) => {
   const asked = { swipe: [], four: [] };
-  for (let seed = 0; seed < 12; seed++) {
+  for (let seed = 0; seed < 16; seed++) {
     const student = new Student({
       seed,
       cards: FLAGS.slice(0, seed % 2 ? 12 : 0).map((iso2) => card(iso2)),
@@ -51,7 +51,7 @@ const stateWith = (similarity) =>
 test('among six, the right answer is equally likely in each place, and questions go both ways', () => {
   const state = stateWith(0.5);
   const random = seededRandom(1);
-  const questions = Array.from({ length: 1800 }, () => choiceQuestion(state, 'FR', 6, random));
+  const questions = Array.from({ length: 1800 }, () => choiceQuestion(state, 'FR', { size: 6 }, random));
   for (let place = 0; place < 6; place++) {
     expect(Math.abs(questions.filter(({ options }) => options[place] === 'FR').length - 300)).toBeLessThan(
       50,
@@ -65,7 +65,7 @@ test('among six, similarity 1 gives exactly the five nearest, and lower values r
   const depths = (similarity) => {
     const state = stateWith(similarity);
     return FLAGS.flatMap((iso2) => {
-      const { kind, options } = choiceQuestion(state, iso2, 6, random);
+      const { kind, options } = choiceQuestion(state, iso2, { size: 6 }, random);
       const fair = countryOf(iso2).lookAlikes.filter(
         (other) => kind === 'pickFlag' || !differOnlyInShade(iso2, other),
       );
@@ -85,10 +85,21 @@ test('Chad and Romania meet only with both flags on screen', () => {
   const kinds = new Set();
   for (let round = 0; round < 100; round++) {
     expect(swipeQuestion(state, 'TD', random).claimed).not.toBe('RO');
-    for (const [size, twin] of [[4], [6], [4, 'RO'], [6, 'RO']]) {
-      const { kind, options } = choiceQuestion(state, 'TD', size, random, twin);
+    for (const [size, against] of [[4], [6], [4, 'RO'], [6, 'RO']]) {
+      const { kind, options } = choiceQuestion(state, 'TD', { size, against }, random);
       if (options.includes('RO')) kinds.add(kind);
     }
   }
   expect([...kinds]).toEqual(['pickFlag']);
+});
+
+test('a question that may master a flag asks its name, unless it sets shade twins against each other', () => {
+  const state = stateWith(1);
+  const random = seededRandom(4);
+  for (const iso2 of FLAGS) {
+    const { kind, options } = nameAmongSix(state, iso2, random);
+    expect([kind, new Set(options).size]).toEqual(['pickName', 6]);
+  }
+  expect(nameAmongSix(state, 'IE', random, 'CI').kind).toBe('pickName');
+  expect(nameAmongSix(state, 'TD', random, 'RO').kind).toBe('pickFlag');
 });
