@@ -11,7 +11,7 @@ import { fitParam, type ParamName } from './params/params';
 import type { Reply } from './questions/steps';
 import { openCheck } from './study/check';
 import { openFix } from './study/fix';
-import { answerStep, finish, leaveStep, moveOn, type Outcome } from './study/flow';
+import { answerStep, finish, leave, leaveStep, moveOn, type Outcome } from './study/flow';
 import { fiveMore, openLesson } from './study/lesson/lesson';
 import { openScan } from './study/scan';
 import type { Study, Studying } from './study/study';
@@ -92,7 +92,7 @@ function apply(state: CourseState, event: Exclude<CourseEvent, StepEvent>, conte
         ? finish(state, context)
         : state;
     case 'leave':
-      return state.session ? { ...state, session: null } : state;
+      return isStudying(state) ? leave(state, context) : state;
     case 'setParam':
       return setParam(state, event.param, event.value);
     case 'setAutoAdjust':

@@ -12,6 +12,8 @@ export interface AnswerTerms {
   typingEnabled: boolean;
   /** The flag was due. */
   isReview: boolean;
+  /** The question was one that may master a flag. It was chosen earlier, perhaps on another day. */
+  isHardest: boolean;
   /** The longest stability that the recall estimate supports, this answer included. */
   supported: number;
 }
@@ -49,10 +51,10 @@ export function afterFirstSight(card: CardState, correct: boolean, terms: Answer
 }
 
 export function afterAnswer(card: CardState, correct: boolean, terms: AnswerTerms): CardState {
-  const { time, typingEnabled } = terms;
+  const { time, typingEnabled, isHardest } = terms;
   const next = withFormulas(card, correct, terms);
   const placed =
     card.stage === 'new' && correct ? atLevel(next, 'choice4') : levelled(next, correct, typingEnabled);
   const missedAt = [...recentMisses(card, time.at), ...(correct ? [] : [time.at])];
-  return counted({ ...placed, missedAt }, correct, time, couldBeMastered(card, time));
+  return counted({ ...placed, missedAt }, correct, time, isHardest && couldBeMastered(card, time));
 }

@@ -13,8 +13,7 @@ import {
   RIPE,
   Student,
 } from '../../../../tools/testing/student';
-import { courseTime } from './clock';
-import { dueCards } from './due';
+import { outlookOf } from './known';
 import { nemesisList } from './nemesis';
 import { dayPlan } from './plan';
 import { currentStreak } from './streak';
@@ -22,7 +21,8 @@ import { currentStreak } from './streak';
 /** Days from 2027 back to 2001, where a flat battery leaves a clock. */
 const FLAT_BATTERY = -9555;
 
-const dueFlags = ({ state, now }) => dueCards(state, courseTime(state, now)).map(({ iso2 }) => iso2);
+const dueFlags = ({ state, now }) =>
+  Object.keys(state.cards).filter((iso2) => outlookOf(state, state.cards[iso2], now).returnsIn === 0);
 const streakOf = (student) => currentStreak(student.state, student.now);
 
 /** Takes a lesson at a local time such as 2027-03-01T09:00+09:00, and gives the streak after it. */
@@ -173,7 +173,7 @@ test('a lesson on every real day keeps the streak through travel and wrong clock
 
 test("lessons taken on wrong clocks all count once the clock is right, and the course's time never runs backwards", () => {
   const anySpell = fc.record({
-    offBy: fc.constantFrom(3, 30, 365, 5000, -3, -30, -365, FLAT_BATTERY),
+    offBy: fc.constantFrom(3, 30, 365, 5000, -5, -30, -365, FLAT_BATTERY),
     wrongDays: fc.integer({ min: 1, max: 3 }),
     rightDays: fc.integer({ min: 1, max: 2 }),
   });

@@ -59,3 +59,11 @@ export function dayPlan(state: Schedule, now: Moment): DayPlan {
     daysAway: time.day - (state.clock?.day ?? time.day),
   };
 }
+
+/** Stores a goal that has shrunk, so that it never grows back. */
+export function withGoalSettled<S extends Schedule>(state: S, now: Moment): S {
+  const { today } = state;
+  if (today?.day !== courseTime(state, now).day || today.lessons >= today.goal) return state;
+  const { goal } = dayPlan(state, now);
+  return goal < today.goal ? { ...state, today: { ...today, goal } } : state;
+}

@@ -83,6 +83,13 @@ export function nameAmongSix(state: Schedule, iso2: Iso2, random: Random, agains
   return choiceQuestion(state, iso2, { size: 6, against, byName: true }, random);
 }
 
+/** Typed, or as `nameAmongSix` asks. */
+export function isHardest(question: Question): boolean {
+  if (question.kind !== 'pickName' && question.kind !== 'pickFlag') return question.kind === 'typing';
+  const { kind, iso2, options, against } = question;
+  return options.length === 6 && (kind === 'pickName' || (!!against && differOnlyInShade(iso2, against)));
+}
+
 export function sideBySide(iso2: Iso2, against: Iso2, random: Random): ChoiceQuestion {
   return { kind: 'pair', iso2, options: shuffle([iso2, against], random), against };
 }

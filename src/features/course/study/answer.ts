@@ -8,6 +8,7 @@ import { changeConfusion, pairKeyOf } from '../card/confusion';
 import { type Course, withCards, withProfile } from '../course';
 import { runsAfterAnswer } from '../day/streak';
 import { withToday } from '../day/today';
+import { isHardest } from '../questions/questions';
 import type { Context } from '../time';
 import { datedAwards, grant } from './awarding';
 import { startCard, supportedStability } from './starting';
@@ -15,9 +16,10 @@ import { type Answer, type Studying, withSummary } from './study';
 
 function withAnsweredCard<T extends Course>(
   state: T,
-  { step: { iso2 }, correct, isReview }: Answer,
+  { step, correct, isReview }: Answer,
   context: Context,
 ): T {
+  const { iso2 } = step;
   const isFirstSight = !(iso2 in state.cards);
   const started = isFirstSight ? startCard(state, iso2, correct, context) : state;
   const card = started.cards[iso2]!;
@@ -26,6 +28,7 @@ function withAnsweredCard<T extends Course>(
     targetRetention: state.params.targetRetention,
     typingEnabled: state.preferences.typingEnabled,
     isReview,
+    isHardest: isHardest(step),
     supported: supportedStability(state, iso2),
   };
   const answered = withCards(started, (isFirstSight ? afterFirstSight : afterAnswer)(card, correct, terms));

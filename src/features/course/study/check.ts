@@ -8,10 +8,12 @@ import { nameAmongSix } from '../questions/questions';
 import type { Question } from '../questions/steps';
 import type { Context } from '../time';
 import { recordAnswer, withActivity } from './answer';
-import { newStudy, type Study, type Studying, type StudyRules, withSummary } from './study';
+import { newStudy, type Study, type Studying, type StudyRules, withSession, withSummary } from './study';
 
 interface Check extends Study {
   mode: 'check';
+  /** Stored with each answer and no sooner, so that a look at another check loses nothing of the last. */
+  check: NonNullable<Course['check']>;
 }
 
 /** Carries on with a check of this area that was left, or else begins one. */
@@ -20,16 +22,16 @@ export function openCheck(state: Course, area: Continent | null, context: Contex
   const check =
     state.check?.area === area ? state.check : { area, left: shuffle(flags, context.random), missed: [] };
   const answered = flags.length - check.left.length;
-  const session: Check = { ...newStudy(state, context, flags.length), mode: 'check' };
+  const session: Check = { ...newStudy(state, context, flags.length), mode: 'check', check };
   return withSummary(
-    { ...state, check, session },
+    { ...state, session },
     { answered, correct: answered - check.missed.length, missed: check.missed },
   );
 }
 
 export const checkRules: StudyRules<Check> = {
   nextScreen(state, { random }) {
-    const iso2 = state.check?.left[0];
+    const iso2 = state.session.check.left[0];
     if (iso2 === undefined) return undefined;
     const question: Question = state.preferences.typingEnabled
       ? { kind: 'typing', iso2 }
@@ -39,13 +41,11 @@ export const checkRules: StudyRules<Check> = {
 
   answered(state, answer, context) {
     const { iso2, isNew } = answer.step;
-    const check = state.check && {
-      ...state.check,
-      left: excluding(state.check.left, iso2),
-      missed: state.session.summary.missed,
-    };
-    if (answer.correct || !isNew) return recordAnswer({ ...state, check }, answer, context);
-    return withActivity({ ...state, check, wanted: including(state.wanted, iso2) }, answer, context);
+    const { check: before, summary } = state.session;
+    const check = { ...before, left: excluding(before.left, iso2), missed: summary.missed };
+    const moved = withSession({ ...state, check }, { check });
+    if (answer.correct || !isNew) return recordAnswer(moved, answer, context);
+    return withActivity({ ...moved, wanted: including(state.wanted, iso2) }, answer, context);
   },
 
   finished: (state) => ({ ...state, check: null }),

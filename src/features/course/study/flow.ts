@@ -3,9 +3,10 @@ import { v4 as uuid } from 'uuid';
 import type { Iso2 } from '@/countries/types';
 import { excluding, including } from '@/lib/lists';
 
-import { withCards } from '../course';
+import { type Course, withCards } from '../course';
 import { clockAfterSight } from '../day/clock';
 import { isDue } from '../day/due';
+import { withGoalSettled } from '../day/plan';
 import { todayOf } from '../day/today';
 import type { AnswerLog } from '../learner/log';
 import { afterRow } from '../learner/replay';
@@ -45,10 +46,18 @@ function planUpcoming(state: Studying, context: Context): Studying {
   return withSession(state, { upcoming: stepAfter(state, screen, context), shown: [...shown, screen.iso2] });
 }
 
+function settled(state: Studying, { device }: Context): Studying {
+  return state.session.summary.answered > 0 ? withGoalSettled(state, device) : state;
+}
+
+export function leave(state: Studying, context: Context): Course & { session: null } {
+  return { ...settled(state, context), session: null };
+}
+
 /** Its last screen announces every award that has not been yet. */
 export function finish(state: Studying, context: Context): Studying {
   const over = withSession(state, { step: null, upcoming: null, feedback: null });
-  const finished = RULES[over.session.mode].finished?.(over, context) ?? over;
+  const finished = settled(RULES[over.session.mode].finished?.(over, context) ?? over, context);
   if (finished.unannounced.length === 0 || over.session.mode === 'scan') return finished;
   return withSummary({ ...finished, unannounced: [] }, { awardIds: finished.unannounced });
 }
@@ -86,7 +95,7 @@ function sighted(
   return { state: { ...state, ...day, ...afterRow(state, log) }, log };
 }
 
-/** A flag that was shown beside the answer has been given away for today. */
+/** A flag that was shown with its name has been given away for today. */
 function withNamed(state: Studying, iso2: Iso2 | null | undefined, { day }: Context): Studying {
   const card = iso2 ? state.cards[iso2] : undefined;
   return card && card.lastNamedDay !== day ? withCards(state, { ...card, lastNamedDay: day }) : state;
@@ -96,7 +105,8 @@ export function leaveStep(state: Studying, stepId: number, context: Context): Ou
   const { step, feedback, mode } = state.session;
   if (step?.id !== stepId) return { state };
   if (step.kind !== 'introduction') return { state: feedback ? showUpcoming(state, context) : state };
-  const { state: seen, log } = sighted(withNamed(state, step.lookAlike, context), step, null, 0, context);
+  const named = withNamed(withNamed(state, step.iso2, context), step.lookAlike, context);
+  const { state: seen, log } = sighted(named, step, null, 0, context);
   return { state: moveOn(RULES[mode].introduced?.(seen, step.iso2, context) ?? seen, context), log };
 }
 
@@ -126,5 +136,6 @@ export function answerStep(
   );
   const card = state.cards[step.iso2];
   const answer = { ...result, step, row: log, isReview: card !== undefined && isDue(state, card, context) };
-  return { state: planUpcoming(RULES[mode].answered(counted, answer, context), context), log };
+  const answered = withNamed(RULES[mode].answered(counted, answer, context), step.iso2, context);
+  return { state: planUpcoming(answered, context), log };
 }

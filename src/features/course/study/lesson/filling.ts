@@ -94,7 +94,8 @@ const newFlag: Filler = (place) => {
   const { state, context, left, untested, load } = place;
   const { introductions, length } = state.session;
   const [flag] = load.newLeft > 0 && introductions < MAX_INTRODUCTIONS ? flagsToMeet(state, context.day) : [];
-  if (!flag) return undefined;
+  // In the last place, "I don't know" would be followed by the introduction and at once by its question.
+  if (!flag || (left === 1 && length === state.params.lessonLength)) return undefined;
   const screen = meet(place, flag.iso2);
   if (left <= CLOSING_PLACES && length === state.params.lessonLength && screen.kind === 'introduction')
     return undefined;

@@ -6,8 +6,7 @@ import { excluding } from '@/lib/lists';
 import { changeConfusion, pairKeyOf, pairsToDrill } from '../../card/confusion';
 import type { Course } from '../../course';
 import { flagsToMeet } from '../../day/newFlags';
-import { dayPlan } from '../../day/plan';
-import { todayOf, withToday, workload } from '../../day/today';
+import { todayOf, workload } from '../../day/today';
 import { adjustmentsBetween, autoAdjust, noteResult } from '../../params/autoAdjust';
 import { introductionOf } from '../../questions/questions';
 import type { Context, CourseTime } from '../../time';
@@ -33,8 +32,10 @@ export function fiveMore(state: Course, { day }: CourseTime): Iso2[] {
 
 export function openLesson(state: Course, context: Context, flags: Iso2[] = []): InLesson {
   const { lessonLength } = state.params;
-  const met = Object.keys(state.cards).length;
-  const { newLeft } = workload(state, todayOf(state, context), 0);
+  const cards = Object.values(state.cards);
+  const met = cards.length;
+  // Working out the day is dear, and only a course with hardly any flags needs it here.
+  const newLeft = met < FLAGS_FOR_FULL_LESSON ? workload(state, todayOf(state, context), 0).newLeft : 0;
   const chosen =
     met + newLeft + flags.length === 0 ? fiveMore(state, context) : [...new Set(flags)].filter(isIso2);
   const unmet = chosen.filter((iso2) => !(iso2 in state.cards)).slice(0, MAX_INTRODUCTIONS);
@@ -47,17 +48,18 @@ export function openLesson(state: Course, context: Context, flags: Iso2[] = []):
     pairs: pairsToDrill(state),
     started: [],
     introductions: 0,
-    asksUntaught: met > 0 || state.preferences.mindScanDone,
+    asksUntaught: cards.some(({ reps }) => reps > 0) || state.preferences.mindScanDone,
   };
   return { ...state, session };
 }
 
-/** A right answer against the other flag of a pair takes one off its count. */
+/** A right answer against the other flag of a pair that the lesson drills takes one off its count, once. */
 function withPairDrilled(state: InLesson, { step, correct }: Answer, context: Context): InLesson {
   if (!('against' in step) || step.against === undefined) return state;
   const pairKey = pairKeyOf(step.iso2, step.against);
+  if (!state.session.pairs.includes(pairKey)) return state;
   const drilled = withSession(state, { pairs: excluding(state.session.pairs, pairKey) });
-  if (!correct || !(pairKey in state.confusions)) return drilled;
+  if (!correct) return drilled;
   const confusions = changeConfusion(state.confusions, pairKey, -1);
   return grant({ ...drilled, confusions }, pairKey in confusions ? [] : MENDED_PAIR_PRIZES, context);
 }
@@ -76,11 +78,10 @@ function answered(state: InLesson, answer: Answer, context: Context): InLesson {
 
 function finished(state: InLesson, context: Context): InLesson {
   const { summary } = state.session;
-  if (summary.answered === 0) return state;
-  const counted = withToday(state, context, ({ lessons }) => ({ lessons: lessons + 1 }));
-  // Stored, so that a goal that has shrunk never grows back.
-  const { goal } = dayPlan(counted, context.device);
-  const tuned = { ...withToday(counted, context, () => ({ goal })), ...autoAdjust(state) };
+  const { today } = state;
+  if (summary.answered === 0 || !today) return state;
+  // It counts for the day of its last answer, which may have waited overnight for Continue.
+  const tuned = { ...state, today: { ...today, lessons: today.lessons + 1 }, ...autoAdjust(state) };
   const adjustments = adjustmentsBetween(state.params, tuned.params);
   return grant(withSummary(tuned, { adjustments }), prizesForLesson(summary), context);
 }
