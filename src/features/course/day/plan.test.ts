@@ -14,7 +14,7 @@ const outlooks = ({ state, now }) =>
 
 let veteran;
 beforeAll(() => {
-  veteran = Student.after({ days: 25 });
+  veteran = Student.after({ days: 20 });
 });
 
 describe('what is due', () => {
@@ -100,7 +100,7 @@ describe("the day's goal", () => {
 
   test("is not met by tapping Continue on yesterday's last answer", () => {
     const student = withDue(20);
-    student.play(rightReply, { screens: 15 });
+    student.send({ type: 'startLesson' });
     while (student.summary.answered < 14) student.carryOn(rightReply, 1);
     student.answer(wrongReply(student.step));
     student.wait(1);

@@ -53,7 +53,7 @@ test.each([5, 15])(
           .filter((key) => key in confusions)
           .sort(),
       ).toEqual(['CA-KE', 'GR-NP']);
-      places.add(screens.findIndex(({ kind }) => kind === 'pair'));
+      screens.forEach(({ kind }, place) => kind === 'pair' && places.add(place));
     }
     expect(places.size).toBeGreaterThan(2);
   },
@@ -66,7 +66,7 @@ test('a pair is asked on the side that is due, and that is its review', () => {
     const { iso2, shownIn, leftIn } = student.play().find(({ kind }) => kind === 'pair');
     expect([iso2, shownIn.cards.HU.stability]).toEqual(['HU', 5]);
     expect(leftIn.cards.HU.stability).toBeCloseTo(12.2);
-    expect(student.state.today.reviews).toBeGreaterThan(0);
+    expect(leftIn.today.reviews).toBe(1);
   }
 });
 

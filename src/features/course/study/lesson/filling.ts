@@ -47,6 +47,10 @@ function ask({ state, context }: Place, card: CardState | undefined): Question |
   return card && questionFor(state, card, context);
 }
 
+function askPair({ state, context }: Place, card: CardState, pairKey: string): Question {
+  return questionAgainst(state, card, otherOfPair(pairKey, card.iso2), context);
+}
+
 function meet({ state, context }: Place, iso2: Iso2): Screen {
   const isAsked = state.session.asksUntaught && isProbablyKnown(state, countryOf(iso2));
   return isAsked
@@ -61,7 +65,8 @@ const demandedFlag: Filler = (place) => {
   return iso2 in place.state.cards ? ask(place, place.state.cards[iso2]) : meet(place, iso2);
 };
 
-const confusedPair: Filler = ({ state, context, cards, due }) => {
+const confusedPair: Filler = (place) => {
+  const { state, context, cards, due } = place;
   const need = (card: CardState): number =>
     Number(due.includes(card)) -
     recall(state, countryOf(card.iso2), context.at) -
@@ -71,7 +76,7 @@ const confusedPair: Filler = ({ state, context, cards, due }) => {
       cards.filter(({ iso2 }) => flagsOfPair(pairKey).includes(iso2)),
       need,
     );
-    if (card) return questionAgainst(state, card, otherOfPair(pairKey, card.iso2), context);
+    if (card) return askPair(place, card, pairKey);
   }
   return undefined;
 };
@@ -87,7 +92,10 @@ const dueReview: Filler = (place) => {
   const next = isStruggling
     ? weakestFirst.at(-1)
     : pick(weakestFirst.slice(0, clamp(free, 1, load.due)), context.random);
-  return ask(place, next?.card);
+  if (!next) return undefined;
+  // A pair's question counts as the review, so the flag is not asked a second time for it.
+  const pairKey = state.session.pairs.find((key) => flagsOfPair(key).includes(next.card.iso2));
+  return pairKey ? askPair(place, next.card, pairKey) : ask(place, next.card);
 };
 
 const newFlag: Filler = (place) => {
