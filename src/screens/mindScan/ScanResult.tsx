@@ -27,12 +27,12 @@ export function ScanResult({ summary: { answered, correct } }: { summary: Summar
       testID="scan-result"
     >
       <Headline mood="happy" title={t('scan.resultTitle')} message={t('scan.resultMessage')} />
-      <Figure
-        value={t('lesson.position', { position: correct, total: answered })}
-        label={t('summary.accuracy')}
-        testID="scan-score"
-      />
       <Row gap={space.sm}>
+        <Figure
+          value={t('common.percent', { value: correct / answered })}
+          label={t('summary.accuracy')}
+          testID="scan-score"
+        />
         <Figure value={presumed} label={t('scan.presumed')} testID="scan-presumed" />
         <Figure value={newPerDay} label={t('course.params.newPerDay.title')} />
       </Row>

@@ -2,7 +2,7 @@ import type { CourseTime } from '../time';
 import type { CardState } from './card';
 import { grownStability } from './formulas';
 
-const MASTERY_STABILITY = 21;
+export const MASTERY_STABILITY = 21;
 const MASTERY_STREAK = 3;
 
 /** Only a flag's first sight of a day can master it: any later answer was given away by that one. */

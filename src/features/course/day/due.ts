@@ -1,27 +1,36 @@
+// The one definition of "due", for Home, the forecast and lessons alike: from the day of `dueAt`, or sooner from
+// the day on which recall falls to the learner's goal. A flag answered today is not due again today.
 import { countryOf } from '@/countries/catalog';
+import type { Iso2 } from '@/countries/types';
 import { type Day, localDay } from '@/lib/calendar';
 
 import type { CardState } from '../card/card';
-import { fadesAt } from '../learner/estimate';
+import { fadeDay } from '../learner/estimate';
 import type { CourseTime } from '../time';
 import type { Schedule } from './schedule';
 
-/**
- * The one definition of "due", for Home, the forecast and lessons alike: the day of `dueAt`, or sooner the day
- * on which recall falls to the learner's goal. A flag answered today is not due again today.
- */
-export function dueDay(state: Schedule, card: CardState, { utcOffset }: CourseTime): Day {
-  const at = Math.min(
-    card.dueAt,
-    fadesAt(state, countryOf(card.iso2), state.params.targetRetention),
-  );
-  return Math.max(localDay({ at, utcOffset }), (card.lastAnswerDay ?? -Infinity) + 1);
+function estimatedDay(state: Schedule, { iso2 }: CardState, { utcOffset }: CourseTime): Day {
+  return fadeDay(state, countryOf(iso2), state.params.targetRetention, utcOffset);
+}
+
+function formulaDay({ dueAt }: CardState, { utcOffset }: CourseTime): Day {
+  return localDay({ at: dueAt, utcOffset });
+}
+
+export function fadedFlags(state: Schedule, time: CourseTime): Iso2[] {
+  const faded = Object.values(state.cards).filter((card) => estimatedDay(state, card, time) <= time.day);
+  return faded.map(({ iso2 }) => iso2);
 }
 
 export function isDue(state: Schedule, card: CardState, time: CourseTime): boolean {
-  return card.lastAnswerDay !== time.day && dueDay(state, card, time) <= time.day;
+  if (card.lastAnswerDay === time.day) return false;
+  if (formulaDay(card, time) <= time.day) return true;
+  const faded = state.today?.day === time.day ? state.today.faded : null;
+  return faded ? faded.includes(card.iso2) : estimatedDay(state, card, time) <= time.day;
 }
 
-export function dueCards(state: Schedule, time: CourseTime): CardState[] {
-  return Object.values(state.cards).filter((card) => isDue(state, card, time));
+/** 0 for a flag that is due. */
+export function daysUntilDue(state: Schedule, card: CardState, time: CourseTime): number {
+  if (isDue(state, card, time)) return 0;
+  return Math.max(1, Math.min(formulaDay(card, time), estimatedDay(state, card, time)) - time.day);
 }

@@ -6,7 +6,7 @@ import type { CardState } from '../card/card';
 import { recall } from '../learner/estimate';
 import type { CourseTime } from '../time';
 import { courseTime } from './clock';
-import { dueDay } from './due';
+import { daysUntilDue } from './due';
 import { flagsToMeet } from './newFlags';
 import type { Schedule } from './schedule';
 
@@ -30,7 +30,7 @@ export function outlookOf(state: Schedule, card: CardState, now: Moment): Outloo
   const time = courseTime(state, now);
   return {
     recall: recall(state, countryOf(card.iso2), time.at + DAY_MS),
-    returnsIn: Math.max(0, dueDay(state, card, time) - time.day),
+    returnsIn: daysUntilDue(state, card, time),
   };
 }
 

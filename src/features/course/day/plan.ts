@@ -1,7 +1,7 @@
 import type { Moment } from '@/lib/calendar';
 
 import { courseTime } from './clock';
-import { dueDay } from './due';
+import { daysUntilDue } from './due';
 import { flagsKnown } from './known';
 import type { Schedule } from './schedule';
 import { todayOf, workload, type Workload } from './today';
@@ -37,7 +37,8 @@ function forecastOf(returns: number[], heldOver: number, cap: number): number[] 
 export function dayPlan(state: Schedule, now: Moment): DayPlan {
   const time = courseTime(state, now);
   const today = todayOf(state, time);
-  const dueDays = Object.values(state.cards).map((card) => dueDay(state, card, time) - time.day);
+  const begun = { ...state, today };
+  const dueDays = Object.values(state.cards).map((card) => daysUntilDue(begun, card, time));
   const returns = dueDays.filter((days) => days > 0);
   const load = workload(state, today, dueDays.length - returns.length);
   const goal = load.due + load.newLeft === 0 ? Math.min(today.goal, today.lessons) : today.goal;

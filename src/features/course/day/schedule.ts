@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { Iso2Schema } from '@/countries/schemas';
 import type { Iso2 } from '@/countries/types';
 import { Count, DaySchema } from '@/lib/schemas';
 
@@ -20,6 +21,11 @@ export const TodaySchema = v.object({
   newPerDay: ParamsSchema.entries.newPerDay,
   taught: Count,
   reviews: Count,
+  /**
+   * The flags whose recall falls to the goal by this day, as it began. The estimate moves with every answer,
+   * but today's reviews must not multiply while they are done. Null when they have to be found again.
+   */
+  faded: v.nullable(v.array(Iso2Schema)),
   /** Flags known as each day of the last week began, oldest first. */
   week: v.array(v.object({ day: DaySchema, known: Count })),
 });

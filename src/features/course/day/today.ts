@@ -1,9 +1,9 @@
 import { clamp } from '@/lib/math';
 
 import { recentAccuracy } from '../params/autoAdjust';
-import type { CourseParams } from '../params/params';
+import type { CourseParams, ParamName } from '../params/params';
 import type { CourseTime } from '../time';
-import { dueCards } from './due';
+import { fadedFlags, isDue } from './due';
 import { flagsKnown } from './known';
 import { flagsToMeet } from './newFlags';
 import type { Schedule, Today } from './schedule';
@@ -43,11 +43,24 @@ export function workload(state: Schedule, today: Today, allDue: number): Workloa
 /** The day as stored once it has a sight. Until then it is worked out afresh, and comes to the same at any hour. */
 export function todayOf(state: Schedule, time: CourseTime): Today {
   const { day } = time;
-  if (state.today?.day === day) return state.today;
+  if (state.today?.day === day)
+    return state.today.faded ? state.today : { ...state.today, faded: fadedFlags(state, time) };
   const earlier = state.today?.week.filter((past) => past.day > day - WEEK) ?? [];
   const week = [...earlier, { day, known: flagsKnown(state, time) }];
-  const today = { day, goal: 0, lessons: 0, newPerDay: state.params.newPerDay, taught: 0, reviews: 0, week };
-  const { due, newLeft } = workload(state, today, dueCards(state, time).length);
+  const faded = fadedFlags(state, time);
+  const today = {
+    day,
+    faded,
+    goal: 0,
+    lessons: 0,
+    newPerDay: state.params.newPerDay,
+    taught: 0,
+    reviews: 0,
+    week,
+  };
+  const begun = { ...state, today };
+  const allDue = Object.values(state.cards).filter((card) => isDue(begun, card, time)).length;
+  const { due, newLeft } = workload(state, today, allDue);
   const lessons = clamp(Math.ceil(due / reviewsPerLesson(state)), 1, MAX_GOAL);
   return { ...today, goal: due + newLeft === 0 ? 0 : lessons };
 }
@@ -64,11 +77,15 @@ export function withToday<S extends Schedule>(
 /** Numbers chosen by the learner or by MindScan count from now, and auto-adjust owes no step back to earlier ones. */
 export function withParams<S extends Schedule>(state: S, params: CourseParams): S {
   const { today, adjusting } = state;
-  const changesNew = today && params.newPerDay !== state.params.newPerDay;
+  const changes = (name: ParamName): boolean => params[name] !== state.params[name];
   return {
     ...state,
     params,
     adjusting: adjusting.found ? { ...adjusting, found: null } : adjusting,
-    today: changesNew ? { ...today, newPerDay: params.newPerDay } : today,
+    today: today && {
+      ...today,
+      newPerDay: changes('newPerDay') ? params.newPerDay : today.newPerDay,
+      faded: changes('targetRetention') ? null : today.faded,
+    },
   };
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { Iso2 } from '@/countries/types';
-import { DAY_MS } from '@/lib/calendar';
+import { type Day, DAY_MS, localDay } from '@/lib/calendar';
 import { sigmoid } from '@/lib/math';
 
 import { type Curve, curveOf, gapFor, recallsAfter } from './curve';
@@ -45,17 +45,18 @@ export function recall(estimate: Estimate, flag: Flag, at: number): number {
   return recallsAfter(curveFor(estimate, flag, trace), gapSince(trace, at)).overall;
 }
 
-/** The days from its last sight until recall falls to `target`. */
+/** The days from its last sight until recall falls to `target`. Without a trace, nothing says that it holds at all. */
 export function daysHeld(estimate: Estimate, flag: Flag, target: number): number {
   const trace = estimate.traces[flag.iso2];
   return trace ? gapFor(curveFor(estimate, flag, trace), target) : 0;
 }
 
-/** The instant at which recall falls to `target`. Never, for a flag of which the estimate has seen nothing. */
-export function fadesAt(estimate: Estimate, flag: Flag, target: number): number {
-  return (estimate.traces[flag.iso2]?.seenAt ?? Infinity) + daysHeld(estimate, flag, target) * DAY_MS;
-}
-
 export function chanceRight(estimate: Estimate, recalled: number, guess: number): number {
   return guess + (1 - guess - slipsOf(estimate)) * recalled;
+}
+
+/** The last day on which recall is still at `target`, at the hour of the last sight. Never, for a flag without a trace. */
+export function fadeDay(estimate: Estimate, flag: Flag, target: number, utcOffset: number): Day {
+  const at = estimate.traces[flag.iso2]?.seenAt ?? Infinity;
+  return localDay({ at, utcOffset }) + Math.floor(daysHeld(estimate, flag, target));
 }

@@ -7,7 +7,7 @@ import { between, Instant } from '@/lib/schemas';
 /** Sights closer together than this many days are one sitting. */
 export const SITTING = 0.25;
 
-/** The share of a flag's misses that each later recall makes up for. */
+/** The share of a flag's setbacks that each later recall makes up for. */
 const FORGIVEN = 0.35;
 
 const LIMIT = 1e9;
@@ -40,11 +40,13 @@ export function newTrace(iso2: Iso2, seenAt: number): Trace {
 /** `recalled` is the chance that the flag was recalled, given the answer; `expected` was that chance before it. */
 export function traceAfter(trace: Trace, gap: number, recalled: number, expected: number): Trace {
   if (gap < SITTING) return { ...trace, stumbles: trace.stumbles + 1 - recalled };
+  const kept = 1 - FORGIVEN * recalled;
   return {
     ...trace,
     held: (1 + trace.held + gap) ** recalled - 1,
     rights: trace.rights + recalled,
-    misses: trace.misses * (1 - FORGIVEN * recalled) + 1 - recalled,
-    knack: trace.knack + recalled - expected,
+    misses: kept * trace.misses + 1 - recalled,
+    stumbles: kept * trace.stumbles,
+    knack: Math.max(trace.knack, kept * trace.knack) + recalled - expected,
   };
 }

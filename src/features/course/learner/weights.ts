@@ -7,16 +7,16 @@ import { between } from '@/lib/schemas';
  * with the one trait that links them, a good memory. Fitted to simulated learners and real logs (docs/recall.md).
  */
 const PRIOR = {
-  base: [1.48, 0.38, 0.86],
-  held: [0.31, 0.12, 0.13],
-  rights: [0.77, 0.22, -0.13],
-  misses: [0.18, 0.17, -0.5],
-  stumbles: [-0.21, 0.15, 0.09],
-  knack: [0.17, 0.15, 0.08],
+  base: [1.42, 0.4, 0.83],
+  held: [0.31, 0.11, 0.12],
+  rights: [0.68, 0.19, -0.15],
+  misses: [0.22, 0.13, -0.45],
+  stumbles: [-0.18, 0.17, 0.07],
+  knack: [0.15, 0.19, 0.07],
   /** What each e-fold of the gap takes off the log-odds of recall. */
-  decay: [0.65, 0.24, 0],
+  decay: [0.6, 0.2, 0],
   /** What being in the same sitting adds, and what having known the flag before. */
-  fresh: [0.45, 0.4, 0],
+  fresh: [0.55, 0.4, 0],
   lead: [4, 1.3, 0],
   /** The log-odds of twice the share of taps that slip. */
   slips: [-3.6, 1.5, 0],
