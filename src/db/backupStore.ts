@@ -3,24 +3,30 @@ import type { Loss } from '@/features/backup/losses';
 import type { CourseState } from '@/features/course';
 import type { Settings } from '@/features/settings/settings';
 
-import { saveCourse, saveCourseRecords } from './courseStore';
+import { saveCourse } from './courseStore';
 import { BATCH_ROWS, type Database } from './database';
 import { eraseEverything } from './erase';
 import { appendAnswers, readAnswers } from './repositories/answers';
 import { readAllDailyAttempts, saveDailyAttempts } from './repositories/dailyAttempts';
 import { saveDocuments } from './repositories/documents';
 
-/** Puts the backup's records in place of all others. Call it inside a transaction. */
-export async function storeBackup(
+/** Puts these records in place of all others. Call it inside a transaction. */
+export async function storeAll(
   db: Database,
-  { exportedAt, records, cards, traces, confusions, awards, dailyAttempts, answers, ...documents }: Backup,
-  onProgress: (share: number) => void,
+  {
+    course,
+    settings,
+    dailyAttempts,
+    answers,
+  }: Omit<Backup, 'exportedAt' | 'settings'> & { settings?: Settings },
+  onProgress: (share: number) => void | Promise<void>,
 ): Promise<void> {
   await eraseEverything(db);
-  await saveCourseRecords(db, { cards, traces, confusions, awards, documents, answers: [], mendedPairs: [] });
+  await saveCourse(db, course);
+  await saveDocuments(db, { settings });
   await saveDailyAttempts(db, dailyAttempts);
   for (let from = 0; from < answers.length; from += BATCH_ROWS) {
-    onProgress(from / answers.length);
+    await onProgress(from / answers.length);
     await appendAnswers(db, answers.slice(from, from + BATCH_ROWS));
   }
 }

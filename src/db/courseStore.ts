@@ -1,5 +1,6 @@
+import { documentsOf, keyed, listsOf } from '@/features/backup/lists';
 import type { Loss } from '@/features/backup/losses';
-import { type CourseRecords, type CourseState, emptyCourse } from '@/features/course';
+import { type Course, type CourseRecords, type CourseState, emptyCourse } from '@/features/course';
 import { defaultSettings, type Settings } from '@/features/settings/settings';
 
 import type { Database } from './database';
@@ -7,7 +8,7 @@ import { appendAnswers } from './repositories/answers';
 import { readAwards, saveAwards } from './repositories/awards';
 import { readCards, saveCards } from './repositories/cards';
 import { deleteConfusions, readConfusions, saveConfusions } from './repositories/confusions';
-import { readDocuments, saveDocuments } from './repositories/documents';
+import { DocumentsSchema, readDocuments, saveDocuments } from './repositories/documents';
 import { readTraces, saveTraces } from './repositories/traces';
 
 /** Call it inside a transaction. */
@@ -23,24 +24,13 @@ export async function saveCourseRecords(db: Database, records: CourseRecords): P
 }
 
 /** The whole of a course, into empty tables. Call it inside a transaction. */
-export function saveCourse(
-  db: Database,
-  { session, cards, traces, confusions, awards, ...documents }: CourseState,
-): Promise<void> {
+export function saveCourse(db: Database, course: Course): Promise<void> {
   return saveCourseRecords(db, {
-    cards: Object.values(cards),
-    traces: Object.values(traces),
-    confusions: Object.values(confusions),
-    awards,
-    documents,
+    ...listsOf(course),
+    documents: documentsOf(course),
     answers: [],
     mendedPairs: [],
   });
-}
-
-function byKey<T>(records: T[], keyOf: (record: T) => string): Record<string, T> {
-  const entries = records.map((record) => [keyOf(record), record] as const);
-  return Object.fromEntries(entries.sort(([one], [other]) => (one < other ? -1 : 1)));
 }
 
 /**
@@ -58,16 +48,9 @@ export async function readCourse(
     readTraces(db, losses),
     readConfusions(db, losses),
     readAwards(db, losses),
-    readDocuments(db, { ...empty, settings: fallbackSettings }, losses),
+    readDocuments(db, DocumentsSchema, { ...empty, settings: fallbackSettings }, losses),
   ]);
-  const course = {
-    ...empty,
-    ...documents,
-    cards: byKey(cards, ({ iso2 }) => iso2),
-    traces: byKey(traces, ({ iso2 }) => iso2),
-    confusions: byKey(confusions, ({ pairKey }) => pairKey),
-    awards,
-  };
+  const course = { ...empty, ...documents, ...keyed({ cards, traces, confusions, awards }) };
   if (!losses[0]) return { course, settings, losses };
   if (cards.length + awards.length + Object.keys(documents).length === 0) throw new Error(losses[0].detail);
   // Whoever has met a flag is past onboarding, whatever was lost.

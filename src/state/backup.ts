@@ -1,5 +1,4 @@
-import { storeBackup } from '@/db/backupStore';
-import { isDamage } from '@/db/database';
+import { storeAll } from '@/db/backupStore';
 import { countAnswers, readAnswers } from '@/db/repositories/answers';
 import { readAllDailyAttempts } from '@/db/repositories/dailyAttempts';
 import type { Backup } from '@/features/backup/format';
@@ -12,7 +11,7 @@ import { pickFile, writeJsonFile } from '@/services/files';
 
 import { latestCourse } from './course';
 import { settingsAtom } from './settings';
-import { replaceProgress } from './startup';
+import { letScreenDraw, replaceProgress } from './startup';
 import { currentDatabase, enqueueAhead } from './storage';
 import { store } from './store';
 
@@ -37,14 +36,11 @@ const failingAs = (reason: TransferError['reason']) => (error: unknown) => {
 
 async function readablePieces(at: number, losses: Loss[], onProgress: OnProgress): Promise<string[]> {
   const db = currentDatabase();
-  const total = await countAnswers(db).catch((error: unknown) => {
-    if (isDamage(error)) return 0;
-    throw error;
-  });
+  const total = await countAnswers(db);
   const answers: AnswerLog[] = [];
   await readAnswers(db, losses, (batch) => {
     answers.push(...batch);
-    if (batch.length > 0 && total > 0) onProgress(Math.min(1, answers.length / total));
+    if (batch.length > 0 && total) onProgress(Math.min(1, answers.length / total));
   });
   const dailyAttempts = await readAllDailyAttempts(db, losses);
   const { course, unsaved } = latestCourse();
@@ -76,12 +72,12 @@ export async function chooseBackup(onProgress: OnProgress): Promise<Backup | Ref
   onProgress(0);
   return readBackup(file, (share) => {
     onProgress(share);
-    return new Promise((drawn) => setTimeout(drawn));
+    return letScreenDraw();
   });
 }
 
 /** If it rejects, nothing has changed. */
 export function importBackup(backup: Backup, onProgress: OnProgress): Promise<void> {
   onProgress(0);
-  return replaceProgress((db) => storeBackup(db, backup, onProgress));
+  return replaceProgress((db) => storeAll(db, backup, onProgress));
 }

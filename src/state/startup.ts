@@ -4,8 +4,7 @@ import { claimStorage } from '@/db/connect';
 import { readCourse } from '@/db/courseStore';
 import { type Database, isDamage } from '@/db/database';
 import { eraseEverything } from '@/db/erase';
-import { NewerDatabaseError } from '@/db/migrations';
-import { deleteAndReopen, openDatabase, setDatabaseAside } from '@/db/open';
+import { deleteAndReopen, NewerDatabaseError, openDatabase, type Opened, setDatabaseAside } from '@/db/open';
 
 import { followAppearance } from './appearance';
 import { followClock } from './clock';
@@ -26,7 +25,10 @@ import {
 } from './storage';
 import { store } from './store';
 
-type Startup = { status: 'opening' | 'ready' | 'otherTab' } | { status: 'failed' | 'newer'; cause: string };
+type Startup =
+  | { status: 'opening' | 'ready' | 'otherTab' }
+  | { status: 'upgrading'; percent: number }
+  | { status: 'failed' | 'newer'; cause: string };
 
 export const startupAtom = atom<Startup>({ status: 'opening' });
 
@@ -54,10 +56,9 @@ function catchUpWithClock(): void {
 }
 
 /** Puts all that can be read on screen, or else the fault. Call it inside `enqueue`. */
-async function showStored(open: (onUnwritable: () => void) => Database | Promise<Database>): Promise<void> {
+async function showStored(open: () => Opened | Promise<Opened>): Promise<void> {
   try {
-    let unwritable = false;
-    const db = await open(() => (unwritable = true));
+    const { db, unwritable, losses: notUpgraded = [] } = await open();
     attachDatabase(db, repair);
     const [{ settings, course, losses }, dailySound] = await Promise.all([
       readCourse(db, deviceSettings()),
@@ -65,7 +66,7 @@ async function showStored(open: (onUnwritable: () => void) => Database | Promise
     ]);
     showSettings(settings);
     showCourse(course);
-    store.set(lossesAtom, losses);
+    store.set(lossesAtom, [...notUpgraded, ...losses]);
     if (unwritable || losses.length > 0 || !dailySound) {
       markDamaged();
       void enqueue(repairNow);
@@ -85,9 +86,18 @@ async function showStored(open: (onUnwritable: () => void) => Database | Promise
   startPhoneServices();
 }
 
-async function claimAndOpen(onUnwritable: () => void): Promise<Database> {
+export const letScreenDraw = (): Promise<void> => new Promise((drawn) => setTimeout(drawn));
+
+async function claimAndOpen(): Promise<Opened> {
   await claimStorage(() => store.set(startupAtom, { status: 'otherTab' }));
-  return openDatabase(onUnwritable);
+  return openDatabase(async (share, settings) => {
+    const shown = store.get(startupAtom);
+    const percent = Math.floor(100 * share);
+    if (shown.status !== 'upgrading') showSettings(settings);
+    else if (percent <= shown.percent) return;
+    store.set(startupAtom, { status: 'upgrading', percent });
+    await letScreenDraw();
+  });
 }
 
 export function openStorage(): Promise<void> {
@@ -105,11 +115,11 @@ export function startApp(): void {
   void openStorage();
 }
 
-async function erasedDatabase(onUnwritable: () => void): Promise<Database> {
-  if (await writeIfSound(eraseEverything).catch(() => false)) return currentDatabase();
+async function erasedDatabase(): Promise<Opened> {
+  if (await writeIfSound(eraseEverything).catch(() => false)) return { db: currentDatabase() };
   // Deleting rows takes room for a journal, and deleting files takes none.
   await detachDatabase();
-  return deleteAndReopen(onUnwritable);
+  return deleteAndReopen();
 }
 
 /** It also gets past a write that is failing. */
@@ -133,7 +143,7 @@ export function replaceProgress(fill: (db: Database) => Promise<void> = eraseEve
   const shown = enqueue(async () => {
     const { db, inPlace } = await filled;
     if (!inPlace) await detachDatabase();
-    await showStored(() => db);
+    await showStored(() => ({ db }));
   });
   return Promise.all([filled, shown]).then(() => undefined);
 }

@@ -1,7 +1,7 @@
 import type { Loss } from '@/features/backup/losses';
 import { type AnswerLog, AnswerSchema } from '@/features/course';
 
-import { type Database, readNumber, upsert } from '../database';
+import { type Database, isDamage, readNumber, upsert } from '../database';
 import { readBatches, type RecordTable } from '../readable';
 
 export function appendAnswers(db: Database, answers: AnswerLog[]): Promise<void> {
@@ -13,9 +13,12 @@ export function appendAnswers(db: Database, answers: AnswerLog[]): Promise<void>
   return upsert(db, 'answers', rows);
 }
 
-/** Rows are numbered from 1 and only ever erased together, so the last number is the count, with no scan. */
-export function countAnswers(db: Database): Promise<number> {
-  return readNumber(db, 'SELECT max(position) FROM answers');
+/** Rows are numbered from 1 and only ever erased together, so the last number is the count. Null if damage hides it. */
+export function countAnswers(db: Database): Promise<number | null> {
+  return readNumber(db, 'SELECT max(position) FROM answers').catch((error: unknown) => {
+    if (isDamage(error)) return null;
+    throw error;
+  });
 }
 
 const ANSWERS: RecordTable<AnswerLog> = {

@@ -17,16 +17,17 @@ export function saveCards(db: Database, cards: CardState[]): Promise<void> {
 
 const LONG_AGO = { at: 0, utcOffset: 0, day: 0 };
 
+/** A bad field is that of a weak card, long due. No country is given, so a card that has lost its own is dropped. */
+export function weakCard(): CardState {
+  return newCard('', { stability: 1, difficulty: 5, level: 'choice4' }, LONG_AGO);
+}
+
 const CARDS: RecordTable<CardState> = {
   name: 'cards',
   loss: 'cards',
   schema: CardSchema,
   unpack: (row) => ({ ...row, ...fromJson(row.counters) }),
-  partial: {
-    // A bad field is that of a weak card, long due. No country is given, so a card that has lost its own is dropped.
-    fallback: () => newCard('', { stability: 1, difficulty: 5, level: 'choice4' }, LONG_AGO),
-    loss: 'cardParts',
-  },
+  partial: { fallback: weakCard, loss: 'cardParts' },
 };
 
 export function readCards(db: Database, losses: Loss[]): Promise<CardState[]> {

@@ -2,16 +2,10 @@ import type { Loss } from '@/features/backup/losses';
 import { type ConfusionCount, ConfusionSchema } from '@/features/course';
 
 import { type Database, upsert } from '../database';
-import { fromJson } from '../mend';
 import { readRecords, type RecordTable } from '../readable';
 
 export function saveConfusions(db: Database, confusions: ConfusionCount[]): Promise<void> {
-  const rows = confusions.map(({ pairKey, count, ...counters }) => ({
-    pairKey,
-    count,
-    counters: JSON.stringify(counters),
-  }));
-  return upsert(db, 'confusions', rows);
+  return upsert(db, 'confusions', confusions);
 }
 
 export async function deleteConfusions(db: Database, pairKeys: string[]): Promise<void> {
@@ -24,7 +18,7 @@ const CONFUSIONS: RecordTable<ConfusionCount> = {
   name: 'confusions',
   loss: 'confusions',
   schema: ConfusionSchema,
-  unpack: (row) => ({ ...row, ...fromJson(row.counters) }),
+  unpack: (row) => row,
   sparse: true,
 };
 

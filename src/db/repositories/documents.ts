@@ -8,10 +8,10 @@ import { type Database, upsert } from '../database';
 import { describeIssue, fromJson, mend } from '../mend';
 import { readRows } from '../readable';
 
-const DocumentsSchema = v.partial(v.object({ ...CourseDocumentsSchema.entries, settings: SettingsSchema }));
+export const DocumentsSchema = v.object({ ...CourseDocumentsSchema.entries, settings: SettingsSchema });
 
 /** The records of which there is only one. Each is missing until it is first written. */
-type Documents = v.InferOutput<typeof DocumentsSchema>;
+type Documents = Partial<v.InferOutput<typeof DocumentsSchema>>;
 
 export function saveDocuments(db: Database, documents: Documents): Promise<void> {
   const rows = Object.entries(documents).flatMap(([name, body]) =>
@@ -21,11 +21,12 @@ export function saveDocuments(db: Database, documents: Documents): Promise<void>
 }
 
 /** A bad field is taken from `defaults`, and a document that is lost whole is left out. */
-export async function readDocuments(
+export async function readDocuments<Entries extends v.ObjectEntries>(
   db: Database,
-  defaults: Record<keyof Documents, unknown>,
+  { entries }: { entries: Entries },
+  defaults: Record<keyof Entries, unknown>,
   losses: Loss[],
-): Promise<Documents> {
+): Promise<{ [Name in keyof Entries]?: v.InferOutput<Entries[Name]> }> {
   const bodies = new Map<unknown, unknown>();
   let gap: string | undefined;
   await readRows(
@@ -33,7 +34,7 @@ export async function readDocuments(
     'documents',
     (rows) => {
       for (const { name, body } of rows) {
-        if (String(name) in DocumentsSchema.entries) bodies.set(name, body);
+        if (String(name) in entries) bodies.set(name, body);
         else gap = `documents: unknown name ${name}`;
       }
     },
@@ -41,13 +42,12 @@ export async function readDocuments(
   );
 
   const documents: Record<string, unknown> = {};
-  for (const name of Object.keys(DocumentsSchema.entries) as (keyof Documents)[]) {
+  for (const [name, schema] of Object.entries(entries)) {
     const of = LOST_DOCUMENTS.find((kind) => kind === name) ?? 'progress';
     if (!bodies.has(name)) {
       if (gap) losses.push({ of, count: 1, detail: gap });
       continue;
     }
-    const schema: v.GenericSchema = DocumentsSchema.entries[name].wrapped;
     const value = fromJson(bodies.get(name));
     const checked = v.safeParse(schema, value);
     if (!checked.success) losses.push({ of, count: 1, detail: describeIssue(name, checked.issues) });

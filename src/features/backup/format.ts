@@ -5,15 +5,22 @@ import {
   type AnswerLog,
   CardSchema,
   ConfusionSchema,
+  type Course,
   CourseDocumentsSchema,
   TraceSchema,
 } from '@/features/course';
-import { DailyAttemptSchema } from '@/features/daily/attempt';
-import { SettingsSchema } from '@/features/settings/settings';
+import { type DailyAttempt, DailyAttemptSchema } from '@/features/daily/attempt';
+import { type Settings, SettingsSchema } from '@/features/settings/settings';
+import {
+  OldAwardSchema,
+  OldCardSchema,
+  OldConfusionSchema,
+  OldDocumentsSchema,
+} from '@/features/upgrade/format1';
 import { Count } from '@/lib/schemas';
 
 export const BACKUP_APP = 'flag-learning';
-/** Of backups and of the database alike: it is the number of migrations. */
+/** Of backups and of the database alike. */
 export const FORMAT_VERSION = 2;
 
 /** A second record with the same key would silently replace the first. */
@@ -53,4 +60,19 @@ export const BackupSchema = v.object({
   answers: v.custom<unknown[]>(Array.isArray, 'Not a list'),
 });
 
-export type Backup = Omit<v.InferOutput<typeof BackupSchema>, 'answers'> & { answers: AnswerLog[] };
+export const OldBackupSchema = v.object({
+  ...v.pick(BackupSchema, ['exportedAt', 'settings', 'dailyAttempts', 'answers']).entries,
+  ...OldDocumentsSchema.entries,
+  cards: listKeyedBy('iso2', OldCardSchema),
+  confusions: listKeyedBy('pairKey', OldConfusionSchema),
+  awards: listKeyedBy('id', OldAwardSchema),
+});
+
+/** What a file holds, in the current format. */
+export interface Backup {
+  exportedAt: string;
+  course: Course;
+  settings: Settings;
+  dailyAttempts: DailyAttempt[];
+  answers: AnswerLog[];
+}

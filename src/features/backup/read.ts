@@ -1,12 +1,17 @@
 import * as v from 'valibot';
 
-import { type AnswerLog, AnswerSchema } from '@/features/course';
+import { AnswerSchema } from '@/features/course';
+import { OldAnswerSchema } from '@/features/upgrade/format1';
+import { upgrade } from '@/features/upgrade/upgrade';
 
-import { type Backup, BACKUP_APP, FORMAT_VERSION, BackupSchema } from './format';
+import { type Backup, BACKUP_APP, BackupSchema, FORMAT_VERSION, OldBackupSchema } from './format';
+import { documentsOf, keyed } from './lists';
 import { splitLog, type TextFile } from './parse';
 
 const BATCH = 5000;
 const SIGNATURE = new RegExp(`"app"\\s*:\\s*"${BACKUP_APP}"`);
+
+type Pause = (share: number) => Promise<void>;
 
 /** Why a file was turned down. `detail` is technical, and in English. */
 export interface Refusal {
@@ -39,11 +44,54 @@ function miscounted(counts: Record<string, number>, lists: Record<string, unknow
   return missing > 0 ? { reason: 'short', missing, detail } : { reason: 'invalid', detail };
 }
 
-/** Checks a whole file. `onProgress` is awaited between batches, so that the caller can let the screen draw. */
-export async function readBackup(
-  file: TextFile,
-  onProgress: (share: number) => Promise<void>,
-): Promise<Backup | Refusal> {
+async function checkLog<Row>(
+  schema: v.GenericSchema<unknown, Row>,
+  unchecked: unknown[],
+  onProgress: Pause,
+): Promise<Row[] | Refusal> {
+  const answers: Row[] = [];
+  for (let index = 0; index < unchecked.length; index++) {
+    if (index % BATCH === 0) await onProgress(index / unchecked.length);
+    const answer = v.safeParse(schema, unchecked[index]);
+    if (!answer.success) return invalid(answer.issues[0], ['answers', index]);
+    answers.push(answer.output);
+  }
+  return answers;
+}
+
+async function readCurrent(json: unknown, earlier: unknown[], onProgress: Pause): Promise<Backup | Refusal> {
+  const body = v.safeParse(BackupSchema, json, { abortEarly: true });
+  if (!body.success) return invalid(body.issues[0]);
+  const { output } = body;
+  const { exportedAt, records, settings, dailyAttempts } = output;
+  const unchecked = earlier.concat(output.answers);
+  const answers =
+    miscounted(records, { ...output, answers: unchecked }) ??
+    (await checkLog(AnswerSchema, unchecked, onProgress));
+  if ('reason' in answers) return answers;
+  return {
+    exportedAt,
+    course: { ...documentsOf(output), ...keyed(output) },
+    settings,
+    dailyAttempts,
+    answers,
+  };
+}
+
+async function readFormat1(json: unknown, earlier: unknown[], onProgress: Pause): Promise<Backup | Refusal> {
+  const body = v.safeParse(OldBackupSchema, json, { abortEarly: true });
+  if (!body.success) return invalid(body.issues[0]);
+  const { exportedAt, settings, dailyAttempts, ...old } = body.output;
+  const answers = await checkLog(OldAnswerSchema, earlier.concat(old.answers), (share) =>
+    onProgress(share / 4),
+  );
+  if ('reason' in answers) return answers;
+  const upgraded = await upgrade({ ...old, answers }, (share) => onProgress((1 + 3 * share) / 4));
+  return { exportedAt, settings, dailyAttempts, ...upgraded };
+}
+
+/** Checks a whole file, and upgrades one of format 1. `onProgress` is awaited between batches, so that the caller can let the screen draw. */
+export async function readBackup(file: TextFile, onProgress: Pause): Promise<Backup | Refusal> {
   const { earlier, rest: text } = await splitLog(file, (share) => onProgress(share / 2));
   if (text === '') return { reason: 'empty' };
   let json: unknown;
@@ -57,18 +105,6 @@ export async function readBackup(
   const head = v.safeParse(v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)) }), json);
   if (!head.success) return invalid(head.issues[0]);
   if (head.output.version > FORMAT_VERSION) return { reason: 'newer' };
-  const body = v.safeParse(BackupSchema, json, { abortEarly: true });
-  if (!body.success) return invalid(body.issues[0]);
-
-  const unchecked = earlier.concat(body.output.answers);
-  const refusal = miscounted(body.output.records, { ...body.output, answers: unchecked });
-  if (refusal) return refusal;
-  const answers: AnswerLog[] = [];
-  for (let index = 0; index < unchecked.length; index++) {
-    if (index % BATCH === 0) await onProgress((1 + index / unchecked.length) / 2);
-    const answer = v.safeParse(AnswerSchema, unchecked[index]);
-    if (!answer.success) return invalid(answer.issues[0], ['answers', index]);
-    answers.push(answer.output);
-  }
-  return { ...body.output, answers };
+  const read = head.output.version === 1 ? readFormat1 : readCurrent;
+  return read(json, earlier, (share) => onProgress((1 + share) / 2));
 }

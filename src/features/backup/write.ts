@@ -1,19 +1,11 @@
 import * as v from 'valibot';
 
-import type { AnswerLog, CourseState } from '@/features/course';
-import type { DailyAttempt } from '@/features/daily/attempt';
-import type { Settings } from '@/features/settings/settings';
 import { isoDate, localDay, type Moment } from '@/lib/calendar';
 
-import { BACKUP_APP, BackupSchema, FORMAT_VERSION } from './format';
+import { type Backup, BACKUP_APP, BackupSchema, FORMAT_VERSION } from './format';
+import { documentsOf, listsOf } from './lists';
 
-interface BackupSource {
-  course: CourseState;
-  settings: Settings;
-  dailyAttempts: DailyAttempt[];
-  answers: AnswerLog[];
-  at: number;
-}
+type BackupSource = Omit<Backup, 'exportedAt'> & { at: number };
 
 const RECORDS_PER_PIECE = 10_000;
 
@@ -28,32 +20,18 @@ function piecesOf(value: unknown): string[] {
   return pieces;
 }
 
-function inKeyOrder<T>(records: Record<string, T>): T[] {
-  return Object.keys(records)
-    .sort()
-    .map((key) => records[key] as T);
-}
-
 /**
  * The backup file: JSON with a record on each line, so that it is small and an editor can still open it. It comes in
  * pieces, since a long log would not fit in one string.
  */
 export function backupPieces({ course, settings, dailyAttempts, answers, at }: BackupSource): string[] {
-  const { session, cards, traces, confusions, awards, ...documents } = course;
-  const lists = {
-    cards: inKeyOrder(cards),
-    traces: inKeyOrder(traces),
-    confusions: inKeyOrder(confusions),
-    awards,
-    dailyAttempts,
-    answers,
-  };
+  const lists = { ...listsOf(course), dailyAttempts, answers };
   // The schema gives each field its place, so that the same records always make the same file.
   const { output } = v.safeParse(BackupSchema, {
     exportedAt: new Date(at).toISOString(),
     records: Object.fromEntries(Object.entries(lists).map(([name, list]) => [name, list.length])),
     settings,
-    ...documents,
+    ...documentsOf(course),
     ...lists,
   });
   const fields = Object.entries({ app: BACKUP_APP, version: FORMAT_VERSION, ...(output as object) });

@@ -51,7 +51,7 @@ export function ImportQuestion({ backup, onConfirm, onDismiss }: ImportQuestionP
     >
       <Holdings
         title={t('backup.confirm.inBackup', { date: date.format(new Date(backup.exportedAt)) })}
-        cards={backup.cards}
+        cards={Object.values(backup.course.cards)}
         answers={backup.answers.length}
         testID="in-backup"
       />

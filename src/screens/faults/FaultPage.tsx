@@ -9,7 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { useStyles } from './FaultPage.styles';
 
 interface FaultPageProps {
-  fault: 'open' | 'newer' | 'otherTab' | 'screen';
+  fault: 'open' | 'newer' | 'otherTab' | 'upgrading' | 'screen';
   detail?: string;
   /** Its buttons. */
   children?: ReactNode;

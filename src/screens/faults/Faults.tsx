@@ -1,6 +1,8 @@
 import { useAtom, useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Meter } from '@/screens/backup/Meter';
 import { openStorage, startupAtom } from '@/state/startup';
 import { saveFaultAtom, saveFaultSetAsideAtom } from '@/state/storage';
 
@@ -13,6 +15,7 @@ import { Unreadable } from './Unreadable';
 
 /** Shows the app, or what went wrong in its place. */
 export function Faults({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
   const startup = useAtomValue(startupAtom);
   const saveFault = useAtomValue(saveFaultAtom);
   const [setAside, putAside] = useAtom(saveFaultSetAsideAtom);
@@ -25,6 +28,13 @@ export function Faults({ children }: { children: ReactNode }): ReactNode {
 
   if (startup.status === 'failed') return <Unreadable cause={startup.cause} onRetry={openStorage} />;
   if (startup.status === 'newer') return <FaultPage fault="newer" detail={startup.cause} />;
+  if (startup.status === 'upgrading') {
+    return (
+      <FaultPage fault="upgrading">
+        <Meter label={t('faults.upgrading.working')} percent={startup.percent} />
+      </FaultPage>
+    );
+  }
   if (startup.status === 'otherTab') return <FaultPage fault="otherTab" />;
   return (
     <>
