@@ -18,10 +18,12 @@ jest.mock('@/services/widgets', () => ({ publishWidgets: jest.fn(async () => {})
 // Storage is not the subject here: every write succeeds, and every read finds a fresh install.
 jest.mock('@/db/open', () => ({
   openDatabase: async () => ({
-    execAsync: async () => {},
-    runAsync: async () => {},
-    getAllAsync: async () => [],
-    withTransactionAsync: (task) => task(),
+    db: {
+      execAsync: async () => {},
+      runAsync: async () => {},
+      getAllAsync: async () => [],
+      withTransactionAsync: (task) => task(),
+    },
   }),
 }));
 

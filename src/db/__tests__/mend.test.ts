@@ -1,12 +1,13 @@
 import * as v from 'valibot';
 
-import { emptyCourse } from '@/features/course';
+import { documentsOf } from '@/features/backup/lists';
+import { CourseDocumentsSchema, emptyCourse } from '@/features/course';
 
 import { playHistory } from '../../../tools/testing/history';
 import { mend } from '../mend';
 
-const { progress } = playHistory({ days: 10 }).state;
-const defaults = emptyCourse().progress;
+const progress = documentsOf(playHistory({ days: 10 }).state);
+const defaults = emptyCourse();
 
 function* pathsIn(value, path = []) {
   for (const [key, child] of Object.entries(value)) {
@@ -17,14 +18,14 @@ function* pathsIn(value, path = []) {
 
 const at = (value, path) => path.reduce((node, key) => node?.[key], value);
 
-test('a bad value anywhere in the progress costs no other field, and only itself where it has a default', () => {
+test('a bad value anywhere in the documents costs no other document, and only itself where it has a default', () => {
   for (const path of pathsIn(progress)) {
     const [harmed, expected] = [structuredClone(progress), structuredClone(progress)];
     at(harmed, path.slice(0, -1))[path.at(-1)] = 'bad';
-    const mended = mend(ProgressSchema, harmed, defaults);
-    expect(v.is(ProgressSchema, mended)).toBe(true);
+    const mended = mend(CourseDocumentsSchema, harmed, defaults);
+    expect(v.is(CourseDocumentsSchema, mended)).toBe(true);
     expect({ ...mended, [path[0]]: null }).toEqual({ ...progress, [path[0]]: null });
-    if (at(defaults, path) === undefined) continue;
+    if (at(defaults, path) === undefined || Array.isArray(at(progress, path.slice(0, -1)))) continue;
     at(expected, path.slice(0, -1))[path.at(-1)] = at(defaults, path);
     expect(mended).toEqual(expected);
   }

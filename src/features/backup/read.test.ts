@@ -1,3 +1,4 @@
+import { format1Text } from '@/db/__tests__/format1';
 import { defaultSettings } from '@/features/settings/settings';
 
 import { playHistory } from '../../../tools/testing/history';
@@ -7,6 +8,7 @@ import { backupName, backupPieces, backupText } from './write';
 const { state, answers } = playHistory({ days: 4 });
 const dailyAttempts = [{ date: '2027-01-05', iso2: 'FR', guesses: ['FR'], solved: true }];
 const source = { course: state, answers, dailyAttempts, settings: defaultSettings([]), at: 0 };
+const { session, ...course } = state;
 const text = backupText(source);
 
 /** Unlike a Blob, it keeps a byte-order mark. */
@@ -19,8 +21,8 @@ function fileOf(content) {
 }
 const read = (content) => readBackup(fileOf(content), async () => {});
 
-function edited(change) {
-  const json = JSON.parse(text);
+function edited(change, from = text) {
+  const json = JSON.parse(from);
   change(json);
   return JSON.stringify(json);
 }
@@ -37,7 +39,7 @@ test.each([
   ],
 ])('a backup saved again with %s reads alike', async (_, resaved) => {
   expect(await read(resaved)).toEqual(await read(text));
-  expect(await read(resaved)).toMatchObject({ answers, progress: state.progress, dailyAttempts });
+  expect(await read(resaved)).toMatchObject({ answers, course, dailyAttempts });
 });
 
 test.each([
@@ -61,7 +63,10 @@ test.each([
   ['exportedAt', (json) => (json.exportedAt = 'yesterday')],
   ['settings.reminderTime', (json) => (json.settings.reminderTime = '25:00')],
   ['params.newPerDay', (json) => (json.params.newPerDay = 21)],
-  ['progress', (json) => delete json.progress],
+  ['learner', (json) => delete json.learner],
+  ['records', (json) => delete json.records],
+  ['records.traces', (json) => delete json.records.traces],
+  ['traces.1.held', (json) => (json.traces[1].held = -1)],
   ['cards.2.difficulty', (json) => (json.cards[2].difficulty = 11)],
   ['cards', (json) => json.cards.push(json.cards[0])],
   ['dailyAttempts.0.date', (json) => (json.dailyAttempts[0].date = '2027-02-30')],
@@ -73,18 +78,32 @@ test.each([
   expect([reason, detail.split(':')[0]]).toEqual(['invalid', path]);
 });
 
-test.each(['cards', 'answers'])('a backup with lines of %s deleted is refused as short', async (list) => {
-  const lines = text.split('\n');
-  const short = lines.toSpliced(lines.indexOf(`"${list}": [`) + 1, 3).join('\n');
-  expect(await read(short)).toMatchObject({
-    reason: 'short',
-    missing: 3,
-    detail: expect.stringContaining(list),
-  });
+test.each(['cards', 'traces', 'answers'])(
+  'a backup with lines of %s deleted is refused as short',
+  async (list) => {
+    const lines = text.split('\n');
+    const short = lines.toSpliced(lines.indexOf(`"${list}": [`) + 1, 3).join('\n');
+    expect(await read(short)).toMatchObject({
+      reason: 'short',
+      missing: 3,
+      detail: expect.stringContaining(list),
+    });
+  },
+);
+
+test('a backup of format 1 needs no counts', async () => {
+  const { answers: logged, records } = JSON.parse(format1Text());
+  expect([records, await read(format1Text())]).toMatchObject([undefined, { answers: logged }]);
 });
 
-test('a backup that does not count its records is taken as it is', async () => {
-  expect(await read(edited((json) => delete json.records))).toMatchObject({ answers });
+test.each([
+  ['progress', (json) => delete json.progress],
+  ['cards.2.scheduledAt', (json) => delete json.cards[2].scheduledAt],
+  ['awards.0', (json) => (json.awards[0] = { id: 'stamp:FR', kind: 'stamp', earnedAt: 0 })],
+  ['answers.7.correct', (json) => (json.answers[7].correct = null)],
+])('a fault in %s of format 1 is named', async (path, change) => {
+  const { reason, detail } = await read(edited(change, format1Text()));
+  expect([reason, detail.split(':')[0]]).toEqual(['invalid', path]);
 });
 
 describe('a long log', () => {

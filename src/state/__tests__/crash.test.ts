@@ -2,8 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { build } from 'esbuild';
-
 import { close, restart, storedCourse } from './app';
 
 import { countAnswers } from '@/db/repositories/answers';
@@ -13,24 +11,13 @@ import { seededRandom } from '@/lib/seeded';
 
 import { send } from '../course';
 import { currentDatabase } from '../storage';
+import { bundleChild } from './bundle';
 import { nextEvent } from './script';
-import { device, pathOf, readClock, STOOD_IN } from './standIns';
+import { device, pathOf, readClock } from './standIns';
 
 const KILLS = 200;
 const MOST_EVENTS = 30;
 const LOADED_AHEAD = 2;
-
-async function bundleChild(outfile) {
-  const standIns = {
-    name: 'stand-ins',
-    setup: ({ onResolve }) =>
-      onResolve({ filter: new RegExp(`^(${STOOD_IN.join('|')})$`) }, () => ({
-        path: require.resolve('./standIns'),
-      })),
-  };
-  const entryPoints = [require.resolve('./crashChild')];
-  await build({ entryPoints, outfile, bundle: true, platform: 'node', plugins: [standIns] });
-}
 
 /** Lets the child answer, kills it, and gives the number of events that it had confirmed. */
 async function runAndKill(child, seed, random) {
@@ -60,8 +47,7 @@ function* replay(state, seed) {
 }
 
 test(`killed at ${KILLS} random moments, the app reopens with every confirmed answer and no half of one`, async () => {
-  const script = pathOf('child.cjs');
-  await bundleChild(script);
+  const script = await bundleChild(require.resolve('./crashChild'));
   const env = { NODE_COMPILE_CACHE: pathOf('compiled') };
   const load = () => spawn(process.execPath, [script], { env, stdio: ['pipe', 'pipe', 'inherit'] });
   const waiting = Array.from({ length: LOADED_AHEAD }, load);

@@ -84,10 +84,20 @@ test('starting again leads to onboarding, also after a second damage', async () 
     expect([status(), store.get(onboardedAtom)]).toEqual(['ready', false]);
     await send({ type: 'skipScan' });
     await restart();
-    expect((await storedCourse()).progress.onboarded).toBe(true);
+    expect((await storedCourse()).preferences.onboarded).toBe(true);
     expect(String(bytes(name))).toBe('no database');
     await close();
   }
+});
+
+test('a failure at any statement of the first start leaves no half-made database', async () => {
+  for (let passes = 0; device.watch?.failed !== 'COMMIT'; passes++) {
+    writeFileSync(pathOf(), '');
+    device.watch = failAfter(passes);
+    expect(await restart()).toBe('failed');
+    expect(contentsOf(pathOf())).toEqual({ version: 0, schema: [], rows: {} });
+  }
+  expect(await restart()).toBe('ready');
 });
 
 test('a database from a newer release keeps every byte', async () => {
