@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { storeAll } from '@/db/backupStore';
 import { countAnswers, readAnswers } from '@/db/repositories/answers';
 import { readAllDailyAttempts } from '@/db/repositories/dailyAttempts';
@@ -5,7 +7,7 @@ import type { Backup } from '@/features/backup/format';
 import type { Loss } from '@/features/backup/losses';
 import { readBackup, type Refusal } from '@/features/backup/read';
 import { backupName, backupPieces } from '@/features/backup/write';
-import type { AnswerLog } from '@/features/course';
+import { type AnswerLog, AnswerSchema } from '@/features/course';
 import { readClock } from '@/services/device/device';
 import { pickFile, writeJsonFile } from '@/services/files';
 
@@ -44,7 +46,8 @@ async function readablePieces(at: number, losses: Loss[], onProgress: OnProgress
   });
   const dailyAttempts = await readAllDailyAttempts(db, losses);
   const { course, unsaved } = latestCourse();
-  answers.push(...unsaved);
+  // The schema orders their fields as it will once they are stored.
+  answers.push(...v.parse(v.array(AnswerSchema), unsaved));
   return backupPieces({ course, settings: store.get(settingsAtom), dailyAttempts, answers, at });
 }
 

@@ -90,7 +90,7 @@ function todayOf(course: Course, { today }: OldProgress): Course['today'] {
   const { clock } = course;
   if (!clock || !today || today.day !== clock.day) return null;
   const { goal, known } = dayPlan(course, clock);
-  return { ...today, goal, lessons: 0, week: [{ day: today.day, known }] };
+  return { ...today, goal, lessons: 0, faded: null, week: [{ day: today.day, known }] };
 }
 
 /**

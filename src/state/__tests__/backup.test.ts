@@ -114,7 +114,8 @@ test('a damaged backup is refused with nothing changed, or else is still valid a
 
 test('100,000 answers go in and out with progress, and a restart keeps them without reading them', async () => {
   await restart();
-  const few = JSON.parse(backupAfter(20)).answers;
+  await importText(backupAfter(20));
+  const few = JSON.parse(await exportText()).answers;
   const answers = range(100_000).map((ms) => ({ ...few[ms % few.length], ms }));
   const [coming, going] = [[], []];
   await importText(backupAfter(20, { answers }), (share) => coming.push(share));
