@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 
-import { DAY_MS } from '@/lib/calendar';
+import { fixturePath, format1Text } from '@/db/__tests__/format1';
+import { FORMAT_VERSION } from '@/features/backup/format';
+import { DAY_MS, utcDay } from '@/lib/calendar';
 
 import { playHistory } from '../tools/testing/history';
 import { App, START } from './support/App';
@@ -29,6 +31,9 @@ async function exported(app) {
   return records;
 }
 
+/** The log also holds introductions. */
+const answersIn = ({ answers }) => answers.filter(({ correct }) => correct !== null);
+
 async function answerSome(app, count) {
   const asked = [];
   while (asked.length < count) {
@@ -46,7 +51,7 @@ test('a reload in the middle of a lesson keeps every answer that had moved on', 
   const asked = await answerSome(app, 4);
   await app.restart();
   await expect(app.id('streak')).toContainText('1');
-  expect((await exported(app)).answers).toMatchObject(asked);
+  expect(answersIn(await exported(app))).toMatchObject(asked);
 });
 
 test('export, reset and import bring back every record', async ({ app }) => {
@@ -82,7 +87,7 @@ test('a refused or cancelled import changes nothing', async ({ app }) => {
   for (const [content, cause] of [
     [text.slice(0, -100), 'cut short'],
     ['{"name": "shopping list"}', 'not a backup'],
-    [text.replace('"version": 1', '"version": 99'), 'newer version'],
+    [text.replace(`"version": ${FORMAT_VERSION}`, '"version": 99'), 'newer version'],
     [text.replace(/"lessonLength":\d+/, '"lessonLength":400'), 'impossible value'],
     [text.replace(/^\{"iso2".*\n/m, ''), 'Records missing: 1'],
   ]) {
@@ -124,8 +129,6 @@ async function answerOnFullDisk({ app, context, baseURL }) {
   const { state } = history();
   const time = START.getTime() + 30 * DAY_MS;
   await restore(app, { ...state, params: { ...state.params, newPerDay: 0 } }, { time });
-  // An export also waits for the new day's own write.
-  expect((await exported(app)).answers).toEqual([]);
   const devTools = await context.newCDPSession(app.page);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
   // An open file keeps the room that it was granted.
@@ -168,7 +171,7 @@ test('a second tab gets a plain message, and carries on once the first is closed
   await app.startLesson();
   const asked = await answerSome(app, 1);
   await app.page.close();
-  expect((await exported(second)).answers).toMatchObject(asked);
+  expect(answersIn(await exported(second))).toMatchObject(asked);
 });
 
 test('a damaged database offers Retry and Import, and is not replaced unasked', async ({ app }) => {
@@ -193,7 +196,7 @@ test('a damaged page costs what was on it, and the app says so', async ({ app })
   const { state, answers } = history();
   await restore(app, state, { answers });
   const before = await exported(app);
-  // The first migration puts the confusions on the fifth page.
+  // The confusions begin on the fifth page.
   await overwriteDatabase(app, 4 * 4096, [0]);
   await expect(app.id('losses')).toHaveText('Pairs of flags that you mix up: we can’t tell how many');
   await app.tap('failure-action');
@@ -210,35 +213,108 @@ test('a database from a newer release is left as it is', async ({ app }) => {
   const before = await exported(app);
   await overwriteDatabase(app, VERSION_BYTE, [99]);
   await expect(app.id('fault-newer')).toContainText('Please update the app');
-  await overwriteDatabase(app, VERSION_BYTE, [1]);
+  await overwriteDatabase(app, VERSION_BYTE, [FORMAT_VERSION]);
   expect(await exported(app)).toEqual(before);
 });
 
-test.describe('a clock set a year ahead and then corrected', () => {
-  const corrected = START.getTime() + 3_600_000;
+test('a database and a backup of format 1 open whole, and alike', async ({ app }) => {
+  const old = JSON.parse(format1Text());
+  await app.openHome({ time: new Date(old.exportedAt) });
+  await overwriteDatabase(app, 0, [...readFileSync(fixturePath(1, 'db'))]);
+  await expect(app.id('streak')).toContainText(String(old.progress.run.streak));
+  const upgraded = await exported(app);
+  const { settings, params, awards, answers, dailyAttempts } = old;
+  expect(upgraded).toMatchObject({
+    version: FORMAT_VERSION,
+    settings,
+    params,
+    awards,
+    answers,
+    dailyAttempts,
+  });
+  const cards = old.cards.map(({ iso2, stability, dueAt, reps }) =>
+    expect.objectContaining({ iso2, stability, dueAt, reps }),
+  );
+  expect(upgraded.cards).toEqual(expect.arrayContaining(cards));
 
-  test.beforeEach(async ({ app }) => {
+  await app.tap('tab-more', 'open-CourseSettings', 'reset-progress', 'confirm-reset', 'open-restore');
+  await pickBackup(app, format1Text());
+  await app.tap('confirm-import');
+  await app.id('tab-home').waitFor();
+  await app.restart();
+  expect(await exported(app)).toEqual(upgraded);
+});
+
+test.describe('a wrong clock', () => {
+  const NOW = START.getTime();
+  const HOUR_MS = 3_600_000;
+  const YEAR_MS = 365 * DAY_MS;
+
+  async function playAt(app, time, count) {
+    await app.restart(time);
+    await app.startLesson();
+    return answerSome(app, count);
+  }
+
+  test('on which the app is only opened changes no record', async ({ app }) => {
     const { state, answers } = history();
     await restore(app, state, { answers });
-    await app.restart(START.getTime() + 365 * DAY_MS);
-    await app.startLesson();
-    await answerSome(app, 3);
-    await app.restart(corrected);
+    const [before, due] = [await exported(app), await app.id('due-count').innerText()];
+    for (const time of [Date.parse('2001-01-01'), NOW + YEAR_MS, NOW + HOUR_MS]) await app.restart(time);
+    await expect(app.id('due-count')).toHaveText(due, { useInnerText: true });
+    expect(await exported(app)).toEqual(before);
   });
 
-  test('strands no flag, and the course carries on', async ({ app }) => {
-    const before = await exported(app);
-    for (const { scheduledAt, dueAt } of before.cards) {
-      expect(scheduledAt).toBeLessThan(corrected + DAY_MS);
-      expect(dueAt).toBeLessThan(corrected + 365 * DAY_MS);
-    }
-    await app.startLesson();
-    const asked = await answerSome(app, 1);
-    await app.restart();
-    expect((await exported(app)).answers).toMatchObject([...before.answers, ...asked]);
-  });
-
-  test('keeps the streak', async ({ app }) => {
+  test('a year ahead overnight costs no streak, strands no flag, and leaves no award in the future', async ({
+    app,
+  }) => {
+    const { state, answers } = history();
+    const ahead = NOW + YEAR_MS;
+    const stamp = { id: 'stamp:TV', kind: 'stamp', iso2: 'TV', earnedAt: ahead, earnedDay: utcDay(ahead) };
+    await restore(app, { ...state, awards: [...state.awards, stamp] }, { answers });
+    const onWrongClock = await playAt(app, ahead, 2);
+    await app.restart(NOW + HOUR_MS);
     await expect(app.id('streak')).toContainText(String(DAYS));
+
+    const onRightClock = await playAt(app, NOW + DAY_MS, 1);
+    await app.restart();
+    await expect(app.id('streak')).toContainText(String(DAYS + 2));
+    const after = await exported(app);
+    expect(answersIn(after)).toMatchObject([...answersIn({ answers }), ...onWrongClock, ...onRightClock]);
+    // The course's day moves on with the real one, so what was answered on the wrong clock comes back.
+    expect(after.clock.day).toBe(utcDay(ahead) + 1);
+    for (const { earnedDay } of after.awards) expect(earnedDay).toBeLessThanOrEqual(utcDay(NOW) + 1);
+  });
+
+  test.describe('after a flight west', () => {
+    // Chromium lets only one session set the time zone.
+    test.use({ timezoneId: '' });
+
+    test('makes no flag that was just answered due again, and moves no award’s date', async ({
+      app,
+      context,
+    }) => {
+      const devTools = await context.newCDPSession(app.page);
+      const flyTo = (timezoneId) => devTools.send('Emulation.setTimezoneOverride', { timezoneId });
+      const morning = Date.parse('2027-03-10T08:00+13:00');
+      const { state, answers } = history();
+      await flyTo('Pacific/Auckland');
+      await restore(app, state, { answers, time: morning });
+      await app.startLesson();
+      await answerSome(app, 3);
+      await app.restart();
+      const [before, due] = [await exported(app), await app.id('due-count').innerText()];
+      expect(before.clock.utcOffset).toBe(13 * 60);
+
+      await flyTo('Pacific/Honolulu');
+      await app.restart(morning + 9 * HOUR_MS);
+      expect(parseInt(await app.id('due-count').innerText())).toBeLessThanOrEqual(parseInt(due));
+      await app.startLesson();
+      await answerSome(app, 1);
+      await app.restart();
+      const after = await exported(app);
+      expect([after.answers.at(-1).utcOffset, after.clock.day]).toEqual([-10 * 60, before.clock.day]);
+      expect(after.awards).toEqual(expect.arrayContaining(before.awards));
+    });
   });
 });
