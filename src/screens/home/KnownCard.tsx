@@ -11,7 +11,7 @@ import { Text } from '@/components/text/Text';
 import { COUNTRIES } from '@/countries/catalog';
 import { CONTINENTS } from '@/countries/types';
 import { send } from '@/state/course';
-import { focusAtom, planAtom } from '@/state/courseViews';
+import { flagsMetAtom, focusAtom, planAtom, preferencesAtom } from '@/state/courseViews';
 import { useTheme } from '@/theme/theme';
 
 import { useStyles } from './HomeScreen.styles';
@@ -24,6 +24,8 @@ export function KnownCard(): ReactNode {
   const styles = useStyles();
   const { known, weekGain } = useAtomValue(planAtom);
   const focus = useAtomValue(focusAtom);
+  const hasMet = useAtomValue(flagsMetAtom) > 0;
+  const { mindScanDone } = useAtomValue(preferencesAtom);
   const total = COUNTRIES.length;
   return (
     <Card style={styles.known}>
@@ -36,6 +38,10 @@ export function KnownCard(): ReactNode {
         </View>
         {weekGain > 0 && <Pill tone="yellow" label={t('home.weekGain', { value: weekGain })} />}
       </View>
+      {!hasMet && mindScanDone && <Text>{t('home.countsOnceAsked')}</Text>}
+      <Text variant="caption" aria-hidden>
+        {t('home.focus')}
+      </Text>
       <Chips
         label={t('home.focus')}
         options={AREAS.map((value) => ({

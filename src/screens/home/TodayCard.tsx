@@ -80,6 +80,7 @@ export function TodayCard(): ReactNode {
         </View>
         <Text>{message}</Text>
       </View>
+      {hasWork && plan.done && <Text variant="row">{t('home.more')}</Text>}
       {hasWork && (
         <Row gap={space.sm}>
           <Figure sunken value={plan.due} label={t('home.due')} testID="due-count" />

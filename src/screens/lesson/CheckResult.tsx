@@ -9,6 +9,7 @@ import { Headline } from '@/components/feedback/Headline';
 import { FlagRow } from '@/components/flag/FlagRow';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/text/Text';
 import type { Summary } from '@/features/course';
 import { send } from '@/state/course';
 
@@ -46,6 +47,7 @@ export function CheckResult({ summary }: { summary: Summary }): ReactNode {
       <EarnedAwards ids={summary.awardIds} />
       {hasMissed && (
         <Card title={t('check.missed')} testID="check-missed">
+          <Text>{t('check.queued')}</Text>
           {missed.map((iso2) => (
             <FlagRow key={iso2} iso2={iso2} />
           ))}

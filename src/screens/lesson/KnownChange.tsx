@@ -11,15 +11,19 @@ import { size } from '@/theme/tokens';
 
 import { useStyles } from './lesson.styles';
 
+/** The count is a rounded estimate, so a fall of one or two is no news. */
+export const hasFallen = (before: number, after: number): boolean => before - after > 2;
+
 /** Flags known, before and after. */
 export function KnownChange({ before }: { before: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const after = useAtomValue(planAtom).known;
+  const changed = after > before || hasFallen(before, after);
   return (
     <SpokenView
       role="img"
-      aria-label={t('summary.knownSpoken', { before, after })}
+      aria-label={t('summary.knownSpoken', { before: changed ? before : after, after })}
       style={styles.change}
       testID="known-change"
     >
@@ -27,7 +31,7 @@ export function KnownChange({ before }: { before: number }): ReactNode {
         {t('summary.known')}
       </Text>
       <View style={styles.numbers}>
-        {after !== before && (
+        {changed && (
           <>
             <Text variant="display" colour="body">
               {before}

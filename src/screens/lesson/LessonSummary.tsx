@@ -23,7 +23,7 @@ import { send } from '@/state/course';
 import { cardsAtom, flagsMetAtom, outlookAtom, planAtom } from '@/state/courseViews';
 import { space } from '@/theme/tokens';
 
-import { KnownChange } from './KnownChange';
+import { hasFallen, KnownChange } from './KnownChange';
 
 const GREAT_FROM = 0.8;
 
@@ -34,9 +34,11 @@ function adjustmentKey({ param, from, to }: Adjustment): ParseKeys {
 
 function Adjustments({ adjustments }: Summary): ReactNode {
   const { t } = useTranslation();
-  const allMet = useAtomValue(flagsMetAtom) === COUNTRIES.length;
-  // With no new flag left, more of them a day is no news.
-  const news = adjustments.filter(({ param }) => !allMet || param !== 'newPerDay');
+  const unmet = COUNTRIES.length - useAtomValue(flagsMetAtom);
+  // With hardly a new flag left, more of them a day is no news.
+  const news = adjustments.filter(
+    ({ param, from, to }) => param !== 'newPerDay' || unmet > Math.min(from, to),
+  );
   if (news.length === 0) return null;
   return (
     <Card title={t('summary.adjustedTitle')} testID="adjustments">
@@ -75,7 +77,7 @@ export function LessonSummary({ summary }: { summary: Summary }): ReactNode {
   const navigation = useNavigation();
   const { done, lessons, known } = useAtomValue(planAtom);
   const accuracy = summary.correct / Math.max(1, summary.answered);
-  const knownFell = known < summary.knownBefore;
+  const knownFell = hasFallen(summary.knownBefore, known);
   const hasBadNews = knownFell || summary.adjustments.some(({ from, to }) => to < from);
   const great = accuracy >= GREAT_FROM && !hasBadNews;
   const dock = (

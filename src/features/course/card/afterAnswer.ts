@@ -18,9 +18,18 @@ export interface AnswerTerms {
   supported: number;
 }
 
+/** A third right answer running, on a later day: the lapse was probably a slip. One growth undoes most of it. */
+function isBackFromSlip(card: CardState, { day }: CourseTime): boolean {
+  const { lastLapseDay, lastGrowthDay, lastCorrectStreak, lastNamedDay } = card;
+  return (
+    (lastGrowthDay ?? -Infinity) < (lastLapseDay ?? -Infinity) && lastCorrectStreak >= 2 && lastNamedDay < day
+  );
+}
+
 function grows(card: CardState, { time, supported }: AnswerTerms): boolean {
   if (localDay({ at: card.dueAt, utcOffset: time.utcOffset }) <= time.day) return true;
-  return card.lastGrowthDay !== time.day && grownStability(card) <= supported;
+  if (card.lastGrowthDay === time.day) return false;
+  return grownStability(card) <= supported || isBackFromSlip(card, time);
 }
 
 function withFormulas(card: CardState, correct: boolean, terms: AnswerTerms): CardState {
