@@ -162,7 +162,7 @@ test('a learner who is struggling does not get only their worst flags', () => {
 test('practice begins with a flag that lacks only the run of three, and leaves due dates alone', () => {
   const [lacking, ...rest] = FLAGS.slice(0, 8);
   const cards = [
-    ...cardsOf(rest, { ...RESTING, stability: 18 }),
+    ...cardsOf(rest, { ...RESTING, stage: 'mastered', stability: 9000, lastCorrectStreak: 9 }),
     card(lacking, { ...RESTING, stability: 30, lastCorrectStreak: 2 }),
   ];
   const student = new Student({ cards, params: { newPerDay: 0 } });
