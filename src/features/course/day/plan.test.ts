@@ -7,6 +7,7 @@ import { rightReply } from '../../../../tools/testing/player';
 import { card, cardsOf, FLAGS, NOON, RESTING, Student, wrongReply } from '../../../../tools/testing/student';
 import { recall } from '../learner/estimate';
 import { outlookOf } from './known';
+import { dayPlan } from './plan';
 
 const withDue = (count, params = {}) => new Student({ cards: cardsOf(FLAGS.slice(0, count)), params });
 const outlooks = ({ state, now }) =>
@@ -18,12 +19,13 @@ beforeAll(() => {
 });
 
 describe('what is due', () => {
-  test('is whatever has reached its date or faded under the target, and nothing else', () => {
+  test('is whatever has reached its date or would be under the target tomorrow, and nothing else', () => {
     const student = veteran.fork();
     student.wait(3);
     const midnight = (Math.floor(student.at / DAY_MS) + 1) * DAY_MS;
     const cards = outlooks(student);
-    const hasFaded = ({ iso2 }) => recall(student.state, countryOf(iso2), midnight) < 0.9;
+    const tomorrow = (iso2) => midnight + (student.state.traces[iso2].seenAt % DAY_MS);
+    const hasFaded = ({ iso2 }) => recall(student.state, countryOf(iso2), tomorrow(iso2)) < 0.9;
     expect(cards.some((each) => each.dueAt >= midnight && hasFaded(each))).toBe(true);
     for (const each of cards) expect(each.returnsIn === 0).toBe(each.dueAt < midnight || hasFaded(each));
   });
@@ -35,9 +37,20 @@ describe('what is due', () => {
     const returning = (days) => outlooks(student).filter(({ returnsIn }) => returnsIn === days).length;
     const { forecast, nextReturn } = student.plan;
     expect(forecast).toEqual([1, 2, 3, 4, 5, 6, 7].map(returning));
-    expect(nextReturn).toEqual({ inDays: 1, count: forecast[0] });
-    student.wait(1);
-    expect([student.plan.due, returning(0)]).toEqual([forecast[0], forecast[0]]);
+    const inDays = forecast.findIndex((count) => count > 0) + 1;
+    const count = forecast[inDays - 1];
+    expect(nextReturn).toEqual({ inDays, count });
+    student.wait(inDays);
+    expect([student.plan.due, returning(0)]).toEqual([count, count]);
+  });
+
+  test('does not multiply while the reviews are done, however badly they go', () => {
+    const student = veteran.fork();
+    student.send({ type: 'setParam', param: 'newPerDay', value: 0 });
+    const screens = [...student.play(wrongReply), ...student.play(wrongReply)];
+    const counts = screens.map(({ shownIn }) => dayPlan(shownIn, student.now).allDue);
+    expect(counts[0]).toBeGreaterThan(0);
+    expect(counts).toEqual(counts.toSorted((a, b) => b - a));
   });
 
   test('never includes a flag that was answered today, right or wrong', () => {
