@@ -2,7 +2,10 @@ import { dailyFlag } from '@/features/daily/schedule';
 import { utcDay } from '@/lib/calendar';
 
 import { START } from './support/App';
+import { courseWith } from './support/courses';
+import { restore } from './support/restore';
 import { expect, test } from './support/test';
+import { UNANNOUNCED_AWARD } from './support/tour';
 
 const GAP_MS = 180;
 const SETUPS = [
@@ -25,6 +28,9 @@ const FROM_HOME = [
   ['back', 'tab-home'],
   ['start-lesson', 'step-introduction'],
   ['leave', 'tab-home'],
+  ['start-with-SA', 'focus-known'],
+  ['start-check', 'step-pickName'],
+  ['leave', 'tab-home'],
   ['tab-medals', 'show-passport'],
   ['tab-map', 'tile-map'],
   ['map-area-EU', 'map-tile-RO'],
@@ -35,6 +41,14 @@ const FROM_HOME = [
   ['tab-atlas', 'atlas-row-AF'],
   ['atlas-row-AF', 'detail-AF'],
   ['back', 'atlas-row-AF'],
+];
+const END_OF_CHECK = [
+  ['awards-seen', 'resume-check'],
+  ['resume-check', 'step-pickName'],
+  ['dont-know', 'step-miss'],
+  ['continue', 'check-result'],
+  ['learn-missed', 'step-introduction'],
+  ['introduction-next', 'step-swipe'],
 ];
 
 /** Runs in the page: notes every control that a finger comes down on, or that is clicked. */
@@ -88,8 +102,9 @@ for (const { name, viewport, large } of SETUPS) {
       await doubleTap(app, 'tab-more', 'open-Language');
       const rows = await app.id(/^open-[A-Z]/).evaluateAll((all) => all.map((row) => row.dataset.testid));
       for (const row of rows) {
-        await doubleTap(app, row, 'back');
-        await doubleTap(app, 'back', row);
+        const exit = row === 'open-Rescan' ? 'skip-scan' : 'back';
+        await doubleTap(app, row, exit);
+        await doubleTap(app, exit, row);
       }
       await expect(page.locator('html')).toHaveAttribute('lang', 'en');
       await doubleTap(app, 'open-CourseSettings', 'auto-adjust');
@@ -108,6 +123,22 @@ for (const { name, viewport, large } of SETUPS) {
       await page.clock.fastForward('24:00:00');
       await doubleTap(app, 'play-new', 'daily-search');
       await expect(app.id('daily-status')).toContainText('Whose flag is hiding');
+    });
+
+    test('nor does it after a check, a lesson or a MindScan', async ({ app, page }) => {
+      if (large) await app.doubleTextSize();
+      await page.addInitScript(watchControls);
+      const news = { check: { area: 'SA', left: ['GY'], missed: [] }, ...UNANNOUNCED_AWARD };
+      await restore(app, courseWith([], { ...news, params: { newPerDay: 0 } }));
+      await app.stopClock();
+      for (const [control, opens] of END_OF_CHECK) await doubleTap(app, control, opens);
+      await app.finishLesson();
+      await doubleTap(app, 'summary-done', 'tab-more');
+      await doubleTap(app, 'tab-more', 'open-Rescan');
+      await doubleTap(app, 'open-Rescan', 'step-introduction');
+      await app.answer(await app.nextQuestion());
+      await doubleTap(app, 'skip-scan', 'scan-result');
+      await doubleTap(app, 'scan-done', 'open-Rescan');
     });
   });
 }

@@ -27,7 +27,7 @@ test('check 3: after a wrong answer both flags stay until Continue', async ({ ap
   await page.clock.fastForward(60_000);
   await app.setHidden(true);
   await app.setHidden(false);
-  await expect(app.id('step-miss').getByRole('img')).toHaveCount(2);
+  await expect(app.id('step-miss').getByRole('img', { name: /^Flag\. / })).toHaveCount(2);
   await expect(app.id('compared-answer')).toContainText(app.nameOf(step.iso2));
   await expect(app.id('difference')).toContainText(`${app.nameOf(step.iso2)}: `);
   await expect(app.id('counter')).toHaveText('1 of 15');
@@ -35,12 +35,18 @@ test('check 3: after a wrong answer both flags stay until Continue', async ({ ap
   await expect(app.id('counter')).toHaveText('2 of 15');
 });
 
-test('missing a flag that was never taught is no mistake', async ({ app }) => {
+test('“I don’t know” on a taught flag shows it gently, and is a miss that confuses nothing', async ({
+  app,
+}) => {
   let step = await firstQuestion(app);
-  for (; step.options.length < 6; step = await app.nextQuestion()) await app.answer(step);
-  await app.reply(step, false);
+  for (; step.kind === 'swipe'; step = await app.nextQuestion()) await app.answer(step);
+  await app.giveUp(step);
   await expect(app.id('prompt')).toContainText('Here it is');
   await expect(app.id('compared-answer')).toContainText(app.nameOf(step.iso2));
+  await expect(app.id('compared-chosen')).toBeHidden();
+  await app.leaving(() => app.hurry(app.id('continue')));
+  expect((await app.finishLesson()).map(({ kind }) => kind)).not.toContain('pair');
+  await expect(app.id('accuracy')).toHaveText('93%');
 });
 
 test('a swipe card follows the finger, ignores a nudge, and answers when thrown', async ({ app, page }) => {

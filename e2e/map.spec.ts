@@ -4,7 +4,7 @@ import { COUNTRIES } from '@/countries/catalog';
 import { CONTINENTS } from '@/countries/types';
 import { TIERS } from '@/features/awards/award';
 import { tileGrid } from '@/features/map/tiles';
-import { DAY_MS } from '@/lib/calendar';
+import { DAY_MS, utcDay } from '@/lib/calendar';
 import { palettes } from '@/theme/palette';
 
 import { START } from './support/App';
@@ -19,19 +19,19 @@ const GREY = [track, track];
 const PARTLY_FILLED = [tileStarted, tileLevel];
 const LIT = [tileLit, tileLit];
 
-/** A card that was last reviewed 20 days ago, and is due now. */
+/** A card that is due now, and one right answer from mastery. */
 const reviewed = (iso2, change) =>
   dueCard(iso2, {
     stability: 18,
     difficulty: 5,
-    scheduledAt: NOW - 20 * DAY_MS,
     dueAt: NOW - DAY_MS,
     reps: 5,
     lastCorrectStreak: 4,
     ...change,
   });
 const mastered = (iso2, change) => reviewed(iso2, { stage: 'mastered', stability: 22, ...change });
-const stamp = (iso2, earnedAt) => ({ id: `stamp:${iso2}`, kind: 'stamp', iso2, earnedAt });
+const earned = (at) => ({ earnedAt: at, earnedDay: utcDay(at) });
+const stamp = (iso2, at) => ({ id: `stamp:${iso2}`, kind: 'stamp', iso2, ...earned(at) });
 const courseOf = (cards, awards = []) =>
   courseWith(cards, { awards, params: { newPerDay: 0, lessonLength: 5 } });
 
@@ -94,7 +94,7 @@ test('check 7: the review that masters a flag lights its tile and stamps the pas
 
 test('a lapse dims the tile, and the stamp and the medal are kept', async ({ app }) => {
   const resting = ['AR', 'CL'].map((iso2) => mastered(iso2, { dueAt: NOW + 9 * DAY_MS }));
-  const bronze = { id: 'medal:SA:bronze', kind: 'medal', continent: 'SA', tier: 'bronze', earnedAt: NOW };
+  const bronze = { id: 'medal:SA:bronze', kind: 'medal', continent: 'SA', tier: 'bronze', ...earned(NOW) };
   await restore(app, courseOf([mastered('BR'), ...resting], [stamp('BR', NOW), bronze]));
   await answerOneQuestion(app, 'BR', false);
 

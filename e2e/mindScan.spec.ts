@@ -1,6 +1,10 @@
 import { countryOf } from '@/countries/catalog';
 import en from '@/locales/en.json' with { type: 'json' };
 
+import { playHistory } from '../tools/testing/history';
+import { onDay } from './support/App';
+import { exported } from './support/exported';
+import { restore } from './support/restore';
 import { expect, test } from './support/test';
 
 async function takeScan(app, expert) {
@@ -22,9 +26,12 @@ async function takeScan(app, expert) {
       step.right = step.options.indexOf(en.continents[countryOf(step.iso2).continent]);
     await app.answer(step, expert);
   }
-  await expect(app.id('toast')).toContainText('Your course is ready');
-  await app.tap('tab-more', 'open-CourseSettings');
-  const newPerDay = Number(await app.id('newPerDay-value').textContent());
+  await expect(app.id('scan-result')).toContainText('Your course is ready');
+  await expect(app.id('scan-score')).toHaveText(`${expert ? 8 : 0} of 8`);
+  const [presumed, newPerDay] = (await app.id('scan-result').innerText()).match(/\d+/g).slice(-2).map(Number);
+  expect(presumed > 195 / 2).toBe(expert);
+  await app.tap('scan-done', 'tab-more', 'open-CourseSettings');
+  await expect(app.id('newPerDay-value')).toHaveText(String(newPerDay));
   await app.tap('back', 'tab-home');
   await app.startLesson();
   return { newPerDay, opening: await app.step() };
@@ -42,12 +49,41 @@ test('an expert gets more new flags, and is asked among six at once', async ({ a
   expect(opening.options).toHaveLength(6);
 });
 
-test('Skip midway writes the default numbers', async ({ app }) => {
+async function skipAfter(app, answers) {
+  await app.id('step-introduction').waitFor();
+  for (let given = 0; given < answers; given++) await app.answer(await app.nextQuestion());
+  await app.tap('skip-scan');
+}
+
+test('Skip before any answer writes the default numbers', async ({ app }) => {
   await app.open();
   await app.tap('take-mindscan');
-  await app.id('step-introduction').waitFor();
-  await app.answer(await app.nextQuestion());
-  await app.tap('skip-scan', 'tab-more', 'open-CourseSettings');
+  await skipAfter(app, 0);
+  await app.tap('tab-more', 'open-CourseSettings');
   await expect(app.id('newPerDay-value')).toHaveText('5');
   await expect(app.id('lessonLength-value')).toHaveText('15');
+});
+
+test('Skip midway keeps the answers given', async ({ app }) => {
+  await app.open();
+  await app.tap('take-mindscan');
+  await skipAfter(app, 4);
+  await expect(app.id('scan-score')).toHaveText('4 of 4');
+  await app.tap('scan-done');
+  await app.restart();
+  expect((await app.numbers('new-count'))[0]).toBeGreaterThan(5);
+  await app.startLesson();
+  await expect(app.id('prompt')).toContainText('Do you know it?');
+});
+
+test('MindScan can be taken later from More, and no progress is lost', async ({ app }) => {
+  const { state } = playHistory({ days: 10, startAt: onDay(-10).getTime() });
+  await restore(app, state);
+  const before = await exported(app);
+  await app.tap('back', 'open-Rescan');
+  await skipAfter(app, 3);
+  await expect(app.id('scan-score')).toHaveText('3 of 3');
+  await app.tap('scan-done');
+  const { cards, awards, confusions, runs } = before;
+  expect(await exported(app)).toMatchObject({ cards, awards, confusions, runs });
 });

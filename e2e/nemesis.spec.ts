@@ -51,12 +51,19 @@ test('check 8: two missed flags are listed, and their Fix runs for 60 seconds', 
   await expect(app.id('nemesis-row').first()).toContainText(`${app.nameOf(second.iso2)}2 misses`);
 });
 
-test('a Fix without the timer ends after 15 questions, and masters nothing', async ({ app, page }) => {
+test('a Fix without the timer ends after 15 questions, and if perfect mends its flags but masters none', async ({
+  app,
+  page,
+}) => {
   await missTwoFlags(app);
+  await expect(app.id('nemesis')).not.toContainText('Mended');
   await app.tap('start-untimed-fix');
   await expect(app.id('counter')).toHaveText('1 of 15');
   await page.clock.fastForward(600_000);
   expect(await app.finishLesson()).toHaveLength(15);
   await expect(app.id('fix-score')).toHaveText('15');
   await expect(app.id('fix-result')).not.toContainText('stamp');
+  await expect(app.id('nemesis-row')).toHaveText([/1 missMended$/, /1 missMended$/]);
+  await app.tap('fix-done', 'back');
+  await expect(app.id('open-nemesis')).toContainText('All mended!');
 });

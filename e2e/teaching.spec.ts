@@ -35,7 +35,7 @@ test('a question shows no help, and its miss rings what differs and gives the ho
   await restore(
     app,
     courseWith([dueCard('SI', { level: 'typing' })], {
-      progress: { typingEnabled: true },
+      preferences: { typingEnabled: true },
       params: { newPerDay: 0 },
     }),
   );

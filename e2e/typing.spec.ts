@@ -4,7 +4,7 @@ import { expect, test } from './support/test';
 
 async function askToType(app, iso2, typingEnabled = true) {
   const course = courseWith([dueCard(iso2, { level: 'typing' })], {
-    progress: { typingEnabled },
+    preferences: { typingEnabled },
     params: { newPerDay: 0 },
   });
   await restore(app, course);

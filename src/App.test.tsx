@@ -1,11 +1,10 @@
-import { paramsAtom, sessionAtom } from '@/state/courseViews';
-
 import { mount, openLink, pass, press, storedAnswers } from './__tests__/phone';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
+import { paramsAtom, sessionAtom } from './state/courseViews';
 import { store } from './state/store';
 
 function rightOption(step) {

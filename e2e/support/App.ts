@@ -1,10 +1,14 @@
 import { expect } from '@playwright/test';
 
 import { countryOf } from '@/countries/catalog';
+import { DAY_MS } from '@/lib/calendar';
 
 import { seeStep, solveStep } from '../../tools/web/step';
 
 export const START = new Date('2027-03-01T16:00:00+01:00');
+export const onDay = (day) => new Date(START.getTime() + day * DAY_MS);
+
+const ENDINGS = ['lesson-summary', 'fix-result', 'check-result', 'scan-result', 'tab-home'];
 
 /** The same questions on every run, and other ones after each reload. */
 function seedRandom() {
@@ -78,7 +82,7 @@ export class App {
 
   /** The step on screen, with its flag as `iso2` and the place of its right option. Null once there is none. */
   async step() {
-    const ended = ['lesson-summary', 'fix-result', 'tab-home'].map((id) => `[data-testid="${id}"]`);
+    const ended = ENDINGS.map((id) => `[data-testid="${id}"]`);
     await this.page
       .locator(['[data-testid^="step-"]', ...ended].join())
       .filter({ visible: true })
@@ -101,9 +105,15 @@ export class App {
     await step.waitForElementState('hidden');
   }
 
-  async startLesson() {
-    await this.tap('start-lesson');
+  async startLesson(control = 'start-lesson') {
+    await this.tap(control);
     await this.id('counter').waitFor();
+  }
+
+  /** The numbers in an element's text, or in its spoken label. */
+  async numbers(testId) {
+    const text = await this.id(testId).evaluate((element) => element.ariaLabel ?? element.textContent);
+    return text.match(/\d+/g).map(Number);
   }
 
   /** Passes any introductions. */
@@ -111,7 +121,7 @@ export class App {
     for (;;) {
       const step = await this.step();
       if (step?.kind !== 'introduction') return step;
-      await this.leaving(() => this.hurry(this.id('introduction-next')));
+      await this.answer(step);
     }
   }
 
@@ -126,13 +136,19 @@ export class App {
     await this.id(correct ? 'right' : 'continue').waitFor();
   }
 
-  /** Answers, and moves on. */
+  /** Answers a question or passes an introduction, and moves on. */
   async answer(step, correct = true) {
+    if (step.kind === 'introduction') return this.leaving(() => this.hurry(this.id('introduction-next')));
     await this.leaving(async () => {
       await this.reply(step, correct);
       if (correct) await this.page.clock.fastForward(700);
     });
     if (!correct) await this.leaving(() => this.hurry(this.id('continue')));
+  }
+
+  /** Says "I don't know", and stops at what follows: the answer, or the introduction of a new flag. */
+  async giveUp(step) {
+    await this.leaving(() => this.hurry(this.id(step.kind === 'typing' ? 'check-typed' : 'dont-know')));
   }
 
   /** Plays to the summary, and returns the questions. `knows(step, index)` decides each answer. */

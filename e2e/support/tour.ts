@@ -7,19 +7,28 @@ import { courseWith, dueCard } from './courses';
 import { overwriteDatabase } from './overwriteDatabase';
 import { backupOf, pickBackup, restore } from './restore';
 
-/** Long names, at every level, with a confused pair and a flag about to be mastered. */
+const YESTERDAY = START.getTime() - DAY_MS;
+
+export const UNANNOUNCED_AWARD = {
+  awards: [{ id: 'streak7', kind: 'achievement', earnedAt: YESTERDAY, earnedDay: utcDay(YESTERDAY) }],
+  unannounced: ['streak7'],
+};
+
+/** Long names, at every level, with a confused pair, a flag about to be mastered, a check begun and an award to announce. */
 function everyKindOfQuestion() {
   const cards = [
     dueCard('CD', { level: 'swipe' }),
     dueCard('VC', { level: 'choice6', stability: 15, lastCorrectStreak: 4 }),
     ...['CF', 'ST', 'BA', 'AE', 'PG', 'LI'].map((iso2) => dueCard(iso2, { level: 'choice6' })),
     dueCard('GQ', { level: 'typing' }),
-    dueCard('TD', { missedAt: [START.getTime() - DAY_MS] }),
+    dueCard('TD', { missedAt: [YESTERDAY] }),
   ];
   return courseWith(cards, {
     params: { newPerDay: 1, lessonLength: 17 },
-    progress: { typingEnabled: true },
-    confusions: { 'RO-TD': { pairKey: 'RO-TD', count: 2, loweredDay: null } },
+    preferences: { typingEnabled: true, focus: 'NA' },
+    check: { area: 'SA', left: ['GY'], missed: ['SR'] },
+    ...UNANNOUNCED_AWARD,
+    confusions: { 'RO-TD': { pairKey: 'RO-TD', count: 2 } },
   });
 }
 
@@ -44,6 +53,9 @@ async function firstSteps(app, lang, look) {
     await app.id('step-miss').waitFor({ state: 'hidden' });
   }
   await look('scan-wait');
+  await app.tap('skip-scan');
+  await app.id('scan-result').waitFor();
+  await look('scan-result');
   await overwriteDatabase(app, 0, [0]);
   await app.id('fault-open').waitFor();
   await look('fault');
@@ -54,13 +66,12 @@ async function firstSteps(app, lang, look) {
 
 async function lesson(app, lang, look) {
   await restore(app, everyKindOfQuestion(), { settings: { lang } });
+  await look('home-with-news');
   await app.startLesson();
   const seen = new Set();
   for (let step; (step = await app.step()); seen.add(step.kind)) {
     if (!seen.has(step.kind)) await look(`lesson-${step.kind}`);
-    if (step.kind === 'introduction') {
-      await app.leaving(() => app.hurry(app.id('introduction-next')));
-    } else if (step.iso2 === 'CD' && !seen.has('swipe')) {
+    if (step.iso2 === 'CD' && !seen.has('swipe')) {
       await app.reply(step, false);
       await look('lesson-miss');
       await app.leaving(() => app.hurry(app.id('continue')));
@@ -69,7 +80,16 @@ async function lesson(app, lang, look) {
     }
   }
   await look('summary');
-  await app.tap('summary-done', 'open-nemesis');
+  await app.tap('summary-done');
+  await look('home-done');
+  await app.startLesson('resume-check');
+  await look('check');
+  await app.giveUp(await app.step());
+  await look('dont-know');
+  await app.hurry(app.id('continue'));
+  await app.id('check-result').waitFor();
+  await look('check-result');
+  await app.tap('check-done', 'open-nemesis');
   await look('nemesis');
   await app.tap('start-fix');
   await app.id('counter').waitFor();

@@ -1,4 +1,14 @@
-import { answerOne, earnNemesis, happen, isShown, openFresh, openHome, press, storedAnswers } from './phone';
+import {
+  answerOne,
+  earnNemesis,
+  happen,
+  isShown,
+  openFresh,
+  openHome,
+  pass,
+  press,
+  storedAnswers,
+} from './phone';
 
 import { screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
@@ -54,4 +64,30 @@ test('Back closes the tip sheet, and not the tab beneath it', async () => {
   await back();
   expect([isShown('tip-sheet'), isShown('open-Parents')]).toEqual([false, true]);
   expect(exitApp).not.toHaveBeenCalled();
+});
+
+test('Back on MindScan’s result opens Home, and a retake returns to More', async () => {
+  await openFresh();
+  await press('take-mindscan');
+  await answerOne(true);
+  await press('skip-scan');
+  expect(isShown('scan-result')).toBe(true);
+  await back();
+  await pass();
+  expect([isShown('onboarding'), isShown('start-lesson')]).toEqual([false, true]);
+
+  await press('tab-more', 'open-Rescan');
+  await answerOne(true);
+  await back();
+  expect([isShown('scan-dots'), isShown('open-Rescan'), store.get(sessionAtom)]).toEqual([false, true, null]);
+  expect(exitApp).not.toHaveBeenCalled();
+});
+
+test('Back leaves a check, which then carries on', async () => {
+  await openHome();
+  await press('start-check');
+  await answerOne(true);
+  await back();
+  await press('resume-check');
+  expect(screen.getByTestId('counter')).toHaveTextContent('2 of 195');
 });

@@ -62,7 +62,9 @@ export async function press(...controls) {
 
 export const isShown = (testId) => screen.queryByTestId(testId) !== null;
 export const toast = () => store.get(toastAtom)?.message;
-export const storedAnswers = () => currentDatabase().getAllAsync('SELECT correct FROM answers', []);
+/** The log's introductions are left out. */
+export const storedAnswers = () =>
+  currentDatabase().getAllAsync('SELECT correct FROM answers WHERE correct IS NOT NULL', []);
 
 export const moveTo = (state) => happen(() => DeviceEventEmitter.emit('phone:change', state));
 
