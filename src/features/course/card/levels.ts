@@ -8,7 +8,6 @@ export function askedLevel(level: Level, typingEnabled: boolean): Level {
   return level === 'typing' && !typingEnabled ? 'choice6' : level;
 }
 
-
 /** A flag that has earned the typing level waits among six, with its run, until typing is switched on. */
 export function awaitsTyping({ level, levelStreak }: CardState): boolean {
   return level === 'choice6' && levelStreak >= RIGHT_TO_RISE;

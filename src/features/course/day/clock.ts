@@ -6,7 +6,7 @@ import { Count, DaySchema, Instant, UtcOffset } from '@/lib/schemas';
 import type { Context, CourseTime } from '../time';
 
 /** Time zones span 26 hours, so travel can turn the date back by two days. More than that is a changed clock. */
-export const MAX_DAYS_WEST = 2;
+const MAX_DAYS_WEST = 2;
 /** On a clock that is known to be off, a longer leap is another change of the clock, and no absence. */
 const MAX_SHIFTED_ABSENCE = 365;
 

@@ -12,7 +12,7 @@ export const PARAM_RANGES = {
 } as const;
 export type ParamName = keyof typeof PARAM_RANGES;
 
-export function param(name: ParamName) {
+function param(name: ParamName) {
   const { min, max, step } = PARAM_RANGES[name];
   return Number.isInteger(step) ? whole(min, max) : between(min, max);
 }

@@ -135,7 +135,7 @@ describe('one mis-tap on a long-mastered flag', () => {
   });
 
   test('is made up for within a week of ordinary days', () => {
-    const veteran = Student.after({ days: 60, lessonsPerDay: 2 });
+    const veteran = Student.after({ days: 60 });
     const flags = Object.values(veteran.state.cards)
       .filter((each) => isMastered(each) && each.stability >= LONG_MASTERED)
       .sort((a, b) => a.stability - b.stability);
