@@ -6,7 +6,7 @@ import { project, type Vector, type Weights } from './weights';
 /** The log-odds of 0.9, about where reviews come. */
 const REVIEW_LOG_ODDS = 2.2;
 /** The log-odds that each unit of doubt takes off, since overrating a memory costs more recall than underrating it gains. */
-const CAUTION = 0.3;
+const CAUTION = 0.6;
 
 /** A flag's forgetting curve: two logistic curves over the log of time, mixed by the chance that it was known before. */
 export interface Curve {
