@@ -1,12 +1,13 @@
 // Format 1 files for tests, made from the fixtures that its release wrote.
 import { copyFileSync, readFileSync } from 'node:fs';
-import { DatabaseSync } from 'node:sqlite';
+import { DatabaseSync, type SQLInputValue } from 'node:sqlite';
 
-export const fixturePath = (version, extension) => `src/db/__tests__/fixtures/format-${version}.${extension}`;
+export const fixturePath = (version: number, extension: string) =>
+  `src/db/__tests__/fixtures/format-${version}.${extension}`;
 export const format1Text = () => readFileSync(fixturePath(1, 'json'), 'utf8');
 
 /** The fixture's log, after copies of itself that lie ever further back. */
-export function longLog(length) {
+export function longLog(length: number) {
   const { answers } = JSON.parse(format1Text());
   const span = answers.at(-1).at - answers[0].at + 60_000;
   return Array.from({ length }, (_, place) => {
@@ -17,7 +18,7 @@ export function longLog(length) {
 }
 
 /** Writes the fixture's database as a phone keeps it, with another log if one is given. */
-export function writeFormat1(path, answers) {
+export function writeFormat1(path: string, answers?: Record<string, SQLInputValue | boolean>[]) {
   copyFileSync(fixturePath(1, 'db'), path);
   const db = new DatabaseSync(path);
   if (answers) {
