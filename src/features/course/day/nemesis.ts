@@ -4,7 +4,6 @@ import type { Moment } from '@/lib/calendar';
 import { recentMisses } from '../card/card';
 import { twinOf } from '../card/confusion';
 import { courseTime } from './clock';
-import { isDue } from './due';
 import type { Schedule } from './schedule';
 
 const NEMESIS_COUNT = 5;
@@ -33,6 +32,6 @@ export function nemesisList(state: Schedule, now: Moment): Nemesis[] {
       iso2: card.iso2,
       misses,
       twin: twinOf(state, card.iso2),
-      mended: card.lastCorrectStreak >= MENDING_STREAK && !isDue(state, card, time),
+      mended: card.lastCorrectStreak >= MENDING_STREAK,
     }));
 }

@@ -30,3 +30,10 @@ export function flagsToMeet(state: Schedule, day: Day): Country[] {
     );
   return [...new Set([...unmet(wanted.map(countryOf)), ...unmet(BY_FAMILIARITY)])];
 }
+
+/** The first that the learner probably doesn't know, or else the least familiar. */
+export function withMostToTeach(state: Schedule, flags: Country[]): Country | undefined {
+  const isUnknown = (flag: Country): boolean =>
+    state.wanted.includes(flag.iso2) || chanceKnown(state, flag) < 0.5;
+  return flags.find(isUnknown) ?? flags.at(-1);
+}

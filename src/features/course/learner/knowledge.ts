@@ -31,21 +31,12 @@ export function firstKnowledge(): Knowledge {
   return { skill: FIRST_SKILL, continents: continents as Knowledge['continents'] };
 }
 
-/** No flag has been asked before it was taught, in MindScan or in a lesson. */
-export function isUntested({ skill }: Knowledge): boolean {
-  return skill.mean === FIRST_SKILL.mean && skill.variance === FIRST_SKILL.variance;
-}
-
 /** What is known of a flag before the learner has seen it. */
 export type Fame = Pick<Country, 'continent' | 'familiarity'>;
 
 export function logOddsKnown({ skill, continents }: Knowledge, { continent, familiarity }: Fame): number {
   return skill.mean + continents[continent].mean + FAME_SPAN * (0.5 - familiarity / COUNTRIES.length);
 }
-
-
-
-
 
 /** Bayes' rule for an answer on a flag that the course has not taught, summed over a grid of ratings. */
 export function learnFromFirstSight(

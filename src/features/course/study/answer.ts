@@ -5,6 +5,7 @@ import { excluding, including } from '@/lib/lists';
 import { afterAnswer, afterFirstSight } from '../card/afterAnswer';
 import type { CardState } from '../card/card';
 import { changeConfusion, pairKeyOf } from '../card/confusion';
+import { atLevel } from '../card/levels';
 import { type Course, withCards, withProfile } from '../course';
 import { runsAfterAnswer } from '../day/streak';
 import { withToday } from '../day/today';
@@ -22,7 +23,9 @@ function withAnsweredCard<T extends Course>(
   const { iso2 } = step;
   const isFirstSight = !(iso2 in state.cards);
   const started = isFirstSight ? startCard(state, iso2, correct, context) : state;
-  const card = started.cards[iso2]!;
+  const met = started.cards[iso2]!;
+  // A name that was typed unaided needs no easier question first.
+  const card = isFirstSight && correct && step.kind === 'typing' ? atLevel(met, 'typing') : met;
   const terms = {
     time: context,
     targetRetention: state.params.targetRetention,

@@ -5,9 +5,9 @@ import { pick } from '@/lib/random';
 
 import type { CardState } from '../../card/card';
 import { flagsOfPair, otherOfPair } from '../../card/confusion';
-import { couldBeMastered } from '../../card/mastery';
+import { couldBeMastered, lacksOnlyStreak } from '../../card/mastery';
 import { isDue } from '../../day/due';
-import { flagsToMeet, isProbablyKnown } from '../../day/newFlags';
+import { flagsToMeet, isProbablyKnown, withMostToTeach } from '../../day/newFlags';
 import { todayOf, workload, type Workload } from '../../day/today';
 import { recall } from '../../learner/estimate';
 import { introductionOf, nameAmongSix, questionAgainst, questionFor } from '../../questions/questions';
@@ -100,8 +100,10 @@ const dueReview: Filler = (place) => {
 
 const newFlag: Filler = (place) => {
   const { state, context, left, untested, load } = place;
-  const { introductions, length } = state.session;
-  const [flag] = load.newLeft > 0 && introductions < MAX_INTRODUCTIONS ? flagsToMeet(state, context.day) : [];
+  const { introductions, length, started } = state.session;
+  const flags = load.newLeft > 0 && introductions < MAX_INTRODUCTIONS ? flagsToMeet(state, context.day) : [];
+  // By turns, so that someone who knows many flags both learns from the first day and gets credit for the rest.
+  const flag = started.length % 2 === 0 ? withMostToTeach(state, flags) : flags[0];
   // In the last place, "I don't know" would be followed by the introduction and at once by its question.
   if (!flag || (left === 1 && length === state.params.lessonLength)) return undefined;
   const screen = meet(place, flag.iso2);
@@ -115,6 +117,17 @@ const firstQuestion: Filler = (place) => {
   return ask(
     place,
     place.untested.find(({ iso2 }) => shown.length - shown.indexOf(iso2) > SCREENS_BEFORE_QUESTION),
+  );
+};
+
+/** Until a tile is lit, one flag that lacks only its run of three is sure of a place. */
+const firstTile: Filler = (place) => {
+  const { state, context, cards } = place;
+  if (state.session.shown.length > 0 || state.awards.some(({ kind }) => kind === 'stamp')) return undefined;
+  const ready = cards.filter((card) => lacksOnlyStreak(card) && card.lastNamedDay < context.day);
+  return ask(
+    place,
+    maxBy(ready, ({ lastCorrectStreak }) => lastCorrectStreak),
   );
 };
 
@@ -134,6 +147,7 @@ function fillersFor(place: Place): Filler[] {
   const isPairsTurn = context.random() * free < pairs.length;
   return [
     demandedFlag,
+    firstTile,
     ...(hasRoom ? [newFlag] : []),
     ...(isPairsTurn ? [confusedPair] : []),
     dueReview,
