@@ -108,10 +108,13 @@ export async function prepareUpgrade(
     { ...documents, cards, confusions, awards, answers: log },
     third(1),
   );
-  return (db) =>
-    db.withTransactionAsync(async () => {
+  return async (db) => {
+    // The new rows overwrite the old ones' pages, and each page that left the cache early would sync the journal.
+    await db.execAsync('PRAGMA cache_spill = OFF');
+    await db.withTransactionAsync(async () => {
       await db.execAsync(TABLES.map((table) => `DROP TABLE IF EXISTS ${table};`).join(''));
       await createTables(db);
       await storeAll(db, { course, settings, dailyAttempts, answers }, third(2));
     });
+  };
 }

@@ -1,16 +1,17 @@
 import type { Loss } from '@/features/backup/losses';
 import { type AnswerLog, AnswerSchema } from '@/features/course';
 
-import { type Database, isDamage, readNumber, upsert } from '../database';
+import { type Database, isDamage, readNumber } from '../database';
 import { readBatches, type RecordTable } from '../readable';
 
-export function appendAnswers(db: Database, answers: AnswerLog[]): Promise<void> {
-  const rows = answers.map((answer) => ({
-    ...answer,
-    correct: answer.correct === null ? null : Number(answer.correct),
-    gaveUp: Number(answer.gaveUp),
-  }));
-  return upsert(db, 'answers', rows);
+const COLUMNS = Object.keys(AnswerSchema.entries) as (keyof AnswerLog)[];
+const APPEND = `INSERT INTO answers (${COLUMNS.join()})
+  SELECT ${COLUMNS.map((_, place) => `value ->> ${place}`).join()} FROM json_each(?)`;
+
+/** The rows go as one JSON text, so that a batch binds one value and not twelve thousand. */
+export async function appendAnswers(db: Database, answers: AnswerLog[]): Promise<void> {
+  if (answers.length === 0) return;
+  await db.runAsync(APPEND, [JSON.stringify(answers.map((row) => COLUMNS.map((column) => row[column])))]);
 }
 
 /** Rows are numbered from 1 and only ever erased together, so the last number is the count. Null if damage hides it. */

@@ -33,11 +33,6 @@ async function selectAttempts(db: Database, clauses: string, params: SqlValue[])
   });
 }
 
-/** Both dates, as YYYY-MM-DD, are included. */
-export function readDailyAttempts(db: Database, from: string, to: string): Promise<DailyAttempt[]> {
-  return selectAttempts(db, 'WHERE date BETWEEN ? AND ? ORDER BY date', [from, to]);
-}
-
 /** The latest ones up to and including that date, latest first. */
 export function readLastDailyAttempts(db: Database, to: string, count: number): Promise<DailyAttempt[]> {
   return selectAttempts(db, 'WHERE date <= ? ORDER BY date DESC LIMIT ?', [to, count]);
