@@ -2,6 +2,29 @@ import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions } from './tools/web/chromium';
 
+/**
+ * Chromium starts two pages for each window's address bar, which cost every test a second of CPU. Only the last
+ * `--disable-features` counts, so those of Playwright's own that keep a run quiet and repeatable are named again.
+ */
+const UNWANTED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+const { executablePath, args } = chromiumOptions();
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -11,7 +34,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: { executablePath, args: [...args, `--disable-features=${UNWANTED_FEATURES.join()}`] },
     viewport: { width: 360, height: 640 },
     locale: 'en-GB',
     timezoneId: 'Europe/Prague',

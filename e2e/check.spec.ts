@@ -24,6 +24,7 @@ test('a check is left, resumed the next day and ended, and one tap teaches what 
 }) => {
   await app.openHome();
   await app.tap('start-with-SA');
+  await app.id('focus-known').waitFor();
   await app.startLesson('start-check');
   const asked = [];
   for (const correct of [true, false, true, true]) {

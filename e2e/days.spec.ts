@@ -9,17 +9,23 @@ import { expect, test } from './support/test';
 
 const dateInPrague = (at) => new Date(at).toLocaleDateString('sv', { timeZone: 'Europe/Prague' });
 
-/** By Home's own account: the forecast's first day, and what today's goal still asks for. */
-async function dueTomorrow(app) {
-  const firstBar = app.id('forecast').getByRole('img').first();
-  const returning = Number((await firstBar.getAttribute('aria-label')).match(/\d+/));
+/** Daily for a week, and then every few days. */
+const SITTINGS = [0, 1, 2, 3, 4, 5, 6, 8, 11, 14, 17, 21, 25, 29];
+
+/** By Home's own account: the forecast up to then, and what today's goal still asks for. */
+async function dueIn(days, app) {
+  const bars = await app
+    .id('forecast')
+    .getByRole('img')
+    .evaluateAll((all) => all.map((bar) => bar.ariaLabel));
+  const returning = bars.slice(0, days).reduce((sum, label) => sum + Number(label.match(/\d+/)), 0);
   return returning + ((await app.id('plan-open').isVisible()) ? (await app.numbers('due-count'))[0] : 0);
 }
 
-test('over 30 days, with a restart between them, flags come due as the formulas say and reach mastery', async ({
+test('over 30 days, with a restart before each sitting, flags come due as the formulas say and reach mastery', async ({
   app,
 }) => {
-  test.setTimeout(480_000);
+  test.slow();
   // A month in which the clocks don't change.
   const dayOf = (day) => onDay(day - 30);
   await app.openHome({ time: dayOf(0) });
@@ -36,21 +42,21 @@ test('over 30 days, with a restart between them, flags come due as the formulas 
   let reviews = 0;
   let lapses = 0;
 
-  for (let day = 0; day < 30; day++) {
+  for (const [sitting, day] of SITTINGS.entries()) {
     await app.restart(dayOf(day));
     const due = before.cards.filter(({ dueAt }) => dateInPrague(dueAt) <= dateInPrague(dayOf(day)));
     await expect(app.id('due-count')).toHaveText(String(foretold));
     // The recall estimate may call a flag back sooner than its formula, and never later.
     expect(foretold).toBeGreaterThanOrEqual(due.length);
     await app.startLesson();
-    // This learner knows a flag once it has been taught, and slips once a week.
+    // This learner knows a flag once it has been taught, and slips now and then.
     const met = new Set(before.cards.map(({ iso2 }) => iso2));
     await app.finishLesson(
-      ({ iso2, kind }, index) => (met.has(iso2) || kind === 'swipe') && !(day % 7 === 6 && index === 0),
+      ({ iso2, kind }, index) => (met.has(iso2) || kind === 'swipe') && !(sitting % 5 === 4 && index === 0),
     );
     await app.tap('summary-done');
-    await expect(app.id('streak')).toHaveAccessibleName(new RegExp(`: ${day + 1} day`));
-    foretold = await dueTomorrow(app);
+    await expect(app.id('streak')).toHaveAccessibleName(new RegExp(`: ${day < 7 ? day + 1 : 1} day`));
+    foretold = await dueIn(SITTINGS[sitting + 1] - day, app);
 
     const after = await exported(app);
     const today = after.answers.slice(before.answers.length);

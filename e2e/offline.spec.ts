@@ -20,7 +20,17 @@ test('check 9: the released build runs a lesson and the Atlas with the network o
 
   await app.restart();
   await app.startLesson();
-  expect(await app.finishLesson((_, index) => index !== 3)).toHaveLength(15);
+  // By tap alone, so that one whole lesson shows that nothing lies over its controls.
+  let asked = 0;
+  for (let step; (step = await app.step());) {
+    await app.leaving(async () => {
+      if (step.kind === 'introduction') return app.hurry(app.id('introduction-next'));
+      if (step.kind === 'miss') return app.hurry(app.id('continue'));
+      await app.reply(step, ++asked !== 4);
+      await page.clock.fastForward(700);
+    });
+  }
+  expect(asked).toBe(15);
   await app.tap('summary-done', 'tab-atlas');
   await app.id('atlas-search').fill('Tuvalu');
   await expect(app.id('atlas-row-TV').locator('img')).not.toHaveJSProperty('naturalWidth', 0);

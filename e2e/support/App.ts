@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 
 import { countryOf } from '@/countries/catalog';
+import { translatorFor } from '@/i18n/translator';
 import { DAY_MS } from '@/lib/calendar';
 
 import { seeStep, solveStep } from '../../tools/web/step';
+import { act } from './act';
 
 export const START = new Date('2027-03-01T16:00:00+01:00');
 export const onDay = (day) => new Date(START.getTime() + day * DAY_MS);
@@ -16,6 +18,8 @@ function seedRandom() {
   let state = Math.imul(Number(sessionStorage.loads), 0x9e3779b1) >>> 0;
   Math.random = () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
 }
+
+const optionFor = ({ right, options }, correct) => (correct ? right : (right + 1) % options.length);
 
 /** The app as a learner uses it, on a clock that runs but can be moved. */
 export class App {
@@ -82,6 +86,8 @@ export class App {
 
   /** The step on screen, with its flag as `iso2` and the place of its right option. Null once there is none. */
   async step() {
+    const showing = await this.page.evaluate(seeStep);
+    if (showing) return this.solve(showing);
     const ended = ENDINGS.map((id) => `[data-testid="${id}"]`);
     await this.page
       .locator(['[data-testid^="step-"]', ...ended].join())
@@ -89,7 +95,18 @@ export class App {
       .first()
       .waitFor();
     const seen = await this.page.evaluate(seeStep);
-    return seen && solveStep(seen, this.language);
+    return seen && this.solve(seen);
+  }
+
+  solve(seen) {
+    const step = solveStep(seen, this.language);
+    if (step.kind !== 'continent') return step;
+    return {
+      ...step,
+      right: step.options.indexOf(
+        translatorFor(this.language)(`continents.${countryOf(step.iso2).continent}`),
+      ),
+    };
   }
 
   /** Taps without waiting out the guard against double taps in real time. */
@@ -131,19 +148,22 @@ export class App {
       await this.id('typed-answer').fill(correct ? this.nameOf(step.iso2) : '');
       await this.tap('check-typed');
     } else {
-      await this.hurry(this.id('answer').nth(correct ? step.right : (step.right + 1) % step.options.length));
+      await this.hurry(this.id('answer').nth(optionFor(step, correct)));
     }
     await this.id(correct ? 'right' : 'continue').waitFor();
   }
 
-  /** Answers a question or passes an introduction, and moves on. */
+  /** Answers a question or passes an introduction, and moves on. It is the quick way, and `reply` the one by tap. */
   async answer(step, correct = true) {
-    if (step.kind === 'introduction') return this.leaving(() => this.hurry(this.id('introduction-next')));
-    await this.leaving(async () => {
-      await this.reply(step, correct);
-      if (correct) await this.page.clock.fastForward(700);
-    });
-    if (!correct) await this.leaving(() => this.hurry(this.id('continue')));
+    const { page } = this;
+    const pass = (press) => page.evaluate(act, { press, goes: press });
+    if (step.kind === 'introduction') return pass('introduction-next');
+    const shows = correct ? 'right' : 'continue';
+    if (step.kind === 'typing') await this.reply(step, correct);
+    else await page.evaluate(act, { press: 'answer', nth: optionFor(step, correct), shows });
+    if (!correct) return pass('continue');
+    await page.clock.fastForward(700);
+    await page.evaluate(act, { goes: 'right' });
   }
 
   /** Says "I don't know", and stops at what follows: the answer, or the introduction of a new flag. */

@@ -43,15 +43,11 @@ async function firstSteps(app, lang, look) {
   await app.id('step-introduction').waitFor();
   await look('scan-memorise');
   for (let task = 1; task < 8; task++) {
-    const { kind } = await app.nextQuestion();
-    if (task === 1 || kind === 'continent') await look(`scan-${kind}`);
-    await app.leaving(async () => {
-      if (kind === 'swipe') return app.answer(await app.step());
-      await app.hurry(app.id('dont-know'));
-      await app.hurry(app.id('continue'));
-    });
-    await app.id('step-miss').waitFor({ state: 'hidden' });
+    const step = await app.nextQuestion();
+    if (task === 1 || step.kind === 'continent') await look(`scan-${step.kind}`);
+    await app.answer(step);
   }
+  await app.id('recall-wait').waitFor();
   await look('scan-wait');
   await app.tap('skip-scan');
   await app.id('scan-result').waitFor();
