@@ -52,7 +52,7 @@ test('a check is left, resumed the next day and ended, and one tap teaches what 
   const missed = [flags[1], flags[4]];
   await expect(app.id('check-result')).toContainText('Right: 10 of 12');
   await expect(app.id('check-missed')).toHaveText(
-    `Flags to learn${missed.map((iso2) => app.nameOf(iso2)).join('')}`,
+    new RegExp(`\\.${missed.map((iso2) => app.nameOf(iso2)).join('')}$`),
   );
   await app.startLesson('learn-missed');
   for (const iso2 of missed) {

@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { dailyFlag } from '@/features/daily/schedule';
 import { DAY_MS, utcDay } from '@/lib/calendar';
 
@@ -24,8 +26,9 @@ function everyKindOfQuestion() {
     dueCard('TD', { missedAt: [YESTERDAY] }),
   ];
   return courseWith(cards, {
-    params: { newPerDay: 1, lessonLength: 17 },
+    params: { newPerDay: 1, lessonLength: 13 },
     preferences: { typingEnabled: true, focus: 'NA' },
+    wanted: ['KN'],
     check: { area: 'SA', left: ['GY'], missed: ['SR'] },
     ...UNANNOUNCED_AWARD,
     confusions: { 'RO-TD': { pairKey: 'RO-TD', count: 2 } },
@@ -75,6 +78,7 @@ async function lesson(app, lang, look) {
       await app.answer(step);
     }
   }
+  expect([...seen].sort()).toEqual(['introduction', 'pair', 'pickFlag', 'pickName', 'swipe', 'typing']);
   await look('summary');
   await app.tap('summary-done');
   await look('home-done');
