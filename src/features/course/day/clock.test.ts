@@ -257,3 +257,16 @@ test('a clock that falls years behind leaves the dates of awards alone', () => {
   expect(awards).not.toEqual([]);
   expect(student.state.awards.slice(0, awards.length)).toEqual(awards);
 });
+
+test('after a lesson on a clock that ran ahead, the day stays done and the next real day has a goal', () => {
+  const student = new Student();
+  student.play();
+  student.wait(365);
+  student.meetGoal();
+  student.wait(-364);
+  expect(student.plan).toMatchObject({ done: true, due: 0 });
+  for (const _ of [1, 2]) {
+    student.wait(1);
+    expect(student.plan.done).toBe(false);
+  }
+});

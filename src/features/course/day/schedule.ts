@@ -9,7 +9,7 @@ import type { Estimate } from '../learner/estimate';
 import type { Tuning } from '../params/autoAdjust';
 import { ParamsSchema } from '../params/params';
 import type { Preferences } from '../params/preferences';
-import type { Clock } from './clock';
+import type { Clocked } from './clock';
 
 /** The last day with a sight of a flag. */
 export const TodaySchema = v.object({
@@ -32,9 +32,8 @@ export const TodaySchema = v.object({
 export type Today = v.InferOutput<typeof TodaySchema>;
 
 /** What planning a day reads of the course. */
-export interface Schedule extends Deck, Estimate, Tuning {
+export interface Schedule extends Deck, Estimate, Tuning, Clocked {
   preferences: Preferences;
-  clock: Clock | null;
   today: Today | null;
   /** Unmet flags that a check found missing. They go to the front of the new flags. */
   wanted: Iso2[];

@@ -42,6 +42,13 @@ export function isBackFromAhead(runs: Runs, now: Moment): boolean {
   return gap >= 0 && gap <= run.streak + DOUBTFUL_DAYS;
 }
 
+/** The last few lessons were on a clock that ran ahead, and the days that they really took are over. */
+export function isPastDaysAhead(runs: Runs, now: Moment): boolean {
+  const { run, runBefore } = runs;
+  if (!run || !runBefore || isOnLateClock(runs) || run.streak > DOUBTFUL_DAYS) return false;
+  return localDay(now) > runBefore.lastActiveDate + run.streak;
+}
+
 /** The streak as it stands, and as it will after an answer today. A clock that has proved wrong never breaks it. */
 function streakAt(runs: Runs, now: Moment): { stands: number; answered: number; runBefore: Run | null } {
   const { run, runBefore } = runs;

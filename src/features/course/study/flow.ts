@@ -91,7 +91,7 @@ function sighted(
     utcOffset: context.utcOffset,
     mode: state.session.mode,
   };
-  const day = { today: todayOf(state, context), clock: clockAfterSight(state.clock, context) };
+  const day = { today: todayOf(state, context), clock: clockAfterSight(state, context) };
   return { state: { ...state, ...day, ...afterRow(state, log) }, log };
 }
 
