@@ -21,6 +21,7 @@ import type { Feedback, Step } from '@/features/course';
 import { send } from '@/state/course';
 import { languageAtom } from '@/state/settings';
 import type { Palette } from '@/theme/palette';
+import { useTheme } from '@/theme/theme';
 import { flagBox, size, space } from '@/theme/tokens';
 
 import { useStyles } from './study.styles';
@@ -88,6 +89,7 @@ export function MissStep({ step, feedback }: { step: Step; feedback: Feedback })
   const verdict = t(verdictKey(step, feedback));
   const { iso2 } = step;
   const { roomy } = useFlagBoxes();
+  const { largeText } = useTheme();
   const words = roomy ? 'lead' : 'body';
   const lesson = contrast ? flagDifference(iso2, contrast.iso2, t, language) : continentLine(iso2, t);
   const hook = hookOf(iso2, t);
@@ -107,7 +109,7 @@ export function MissStep({ step, feedback }: { step: Step; feedback: Feedback })
       <View style={[styles.card, styles.missCard, gentle ? styles.gentle : styles.wrong]}>
         <FocusedHeading
           label={spoken.join('\n')}
-          style={[styles.prompt, roomy && styles.verdictBelowMascot]}
+          style={[styles.prompt, (roomy || largeText) && styles.verdictBelowMascot]}
           testID="prompt"
         >
           <Mascot mood={gentle ? 'calm' : 'oops'} size={roomy ? size.picture : size.touch} />

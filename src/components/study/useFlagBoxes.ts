@@ -12,7 +12,7 @@ import { teaches, type TeachingStep, warnedOf } from './wording';
 const COMMON_ASPECT = 3 / 2;
 /** Of the free height: what one large flag may take, and what each row of flag options may. */
 const SINGLE_SHARE = { alone: 0.46, overOptions: 0.32, overKeyboard: 0.24, withMap: 0.3 };
-const OPTION_SHARE = 0.17;
+const OPTION_SHARE = 0.15;
 /** The free height that an introduction needs to put its map under its flag. */
 const STACKS_FROM = { alone: 520, withLookAlike: 680 };
 const ROOMY_FROM = 670;
