@@ -1,6 +1,16 @@
 'use no memo';
-import { Button, HStack, Image, Spacer, Text, VStack } from '@expo/ui/swift-ui';
-import {
+import type * as Views from '@expo/ui/swift-ui';
+import type * as Modifiers from '@expo/ui/swift-ui/modifiers';
+import type { WidgetEnvironment } from 'expo-widgets';
+import type { JSX } from 'react';
+
+import type { WidgetFrame, WidgetMode, WidgetPicture, WidgetWelcome } from '@/features/widget/types';
+import type { cover } from '@/theme/cover';
+import type { Palette, Scheme } from '@/theme/palette';
+
+// The extension brings these itself. Imported, all of @expo/ui would be in the app, and run at its start.
+declare const { Button, HStack, Image, Spacer, Text, VStack }: typeof Views;
+declare const {
   accessibilityElement,
   accessibilityHidden,
   accessibilityLabel,
@@ -22,13 +32,7 @@ import {
   resizable,
   widgetAccentedRenderingMode,
   widgetURL,
-} from '@expo/ui/swift-ui/modifiers';
-import type { WidgetEnvironment } from 'expo-widgets';
-import type { JSX } from 'react';
-
-import type { WidgetFrame, WidgetMode, WidgetPicture, WidgetWelcome } from '@/features/widget/types';
-import type { cover } from '@/theme/cover';
-import type { Palette, Scheme } from '@/theme/palette';
+}: typeof Modifiers;
 
 /**
  * Babel turns this function into text that the widget extension evaluates on its own. So it can use its
