@@ -22,6 +22,7 @@ import { onboardedAtom } from '@/state/courseViews';
 import { useTheme } from '@/theme/theme';
 
 import type { StackRoutes } from '@/screens/routes';
+import { PRESENTATION, Scene } from './Scene';
 import { Tabs } from './Tabs';
 import { useBrowserBack } from './useBrowserBack';
 import { useDeepLinks } from './useDeepLinks';
@@ -46,8 +47,10 @@ export function RootNavigator(): ReactNode {
       theme={{ ...base, colors: { ...base.colors, background: colours.page, card: colours.card } }}
     >
       <Stack.Navigator
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
         screenOptions={{
           headerShown: false,
+          presentation: PRESENTATION,
           animation: reducedMotion ? 'none' : 'default',
           // From iOS 26 a swipe anywhere would go back, also one that is meant for a slider.
           fullScreenGestureEnabled: false,

@@ -8,8 +8,8 @@ import { MedalsScreen } from '@/screens/medals/MedalsScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 
 import type { TabRoutes } from '@/screens/routes';
+import { Scene } from './Scene';
 import { TabBar } from './TabBar';
-import { TabScene } from './TabScene';
 import { UntilLanguageChanges } from './UntilLanguageChanges';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -19,9 +19,9 @@ export function Tabs(): ReactNode {
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => (
-        <TabScene>
+        <Scene>
           <UntilLanguageChanges>{children}</UntilLanguageChanges>
-        </TabScene>
+        </Scene>
       )}
       tabBar={(props) => <TabBar {...props} />}
     >

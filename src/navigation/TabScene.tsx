@@ -1,5 +1,0 @@
-import type { ReactNode } from 'react';
-
-export function TabScene({ children }: { children: ReactNode }): ReactNode {
-  return children;
-}
