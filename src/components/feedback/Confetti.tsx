@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useDeferredValue, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -42,10 +42,12 @@ export function Confetti(): ReactNode {
   const reducedMotion = useAtomValue(reducedMotionAtom);
   const fall = useSharedValue(0);
   useEffect(() => fall.set(withTiming(1, { duration: FALL_MS, easing: Easing.in(Easing.sin) })), [fall]);
+  // The result comes first, and the pieces join it a frame or two later.
+  const pieces = useDeferredValue(PIECES, []);
   if (reducedMotion) return null;
   return (
     <View aria-hidden style={styles.confetti}>
-      {PIECES.map((index) => (
+      {pieces.map((index) => (
         <Piece key={index} index={index} fall={fall} />
       ))}
     </View>

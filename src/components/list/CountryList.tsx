@@ -13,6 +13,8 @@ export type CountryListRef = FlashListRef<Match>;
 
 /** New results start at the top; they don't follow a row that was on screen before. */
 const NO_ANCHOR = { disabled: true };
+/** A screenful in one pass. By default the list draws two rows at a time, and measures after each pass. */
+const WHOLE_SCREEN = { initialDrawBatchSize: 30 };
 
 /** The rows of a search, for a `Screen` with `list`. A row answers the first tap with the keyboard open. */
 export function CountryList({
@@ -29,6 +31,7 @@ export function CountryList({
       <FlashList
         drawDistance={drawDistance}
         maintainVisibleContentPosition={NO_ANCHOR}
+        overrideProps={WHOLE_SCREEN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         {...list}

@@ -10,6 +10,7 @@ import { FlagRow } from '@/components/flag/FlagRow';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
+import { useInSightFirst } from '@/components/list/useInSightFirst';
 import type { Summary } from '@/features/course';
 import { send } from '@/state/course';
 
@@ -20,6 +21,7 @@ export function CheckResult({ summary }: { summary: Summary }): ReactNode {
   const navigation = useNavigation();
   const { answered, correct, missed } = summary;
   const hasMissed = missed.length > 0;
+  const listed = useInSightFirst(missed);
   const dock = (
     <Row>
       <Button
@@ -48,7 +50,7 @@ export function CheckResult({ summary }: { summary: Summary }): ReactNode {
       {hasMissed && (
         <Card title={t('check.missed')} testID="check-missed">
           <Text>{t('check.queued')}</Text>
-          {missed.map((iso2) => (
+          {listed.map((iso2) => (
             <FlagRow key={iso2} iso2={iso2} />
           ))}
         </Card>

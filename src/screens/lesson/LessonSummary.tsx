@@ -12,6 +12,7 @@ import { Headline } from '@/components/feedback/Headline';
 import { FlagRow } from '@/components/flag/FlagRow';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
+import { useInSightFirst } from '@/components/list/useInSightFirst';
 import { Figure } from '@/components/stats/Figure';
 import { Pill } from '@/components/stats/Pill';
 import { Text } from '@/components/text/Text';
@@ -57,13 +58,14 @@ function Returns({ asked, learned, mastered }: Summary): ReactNode {
   const soonestFirst = asked
     .flatMap((iso2) => (cards[iso2] ? { iso2, ...outlook(cards[iso2]) } : []))
     .sort((a, b) => a.returnsIn - b.returnsIn);
+  const listed = useInSightFirst(soonestFirst);
   const pillOf = (iso2: Iso2): ReactNode => {
     if (mastered.includes(iso2)) return <Pill tone="mint" label={t('map.standing.mastered')} />;
     return learned.includes(iso2) && <Pill tone="yellow" label={t('summary.learnedPill')} />;
   };
   return (
     <Card title={t('summary.returnsTitle')} testID="returns">
-      {soonestFirst.map(({ iso2, returnsIn }) => (
+      {listed.map(({ iso2, returnsIn }) => (
         <FlagRow key={iso2} iso2={iso2} trailing={pillOf(iso2)}>
           <Text variant="caption">{t('summary.returns', { when: daysAhead(returnsIn, t) })}</Text>
         </FlagRow>
