@@ -137,6 +137,17 @@ test('a detail has the facts, and look-alikes lead on and back', async ({ app })
   await expect(app.id('atlas-search')).toHaveValue('chad');
 });
 
+test('under a detail the list keeps its place, and draws no more rows', async ({ app, page }) => {
+  await openAtlas(app);
+  await app.id('atlas-row-BJ').scrollIntoViewIfNeeded();
+  const place = await app.id('atlas-row-BJ').boundingBox();
+  await app.tap('atlas-row-BJ');
+  await app.id('locator-country').waitFor();
+  expect((await rows(page)).length).toBeLessThan(60);
+  await app.tap('back');
+  expect(await app.id('atlas-row-BJ').boundingBox()).toEqual(place);
+});
+
 test('South Africa has its story and its note on capitals', async ({ app }) => {
   await openAtlas(app);
   await app.id('atlas-search').fill('south africa');
