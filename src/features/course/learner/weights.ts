@@ -28,8 +28,8 @@ const NAMES = Object.keys(PRIOR) as Name[];
 /** A number for each weight. */
 export type Vector = Record<Name, number>;
 
-/** How far `base` may wander with each answer: people change. */
-const DRIFT = 0.028;
+/** How far `base` may wander with each answer. People change, but a larger step makes reviews come in waves. */
+const DRIFT = 0.02;
 /** Floors that keep recall from rising with time away, and a known flag from being the weaker. */
 const FLOORS: Partial<Vector> = { decay: 0.15, fresh: 0, lead: 0 };
 
