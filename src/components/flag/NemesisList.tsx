@@ -7,6 +7,7 @@ import { Card } from '@/components/card/Card';
 import { Pill } from '@/components/stats/Pill';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { SpokenView } from '@/components/text/SpokenView';
+import { Text } from '@/components/text/Text';
 import { nemesisAtom } from '@/state/courseViews';
 
 import { useStyles } from './Flag.styles';
@@ -22,7 +23,12 @@ export function NemesisList(): ReactNode {
     <Card title={t('nemesis.listTitle')}>
       {nemeses.map(({ iso2, misses, mended }) => (
         <SpokenView key={iso2} testID="nemesis-row">
-          <FlagRow iso2={iso2} trailing={mended && <Pill tone="mint" label={t('nemesis.mended')} />}>
+          <FlagRow iso2={iso2}>
+            {mended && (
+              <Text variant="group" colour="mintText">
+                {t('nemesis.mended')}
+              </Text>
+            )}
             <View style={styles.misses}>
               <View style={styles.missBar}>
                 <ProgressBar share={misses / most} colour={mended ? 'mint' : 'coral'} />
