@@ -47,7 +47,8 @@ export function dayPlan(state: Schedule, now: Moment): DayPlan {
   const forecast = forecastOf(returns, heldOver, state.params.reviewCap);
   const inDays = heldOver > 0 ? 1 : Math.min(...returns);
   const count = forecast[inDays - 1] ?? returns.filter((days) => days === inDays).length;
-  const known = flagsKnown(state, time);
+  // A day that has not begun has just had them counted.
+  const known = state.today?.day === time.day ? flagsKnown(state, time) : today.week.at(-1)!.known;
   return {
     ...load,
     goal,

@@ -164,9 +164,10 @@ export function nextLessonScreen(state: InLesson, context: Context): Screen | un
   const untested = started.flatMap((iso2) => state.cards[iso2] ?? []).filter(({ stage }) => stage === 'new');
   const last = shown.at(-1);
   const cards = Object.values(state.cards).filter((card) => card.iso2 !== last && !untested.includes(card));
-  const due = cards.filter((card) => isDue(state, card, context));
+  const begun = { ...state, today: todayOf(state, context) };
+  const due = cards.filter((card) => isDue(begun, card, context));
   const free = left - untested.length - pairs.length;
-  const load = workload(state, todayOf(state, context), due.length);
+  const load = workload(state, begun.today, due.length);
   const place = { state, context, left, free, untested, cards, due, load };
   for (const filler of fillersFor(place)) {
     const screen = filler(place);
