@@ -23,8 +23,10 @@ test('scrolling passes all 195 in order, at their true proportions', async ({ ap
   await app.id('atlas-row-AF').waitFor();
   const seen = new Set();
   await expect(async () => {
-    for (const iso2 of await rows(page)) seen.add(iso2);
-    await app.id(`atlas-row-${[...seen].at(-1)}`).evaluate((row) => row.scrollIntoView());
+    const drawn = await rows(page);
+    for (const iso2 of drawn) seen.add(iso2);
+    // The row may have been recycled by now, and then the next round scrolls.
+    await app.id(`atlas-row-${drawn.at(-1)}`).evaluateAll(([row]) => row?.scrollIntoView());
     expect(seen.size).toBe(195);
   }).toPass({ intervals: [50] });
   expect([...seen]).toEqual(countriesByName('en').map(({ iso2 }) => iso2));
