@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { isIso2 } from '@/countries/catalog';
+import { Iso2Schema } from '@/countries/schemas';
 import type { Iso2 } from '@/countries/types';
 import { DAY_MS, isoDate, MINUTE_MS, utcDay } from '@/lib/calendar';
 import { maxBy } from '@/lib/math';
@@ -12,11 +13,6 @@ export const MAX_GUESSES = 6;
 /** How long after midnight UTC a game under way still comes before the new flag. */
 const OVERTIME_MS = 60 * MINUTE_MS;
 
-const CountrySchema = v.pipe(
-  v.string(),
-  v.check((code) => isIso2(code), 'Not one of the 195 countries'),
-);
-
 function isCalendarDate(date: string): boolean {
   const at = Date.parse(date);
   return !Number.isNaN(at) && isoDate(utcDay(at)) === date;
@@ -25,9 +21,9 @@ function isCalendarDate(date: string): boolean {
 export const DailyAttemptSchema = v.pipe(
   v.object({
     date: v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate, 'No such date')),
-    iso2: CountrySchema,
+    iso2: Iso2Schema,
     guesses: v.pipe(
-      v.array(CountrySchema),
+      v.array(Iso2Schema),
       v.maxLength(MAX_GUESSES),
       v.check((guesses) => new Set(guesses).size === guesses.length, 'A country is guessed twice'),
     ),

@@ -1,6 +1,6 @@
 import { COUNTRIES } from '@/countries/catalog';
 import type { Continent, Iso2 } from '@/countries/types';
-import type { CardState } from '@/features/course';
+import { type CardState, MASTERY_STABILITY, MASTERY_STREAK } from '@/features/course';
 import { maxBy } from '@/lib/math';
 
 export type Standing = 'unmet' | 'learning' | 'mastered';
@@ -18,7 +18,6 @@ export function standingOf(card: CardState | undefined): Standing {
   return card.stage === 'mastered' ? 'mastered' : 'learning';
 }
 
-const MASTERY = { stability: 21, streak: 3 };
 /** Never so empty that it looks unmet, nor so full that it looks lit. */
 const LEARNING_FILL = { least: 0.3, most: 0.7 };
 const REACH_IN_CELLS = 1.25;
@@ -27,8 +26,8 @@ const REACH_IN_CELLS = 1.25;
 export function fillOf(card: CardState | undefined): number {
   if (!card) return 0;
   if (card.stage === 'mastered') return 1;
-  const lasting = Math.min(1, Math.log1p(card.stability) / Math.log1p(MASTERY.stability));
-  const running = Math.min(1, card.lastCorrectStreak / MASTERY.streak);
+  const lasting = Math.min(1, Math.log1p(card.stability) / Math.log1p(MASTERY_STABILITY));
+  const running = Math.min(1, card.lastCorrectStreak / MASTERY_STREAK);
   return LEARNING_FILL.least + (LEARNING_FILL.most - LEARNING_FILL.least) * lasting * running;
 }
 

@@ -1,11 +1,8 @@
 // Format 1 wrote down the device's clock, right or wrong. The upgrade never reads that clock, which may be wrong now.
-import type { Course } from '@/features/course';
+import { type Course, MAX_DAYS_WEST } from '@/features/course';
 import { type Day, localDay, utcDay } from '@/lib/calendar';
 
 import type { OldAnswer, OldCourse, OldProgress } from './format1';
-
-/** Travel can turn the date back by this much. More is a changed clock. */
-const MAX_DAYS_WEST = 2;
 
 type Clock = NonNullable<Course['clock']>;
 

@@ -7,6 +7,7 @@ import {
   emptyCourse,
   type Estimate,
   firstEstimate,
+  learnInPlace,
   observe,
 } from '@/features/course';
 import { localDay, utcDay } from '@/lib/calendar';
@@ -43,13 +44,8 @@ async function replayed(answers: AnswerLog[], { times }: Timeline, onProgress: P
   const estimate = firstEstimate();
   for (let place = 0; place < answers.length; place++) {
     if (place % REPLAY_BATCH === 0) await onProgress(place / answers.length);
-    const row = answers[place]!;
-    const trace = estimate.traces[row.iso2];
-    // A row reads only its own flag's trace, and would copy all that it was given.
-    const own = { learner: estimate.learner, traces: trace ? { [row.iso2]: trace } : {} };
-    const { learner, traces } = afterRow(own, row.at === times[place] ? row : { ...row, at: times[place]! });
-    estimate.learner = learner;
-    estimate.traces[row.iso2] = traces[row.iso2]!;
+    const row = { ...answers[place]!, at: times[place]! };
+    learnInPlace(estimate, row.iso2, (own) => afterRow(own, row));
   }
   return estimate;
 }

@@ -3,7 +3,7 @@ import type { CardState } from './card';
 import { grownStability } from './formulas';
 
 export const MASTERY_STABILITY = 21;
-const MASTERY_STREAK = 3;
+export const MASTERY_STREAK = 3;
 
 /** Only a flag's first sight of a day can master it: any later answer was given away by that one. */
 export function couldBeMastered(card: CardState, { day }: CourseTime): boolean {

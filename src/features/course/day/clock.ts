@@ -7,7 +7,7 @@ import type { Context, CourseTime } from '../time';
 import { isPastDaysAhead, type Runs } from './streak';
 
 /** Time zones span 26 hours, so travel can turn the date back by two days. More than that is a changed clock. */
-const MAX_DAYS_WEST = 2;
+export const MAX_DAYS_WEST = 2;
 /** On a clock that is known to be off, a longer leap is another change of the clock, and no absence. */
 const MAX_SHIFTED_ABSENCE = 365;
 

@@ -1,4 +1,5 @@
 import { countryOf } from '@/countries/catalog';
+import type { Iso2 } from '@/countries/types';
 
 import type { Estimate } from './estimate';
 import type { AnswerLog } from './log';
@@ -26,4 +27,15 @@ export function afterRow(
     ? observe(estimate, flag, { at, correct: null, guess: 0, gaveUp: false })
     : estimate;
   return observe(known, flag, { at, correct, guess: gaveUp ? 0 : GUESS[shownAs], gaveUp });
+}
+
+/**
+ * For a long replay, which edits its own estimate. A sight reads only its flag's trace and copies all that it is given,
+ * so `learn` gets that one alone.
+ */
+export function learnInPlace(estimate: Estimate, iso2: Iso2, learn: (own: Estimate) => Estimate): void {
+  const trace = estimate.traces[iso2];
+  const { learner, traces } = learn({ learner: estimate.learner, traces: trace ? { [iso2]: trace } : {} });
+  estimate.learner = learner;
+  Object.assign(estimate.traces, traces);
 }
