@@ -2,6 +2,7 @@ import { atom } from 'jotai';
 
 import type { Tip, TipOutcome, TipSize } from '@/features/tips/types';
 import { i18n } from '@/i18n/translator';
+import { MINUTE_MS } from '@/lib/calendar';
 import { tipService } from '@/services/tips';
 
 import { foregroundAtom } from './clock';
@@ -11,6 +12,8 @@ import { store } from './store';
 export { tipStandIn } from '@/services/tips';
 
 const GIVE_UP_MS = 15_000;
+/** A store that is silent for this long may never answer, and holds up the next tip no longer. */
+const LET_GO_MS = 5 * MINUTE_MS;
 
 interface TipOffer {
   status: 'waiting' | 'ready' | 'unreachable' | 'thanked';
@@ -26,9 +29,9 @@ export const tipOfferAtom = atom(LOADING);
 /** It outlives the sheet. `slow`: the spinner has given up, but the store still has the purchase. */
 export const purchaseAtom = atom<'none' | 'waiting' | 'slow'>('none');
 
-function orTimeout<T>(work: Promise<T>): Promise<T | 'timeout'> {
+function orTimeout<T>(work: Promise<T>, ms: number): Promise<T | 'timeout'> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => resolve('timeout'), GIVE_UP_MS);
+    const timer = setTimeout(() => resolve('timeout'), ms);
     void work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
@@ -47,7 +50,7 @@ export async function loadTips(): Promise<void> {
   if (!tipService) return;
   const thisWait = { ...LOADING };
   store.set(tipOfferAtom, thisWait);
-  const tips = await orTimeout(tipService.loadTips()).catch(() => 'refused');
+  const tips = await orTimeout(tipService.loadTips(), GIVE_UP_MS).catch(() => 'refused');
   if (store.get(tipOfferAtom) !== thisWait) return;
   if (Array.isArray(tips)) return store.set(tipOfferAtom, { status: 'ready', tips });
   store.set(tipOfferAtom, { status: 'unreachable', tips: [] });
@@ -64,10 +67,11 @@ export async function buyTip(size: TipSize): Promise<void> {
     store.set(purchaseAtom, 'slow');
     announce('timeout');
   }, GIVE_UP_MS);
-  const outcome = await tipService.buy(size).catch(() => 'failed' as const);
+  const outcome = tipService.buy(size).catch(() => 'failed' as const);
+  await orTimeout(outcome, LET_GO_MS);
   clearTimeout(giveUp);
   store.set(purchaseAtom, 'none');
-  announce(outcome);
+  announce(await outcome);
 }
 
 export function closeTipSheet(): void {
