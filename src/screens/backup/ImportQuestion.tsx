@@ -52,7 +52,7 @@ export function ImportQuestion({ backup, onConfirm, onDismiss }: ImportQuestionP
       <Holdings
         title={t('backup.confirm.inBackup', { date: date.format(new Date(backup.exportedAt)) })}
         cards={Object.values(backup.course.cards)}
-        answers={backup.answers.length}
+        answers={backup.course.tallies.answers}
         testID="in-backup"
       />
       {effect === 'replace' && (
