@@ -50,7 +50,7 @@ export function LinkRow(props: RowProps & { onPress: () => void }): ReactNode {
   );
 }
 
-export function ToggleRow({
+export function SwitchRow({
   on,
   onChange,
   ...row

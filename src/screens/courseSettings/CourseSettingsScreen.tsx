@@ -8,7 +8,7 @@ import { Dialog } from '@/components/feedback/Dialog';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { Group } from '@/components/settings/Group';
-import { ToggleRow } from '@/components/settings/rows';
+import { SwitchRow } from '@/components/settings/rows';
 import { PARAM_RANGES, type ParamName } from '@/features/course';
 import { send } from '@/state/course';
 import { paramsAtom } from '@/state/courseViews';
@@ -55,7 +55,7 @@ export function CourseSettingsScreen(): ReactNode {
     <GestureHandlerRootView>
       <Screen bar={<PageBar title={t('more.courseSettings')} />}>
         <Group>
-          <ToggleRow
+          <SwitchRow
             title={t('course.autoAdjust')}
             description={t('course.autoAdjustHelp')}
             testID="auto-adjust"

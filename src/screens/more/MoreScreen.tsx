@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/layout/TabScreen';
 import { Group } from '@/components/settings/Group';
-import { LinkRow, ToggleRow } from '@/components/settings/rows';
+import { LinkRow, SwitchRow } from '@/components/settings/rows';
 import type { IconName } from '@/components/text/Icon';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
 import type { PlainRoute } from '../routes';
@@ -40,7 +40,7 @@ export function MoreScreen(): ReactNode {
           title={t('more.mindScan')}
           description={t('more.mindScanHelp')}
         />
-        <ToggleRow
+        <SwitchRow
           icon="text-outline"
           title={t('more.typing')}
           description={t('more.typingHelp')}

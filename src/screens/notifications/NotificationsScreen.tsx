@@ -8,7 +8,7 @@ import { Headline } from '@/components/feedback/Headline';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { Group } from '@/components/settings/Group';
-import { ToggleRow } from '@/components/settings/rows';
+import { SwitchRow } from '@/components/settings/rows';
 import { StandInPanel } from '@/components/settings/StandInPanel';
 import { Text } from '@/components/text/Text';
 import {
@@ -29,7 +29,7 @@ function ReminderRow({ toggle, kind }: { toggle: ReminderToggle; kind: 'daily' |
   // The toggle shows on while the phone asks for permission.
   const [asking, setAsking] = useState(false);
   return (
-    <ToggleRow
+    <SwitchRow
       title={t(`notifications.${kind}`)}
       description={t(`notifications.${kind}Help`)}
       testID={`reminder-${kind}`}
