@@ -67,7 +67,9 @@ export function wrongReplies(question: Question): Reply[] {
 /** Taps a wrong answer on this share of the flags that it recalls. */
 export function slipping(share: number): Answerer {
   return (question, recalled, random) =>
-    recalled && random() < share ? pick(wrongReplies(question), random)! : recallOrGuess(question, recalled, random);
+    recalled && random() < share
+      ? pick(wrongReplies(question), random)!
+      : recallOrGuess(question, recalled, random);
 }
 
 /** One screen, as an onlooker sees it. */
