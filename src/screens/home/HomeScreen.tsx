@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -41,6 +41,8 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tablet, largeText } = useTheme();
+  // On a phone it is out of sight, so start-up does not wait for it.
+  const hasForecast = useDeferredValue(true, tablet);
   const columns = [
     <View key="course" style={styles.column}>
       <KnownCard />
@@ -53,7 +55,7 @@ export function HomeScreen(): ReactNode {
         <NemesisTile />
       </Row>
       <CheckCard />
-      <Forecast />
+      {hasForecast && <Forecast />}
     </View>,
   ];
   const isWide = tablet && !largeText;
