@@ -17,7 +17,7 @@ type Hyphenated = keyof typeof PATTERNS;
 
 /** Names and labels are set large, in narrow places. Longer texts have a whole line. */
 const LONGEST_LABEL = 40;
-const LONG_WORD = { inLabel: 11, inSentence: 13 };
+const LONG_WORD = { inLabel: 9, inSentence: 13 };
 const LONGEST_PART = 8;
 const SHORTEST_END = 3;
 
