@@ -14,12 +14,12 @@ const PRIOR = {
   stumbles: [-0.18, 0.17, 0.07],
   knack: [0.15, 0.19, 0.07],
   /** What each e-fold of the gap takes off the log-odds of recall. */
-  decay: [0.6, 0.2, 0],
+  decay: [0.64, 0.17, -0.06],
   /** What being in the same sitting adds, and what having known the flag before. */
-  fresh: [0.55, 0.4, 0],
+  fresh: [0.2, 0.8, 0.5],
   lead: [4, 1.3, 0],
-  /** The log-odds of twice the share of taps that slip. */
-  slips: [-3.6, 1.5, 0],
+  /** The log-odds of twice the share of taps that slip. The better a memory, the likelier that a miss was one. */
+  slips: [-3.8, 1.4, 1.2],
 } satisfies Record<string, [mean: number, spread: number, goodMemory: number]>;
 
 type Name = keyof typeof PRIOR;
@@ -29,7 +29,7 @@ const NAMES = Object.keys(PRIOR) as Name[];
 export type Vector = Record<Name, number>;
 
 /** How far `base` may wander with each answer. People change, but a larger step makes reviews come in waves. */
-const DRIFT = 0.02;
+const DRIFT = 0.024;
 /** Floors that keep recall from rising with time away, and a known flag from being the weaker. */
 const FLOORS: Partial<Vector> = { decay: 0.15, fresh: 0, lead: 0 };
 

@@ -15,7 +15,7 @@ import type { Context } from '../time';
 /** Under the shortest, a flag would climb the formula's ladder more slowly than any memory grows. */
 const TAUGHT_STABILITY = { min: 0.5, max: 7 };
 /** A stability above the estimate does no harm, since the estimate brings the flag back by itself. */
-const HEADROOM = 2;
+const HEADROOM = 1.4;
 /** A pass starts anywhere from half of this to all of it, so that flags passed together don't return together. */
 const PASSED_STABILITY = { min: 20, max: 35 };
 

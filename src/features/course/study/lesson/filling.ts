@@ -120,11 +120,14 @@ const firstQuestion: Filler = (place) => {
   );
 };
 
-/** Until a tile is lit, one flag that lacks only its run of three is sure of a place. */
-const firstTile: Filler = (place) => {
+/** One flag that lacks only its run of three is sure of a place, if that lights a first tile or a dimmed one. */
+const tileToLight: Filler = (place) => {
   const { state, context, cards } = place;
-  if (state.session.shown.length > 0 || state.awards.some(({ kind }) => kind === 'stamp')) return undefined;
-  const ready = cards.filter((card) => lacksOnlyStreak(card) && card.lastNamedDay < context.day);
+  if (state.session.shown.length > 0) return undefined;
+  const hasStamp = state.awards.some(({ kind }) => kind === 'stamp');
+  const ready = cards.filter(
+    (card) => lacksOnlyStreak(card) && card.lastNamedDay < context.day && (!hasStamp || card.lapses > 0),
+  );
   return ask(
     place,
     maxBy(ready, ({ lastCorrectStreak }) => lastCorrectStreak),
@@ -147,7 +150,7 @@ function fillersFor(place: Place): Filler[] {
   const isPairsTurn = context.random() * free < pairs.length;
   return [
     demandedFlag,
-    firstTile,
+    tileToLight,
     ...(hasRoom ? [newFlag] : []),
     ...(isPairsTurn ? [confusedPair] : []),
     dueReview,
