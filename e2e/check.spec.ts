@@ -34,7 +34,7 @@ test('a check is left, resumed the next day and ended, and one tap teaches what 
   await app.tap('leave');
 
   await app.restart(onDay(1));
-  await expect(app.page.getByText('South America: 4 of 12 checked')).toBeVisible();
+  await expect(app.page.getByText('South America: 4 of 12 checked').filter({ visible: true })).toBeVisible();
   await app.startLesson('resume-check');
   await expect(app.id('counter')).toHaveText('5 of 12');
   asked.push(await app.step());

@@ -128,7 +128,7 @@ for (const { name, viewport, large } of SETUPS) {
     test('nor does it after a check, a lesson or a MindScan', async ({ app, page }) => {
       if (large) await app.doubleTextSize();
       await page.addInitScript(watchControls);
-      const news = { check: { area: 'SA', left: ['GY'], missed: [] }, ...UNANNOUNCED_AWARD };
+      const news = { checks: [{ area: 'SA', left: ['GY'], missed: [] }], ...UNANNOUNCED_AWARD };
       await restore(app, courseWith([], { ...news, params: { newPerDay: 0 } }));
       await app.stopClock();
       for (const [control, opens] of END_OF_CHECK) await doubleTap(app, control, opens);

@@ -29,7 +29,7 @@ function everyKindOfQuestion() {
     params: { newPerDay: 1, lessonLength: 13 },
     preferences: { typingEnabled: true, focus: 'NA' },
     wanted: ['KN'],
-    check: { area: 'SA', left: ['GY'], missed: ['SR'] },
+    checks: [{ area: 'SA', left: ['GY'], missed: ['SR'] }],
     ...UNANNOUNCED_AWARD,
     confusions: { 'RO-TD': { pairKey: 'RO-TD', count: 2 } },
   });

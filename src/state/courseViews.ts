@@ -31,7 +31,7 @@ export const unannouncedAtom = atom((get) => get(settledAtom).unannounced);
 export const paramsAtom = atom((get) => get(settledAtom).params);
 export const profileAtom = atom((get) => get(settledAtom).profile);
 export const preferencesAtom = atom((get) => get(settledAtom).preferences);
-export const checkAtom = atom((get) => get(settledAtom).check);
+export const checksAtom = atom((get) => get(settledAtom).checks);
 export const answerCountAtom = atom((get) => get(settledAtom).tallies.answers);
 export const flagsMetAtom = atom((get) => Object.keys(get(cardsAtom)).length);
 export const planAtom = atom((get) => dayPlan(get(settledAtom), get(nowAtom)));

@@ -30,7 +30,8 @@ export const CourseDocumentsSchema = v.object({
   clock: v.nullable(ClockSchema),
   today: v.nullable(TodaySchema),
   runs: RunsSchema,
-  check: v.nullable(CheckSchema),
+  /** At most one for each area. */
+  checks: v.array(CheckSchema),
   wanted: v.array(Iso2Schema),
   /** Ids of the awards that no screen has announced yet. */
   unannounced: v.array(v.string()),
@@ -58,7 +59,7 @@ export function emptyCourse(): Course & { session: null } {
     clock: null,
     today: null,
     runs: { run: null, runBefore: null },
-    check: null,
+    checks: [],
     wanted: [],
     unannounced: [],
     profile: null,

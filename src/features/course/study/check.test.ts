@@ -46,10 +46,11 @@ test.each([5, 12])(
   },
 );
 
-test('a look at the check of another area loses nothing of the one that was left', () => {
+test('the check of another area loses nothing of the one that was left', () => {
   const student = new Student();
   student.play(rightReply, { ...CHECK, screens: 5 });
   expect(student.send({ type: 'startCheck', area: 'AF' })).toEqual(NOTHING);
+  student.play(rightReply, { type: 'startCheck', area: 'OC' });
   expect(student.play(rightReply, CHECK)).toHaveLength(7);
 });
 

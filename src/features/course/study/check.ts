@@ -12,15 +12,17 @@ import { newStudy, type Study, type Studying, type StudyRules, withSession, with
 
 interface Check extends Study {
   mode: 'check';
-  /** Stored with each answer and no sooner, so that a look at another check loses nothing of the last. */
-  check: NonNullable<Course['check']>;
+  check: Course['checks'][number];
 }
 
 /** Carries on with a check of this area that was left, or else begins one. */
 export function openCheck(state: Course, area: Continent | null, context: Context): Studying<Check> {
   const flags = countriesIn(area).map(({ iso2 }) => iso2);
-  const check =
-    state.check?.area === area ? state.check : { area, left: shuffle(flags, context.random), missed: [] };
+  const check = state.checks.find((begun) => begun.area === area) ?? {
+    area,
+    left: shuffle(flags, context.random),
+    missed: [],
+  };
   const answered = flags.length - check.left.length;
   const session: Check = { ...newStudy(state, context, flags.length), mode: 'check', check };
   return withSummary(
@@ -43,10 +45,12 @@ export const checkRules: StudyRules<Check> = {
     const { iso2, isNew } = answer.step;
     const { check: before, summary } = state.session;
     const check = { ...before, left: excluding(before.left, iso2), missed: summary.missed };
-    const moved = withSession({ ...state, check }, { check });
+    const others = state.checks.filter(({ area }) => area !== check.area);
+    const moved = withSession(
+      { ...state, checks: check.left.length > 0 ? [...others, check] : others },
+      { check },
+    );
     if (answer.correct || !isNew) return recordAnswer(moved, answer, context);
     return withActivity({ ...moved, wanted: including(state.wanted, iso2) }, answer, context);
   },
-
-  finished: (state) => ({ ...state, check: null }),
 };
