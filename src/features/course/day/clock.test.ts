@@ -265,7 +265,7 @@ test('after a lesson on a clock that ran ahead, the day stays done and the next 
   student.meetGoal();
   student.wait(-364);
   expect(student.plan).toMatchObject({ done: true, due: 0 });
-  for (const _ of [1, 2]) {
+  for (let day = 1; day <= 2; day++) {
     student.wait(1);
     expect(student.plan.done).toBe(false);
   }
