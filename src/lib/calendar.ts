@@ -20,11 +20,6 @@ export function utcDay(at: number): Day {
   return Math.floor(at / DAY_MS);
 }
 
-/** Monday is 0. */
-export function weekdayOf(day: Day): number {
-  return (new Date(day * DAY_MS).getUTCDay() + 6) % 7;
-}
-
 /** The day as YYYY-MM-DD. */
 export function isoDate(day: Day): string {
   return new Date(day * DAY_MS).toISOString().slice(0, 10);

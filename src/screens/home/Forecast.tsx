@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/card/Card';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
-import { localDay, weekdayOf } from '@/lib/calendar';
+import { DAY_MS, localDay } from '@/lib/calendar';
 import { nowAtom } from '@/state/clock';
 import { planAtom } from '@/state/courseViews';
 import { size, space } from '@/theme/tokens';
@@ -14,19 +14,18 @@ import { size, space } from '@/theme/tokens';
 import { useStyles } from './HomeScreen.styles';
 
 export function Forecast(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const now = useAtomValue(nowAtom);
   const reviews = useAtomValue(planAtom).forecast;
   const most = Math.max(...reviews);
   if (most === 0) return null;
-  // The first date format of a run is slow to make, and this is drawn at start-up.
-  const weekdays = t('home.weekdays').split(' ');
+  const weekdays = new Intl.DateTimeFormat(i18n.language, { weekday: 'short', timeZone: 'UTC' });
   return (
     <Card title={t('home.forecast')} testID="forecast">
       <View style={styles.days}>
         {reviews.map((count, index) => {
-          const day = weekdays[weekdayOf(localDay(now) + index + 1)];
+          const day = weekdays.format((localDay(now) + index + 1) * DAY_MS);
           return (
             <SpokenView
               key={index}

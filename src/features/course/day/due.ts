@@ -22,15 +22,18 @@ export function fadedFlags(state: Schedule, time: CourseTime): Iso2[] {
   return faded.map(({ iso2 }) => iso2);
 }
 
-export function isDue(state: Schedule, card: CardState, time: CourseTime): boolean {
+/** `fades` is the estimate's day for the flag, where the caller has it already. */
+export function isDue(state: Schedule, card: CardState, time: CourseTime, fades?: Day): boolean {
   if (card.lastAnswerDay === time.day) return false;
   if (formulaDay(card, time) <= time.day) return true;
   const faded = state.today?.day === time.day ? state.today.faded : null;
-  return faded ? faded.includes(card.iso2) : estimatedDay(state, card, time) <= time.day;
+  return faded ? faded.includes(card.iso2) : (fades ?? estimatedDay(state, card, time)) <= time.day;
 }
 
 /** 0 for a flag that is due. */
 export function daysUntilDue(state: Schedule, card: CardState, time: CourseTime): number {
-  if (isDue(state, card, time)) return 0;
-  return Math.max(1, Math.min(formulaDay(card, time), estimatedDay(state, card, time)) - time.day);
+  const fades = estimatedDay(state, card, time);
+  return isDue(state, card, time, fades)
+    ? 0
+    : Math.max(1, Math.min(formulaDay(card, time), fades) - time.day);
 }

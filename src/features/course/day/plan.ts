@@ -4,7 +4,7 @@ import { courseTime } from './clock';
 import { daysUntilDue } from './due';
 import { flagsKnown } from './known';
 import type { Schedule } from './schedule';
-import { todayOf, workload, type Workload } from './today';
+import { begunDay, countersOf, goalFor, lastWeek, workload, type Workload } from './today';
 
 const FORECAST_DAYS = 7;
 
@@ -36,19 +36,18 @@ function forecastOf(returns: number[], heldOver: number, cap: number): number[] 
 
 export function dayPlan(state: Schedule, now: Moment): DayPlan {
   const time = courseTime(state, now);
-  const today = todayOf(state, time);
-  const begun = { ...state, today };
-  const dueDays = Object.values(state.cards).map((card) => daysUntilDue(begun, card, time));
+  const today = countersOf(state, time);
+  const dueDays = Object.values(state.cards).map((card) => daysUntilDue(state, card, time));
   const returns = dueDays.filter((days) => days > 0);
   const load = workload(state, today, dueDays.length - returns.length);
-  const goal = load.due + load.newLeft === 0 ? Math.min(today.goal, today.lessons) : today.goal;
+  const set = begunDay(state, time)?.goal ?? goalFor(state, load);
+  const goal = load.due + load.newLeft === 0 ? Math.min(set, today.lessons) : set;
   const lessons = Math.max(0, goal - today.lessons);
   const heldOver = lessons === 0 ? load.allDue : load.allDue - load.due;
   const forecast = forecastOf(returns, heldOver, state.params.reviewCap);
   const inDays = heldOver > 0 ? 1 : Math.min(...returns);
   const count = forecast[inDays - 1] ?? returns.filter((days) => days === inDays).length;
-  // A day that has not begun has just had them counted.
-  const known = state.today?.day === time.day ? flagsKnown(state, time) : today.week.at(-1)!.known;
+  const known = flagsKnown(state, time);
   return {
     ...load,
     goal,
@@ -57,15 +56,15 @@ export function dayPlan(state: Schedule, now: Moment): DayPlan {
     forecast,
     nextReturn: count > 0 ? { inDays, count } : null,
     known,
-    weekGain: known - (today.week[0]?.known ?? known),
+    weekGain: known - (lastWeek(state, time)[0]?.known ?? known),
     daysAway: time.day - (state.clock?.day ?? time.day),
   };
 }
 
 /** Stores a goal that has shrunk, so that it never grows back. */
 export function withGoalSettled<S extends Schedule>(state: S, now: Moment): S {
-  const { today } = state;
-  if (today?.day !== courseTime(state, now).day || today.lessons >= today.goal) return state;
+  const today = begunDay(state, courseTime(state, now));
+  if (!today || today.lessons >= today.goal) return state;
   const { goal } = dayPlan(state, now);
   return goal < today.goal ? { ...state, today: { ...today, goal } } : state;
 }

@@ -27,7 +27,19 @@ function reviewsPerLesson({ params, adjusting }: Schedule): number {
   return Math.max(1, params.lessonLength / (1 + missShare) - 1);
 }
 
-export function workload(state: Schedule, today: Today, allDue: number): Workload {
+type Counters = Pick<Today, 'day' | 'lessons' | 'newPerDay' | 'taught' | 'reviews'>;
+
+/** The day as stored, once it has had a sight of a flag. */
+export function begunDay({ today }: Schedule, { day }: CourseTime): Today | null {
+  return today?.day === day ? today : null;
+}
+
+export function countersOf(state: Schedule, time: CourseTime): Counters {
+  const { newPerDay } = state.params;
+  return begunDay(state, time) ?? { day: time.day, lessons: 0, newPerDay, taught: 0, reviews: 0 };
+}
+
+export function workload(state: Schedule, today: Counters, allDue: number): Workload {
   const capLeft = Math.max(0, state.params.reviewCap - today.reviews);
   const isBehind = allDue > Math.min(capLeft, MAX_GOAL * state.params.lessonLength);
   const unmet = flagsToMeet(state, today.day).length;
@@ -40,29 +52,23 @@ export function workload(state: Schedule, today: Today, allDue: number): Workloa
   };
 }
 
-/** The day as stored once it has a sight. Until then it is worked out afresh, and comes to the same at any hour. */
+export function goalFor(state: Schedule, { due, newLeft }: Workload): number {
+  return due + newLeft === 0 ? 0 : clamp(Math.ceil(due / reviewsPerLesson(state)), 1, MAX_GOAL);
+}
+
+export function lastWeek({ today }: Schedule, { day }: CourseTime): Today['week'] {
+  return today?.week.filter((past) => past.day > day - WEEK) ?? [];
+}
+
+/** The day to store with a sight. The first fixes its reviews and its goal, which come to the same at any hour. */
 export function todayOf(state: Schedule, time: CourseTime): Today {
-  const { day } = time;
-  if (state.today?.day === day)
-    return state.today.faded ? state.today : { ...state.today, faded: fadedFlags(state, time) };
-  const earlier = state.today?.week.filter((past) => past.day > day - WEEK) ?? [];
-  const week = [...earlier, { day, known: flagsKnown(state, time) }];
-  const faded = fadedFlags(state, time);
-  const today = {
-    day,
-    faded,
-    goal: 0,
-    lessons: 0,
-    newPerDay: state.params.newPerDay,
-    taught: 0,
-    reviews: 0,
-    week,
-  };
-  const begun = { ...state, today };
-  const allDue = Object.values(state.cards).filter((card) => isDue(begun, card, time)).length;
-  const { due, newLeft } = workload(state, today, allDue);
-  const lessons = clamp(Math.ceil(due / reviewsPerLesson(state)), 1, MAX_GOAL);
-  return { ...today, goal: due + newLeft === 0 ? 0 : lessons };
+  const begun = begunDay(state, time);
+  if (begun) return begun.faded ? begun : { ...begun, faded: fadedFlags(state, time) };
+  const week = [...lastWeek(state, time), { day: time.day, known: flagsKnown(state, time) }];
+  const today = { ...countersOf(state, time), faded: fadedFlags(state, time), goal: 0, week };
+  const fixed = { ...state, today };
+  const allDue = Object.values(state.cards).filter((card) => isDue(fixed, card, time)).length;
+  return { ...today, goal: goalFor(state, workload(state, today, allDue)) };
 }
 
 export function withToday<S extends Schedule>(

@@ -8,7 +8,7 @@ import { flagsOfPair, otherOfPair } from '../../card/confusion';
 import { couldBeMastered, lacksOnlyStreak } from '../../card/mastery';
 import { isDue } from '../../day/due';
 import { flagsToMeet, isProbablyKnown, withMostToTeach } from '../../day/newFlags';
-import { todayOf, workload, type Workload } from '../../day/today';
+import { countersOf, workload, type Workload } from '../../day/today';
 import { recall } from '../../learner/estimate';
 import { introductionOf, nameAmongSix, questionAgainst, questionFor } from '../../questions/questions';
 import type { Question } from '../../questions/steps';
@@ -167,10 +167,9 @@ export function nextLessonScreen(state: InLesson, context: Context): Screen | un
   const untested = started.flatMap((iso2) => state.cards[iso2] ?? []).filter(({ stage }) => stage === 'new');
   const last = shown.at(-1);
   const cards = Object.values(state.cards).filter((card) => card.iso2 !== last && !untested.includes(card));
-  const begun = { ...state, today: todayOf(state, context) };
-  const due = cards.filter((card) => isDue(begun, card, context));
+  const due = cards.filter((card) => isDue(state, card, context));
   const free = left - untested.length - pairs.length;
-  const load = workload(state, begun.today, due.length);
+  const load = workload(state, countersOf(state, context), due.length);
   const place = { state, context, left, free, untested, cards, due, load };
   for (const filler of fillersFor(place)) {
     const screen = filler(place);

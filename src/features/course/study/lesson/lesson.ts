@@ -6,7 +6,7 @@ import { excluding } from '@/lib/lists';
 import { changeConfusion, pairKeyOf, pairsToDrill } from '../../card/confusion';
 import type { Course } from '../../course';
 import { flagsToMeet } from '../../day/newFlags';
-import { todayOf, workload } from '../../day/today';
+import { countersOf, workload } from '../../day/today';
 import { adjustmentsBetween, autoAdjust, noteResult } from '../../params/autoAdjust';
 import { introductionOf } from '../../questions/questions';
 import type { Context, CourseTime } from '../../time';
@@ -34,8 +34,7 @@ export function openLesson(state: Course, context: Context, flags: Iso2[] = []):
   const { lessonLength } = state.params;
   const cards = Object.values(state.cards);
   const met = cards.length;
-  // Working out the day is dear, and only a course with hardly any flags needs it here.
-  const newLeft = met < FLAGS_FOR_FULL_LESSON ? workload(state, todayOf(state, context), 0).newLeft : 0;
+  const { newLeft } = workload(state, countersOf(state, context), 0);
   const chosen =
     met + newLeft + flags.length === 0 ? fiveMore(state, context) : [...new Set(flags)].filter(isIso2);
   const unmet = chosen.filter((iso2) => !(iso2 in state.cards)).slice(0, MAX_INTRODUCTIONS);
