@@ -81,5 +81,14 @@ export function backupAfter(days, { seed = 0, ...more } = {}) {
   device.at = answers.at(-1).at;
   const dailyAttempts = [{ date: '2027-01-04', iso2: 'PL', guesses: ['ID'], solved: false }];
   const settings = defaultSettings(['de']);
-  return backupText({ course: state, answers, dailyAttempts, settings, at: device.at, ...more });
+  // Every table has a row, whichever flags this learner happened to mix up.
+  const confusions = { ...state.confusions, 'ID-MC': { pairKey: 'ID-MC', count: 2 } };
+  return backupText({
+    course: { ...state, confusions },
+    answers,
+    dailyAttempts,
+    settings,
+    at: device.at,
+    ...more,
+  });
 }

@@ -18,8 +18,8 @@ const PRIOR = {
   /** What being in the same sitting adds, and what having known the flag before. */
   fresh: [0.2, 0.8, 0.5],
   lead: [4, 1.3, 0],
-  /** The log-odds of twice the share of taps that slip. The better a memory, the likelier that a miss was one. */
-  slips: [-3.8, 1.4, 1.2],
+  /** The log-odds of twice the share of taps that slip. */
+  slips: [-3.6, 1.5, 0],
 } satisfies Record<string, [mean: number, spread: number, goodMemory: number]>;
 
 type Name = keyof typeof PRIOR;
