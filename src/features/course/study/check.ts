@@ -31,6 +31,10 @@ export function openCheck(state: Course, area: Continent | null, context: Contex
   );
 }
 
+function otherChecks({ checks, session }: Studying<Check>): Course['checks'] {
+  return checks.filter(({ area }) => area !== session.check.area);
+}
+
 export const checkRules: StudyRules<Check> = {
   nextScreen(state, { random }) {
     const iso2 = state.session.check.left[0];
@@ -45,12 +49,10 @@ export const checkRules: StudyRules<Check> = {
     const { iso2, isNew } = answer.step;
     const { check: before, summary } = state.session;
     const check = { ...before, left: excluding(before.left, iso2), missed: summary.missed };
-    const others = state.checks.filter(({ area }) => area !== check.area);
-    const moved = withSession(
-      { ...state, checks: check.left.length > 0 ? [...others, check] : others },
-      { check },
-    );
+    const moved = withSession({ ...state, checks: [...otherChecks(state), check] }, { check });
     if (answer.correct || !isNew) return recordAnswer(moved, answer, context);
     return withActivity({ ...moved, wanted: including(state.wanted, iso2) }, answer, context);
   },
+
+  finished: (state) => ({ ...state, checks: otherChecks(state) }),
 };
