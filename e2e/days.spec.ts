@@ -34,9 +34,9 @@ test('over 30 days, with a restart before each sitting, flags come due as the fo
     'tab-more',
     'open-CourseSettings',
     ...Array(2).fill('newPerDay-less'),
-    ...Array(9).fill('lessonLength-less'),
+    ...Array(8).fill('lessonLength-less'),
   );
-  await expect(app.id('lessonLength-value')).toHaveText('6');
+  await expect(app.id('lessonLength-value')).toHaveText('7');
   let before = { cards: [], answers: [] };
   let foretold = 0;
   let reviews = 0;

@@ -63,7 +63,7 @@ test('a Fix without the timer ends after 15 questions, and if perfect mends its 
   expect(await app.finishLesson()).toHaveLength(15);
   await expect(app.id('fix-score')).toHaveText('15');
   await expect(app.id('fix-result')).not.toContainText('stamp');
-  await expect(app.id('nemesis-row')).toHaveText([/1 missMended$/, /1 missMended$/]);
+  await expect(app.id('nemesis-row')).toHaveText([/Mended1 miss$/, /Mended1 miss$/]);
   await app.tap('fix-done', 'back');
   await expect(app.id('open-nemesis')).toContainText('All mended!');
 });

@@ -288,7 +288,7 @@ test.describe('a wrong clock', () => {
     const after = await exported(app);
     expect(answersIn(after)).toMatchObject([...answersIn({ answers }), ...onWrongClock, ...onRightClock]);
     // The course's day moves on with the real one, so what was answered on the wrong clock comes back.
-    expect(after.clock.day).toBe(utcDay(ahead) + 1);
+    expect(after.clock.day).toBe(utcDay(ahead) + 2);
     for (const { earnedDay } of after.awards) expect(earnedDay).toBeLessThanOrEqual(utcDay(NOW) + 2);
   });
 
