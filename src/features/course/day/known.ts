@@ -36,8 +36,7 @@ export function outlookOf(state: Schedule, card: CardState, now: Moment): Outloo
 
 export interface Focus {
   continent: Continent | null;
-  /** For a continent only, since the day's plan has the world's count. */
-  known: number | null;
+  known: number;
   total: number;
   /** Its flags that have yet to join the course, and whether any may today. */
   unmet: number;
@@ -50,7 +49,7 @@ export function focusOf(state: Schedule, now: Moment): Focus {
   const flags = countriesIn(continent);
   return {
     continent,
-    known: continent && flagsKnown(state, time, continent),
+    known: flagsKnown(state, time, continent),
     total: flags.length,
     unmet: flags.filter(({ iso2 }) => !state.cards[iso2]).length,
     canMeetMore: flagsToMeet(state, time.day).length > 0,
