@@ -23,6 +23,8 @@ module.exports = {
       // Rules and storage: plain Node, which starts much faster than the React Native preset.
       ...shared,
       displayName: 'logic',
+      // A global is looked up many times more slowly in Jest's sandbox, and the rules use these in every loop.
+      sandboxInjectedGlobals: ['Array', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
       testMatch: ['**/*.test.ts'],
       transform: { '\\.m?[jt]s$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
       transformIgnorePatterns: [`/node_modules/(?!(${esModules}|expo/virtual)/)`],

@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './tools/web/chromium';
 
 /**
- * Chromium starts two pages for each window's address bar, which cost every test a second of CPU. Only the last
+ * A full Chromium starts two pages for each window's address bar, which cost every test a second of CPU. Only the last
  * `--disable-features` counts, so those of Playwright's own that keep a run quiet and repeatable are named again.
  */
 const UNWANTED_FEATURES = [
@@ -23,7 +23,9 @@ const UNWANTED_FEATURES = [
   'PreconnectToSearch',
   'ThirdPartyStoragePartitioning',
 ];
-const { executablePath, args } = chromiumOptions();
+/** Most pages are closed before an optimising compiler has paid for itself. */
+const QUICK_COMPILERS = '--js-flags=--no-turbofan --no-maglev --liftoff-only';
+const { executablePath, args } = chromiumOptions('chromium-headless-shell');
 
 export default defineConfig({
   testDir: 'e2e',
@@ -34,7 +36,10 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
-    launchOptions: { executablePath, args: [...args, `--disable-features=${UNWANTED_FEATURES.join()}`] },
+    launchOptions: {
+      executablePath,
+      args: [...args, QUICK_COMPILERS, `--disable-features=${UNWANTED_FEATURES.join()}`],
+    },
     viewport: { width: 360, height: 640 },
     locale: 'en-GB',
     timezoneId: 'Europe/Prague',

@@ -1,21 +1,35 @@
-// Everything that `npm test` runs, quickest first. It stops at the first failure.
-import { spawnSync } from 'node:child_process';
+// Everything that `npm test` runs. It takes no new step after a failure.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 
-const STEPS = [
+const CHECKS = [
   'prettier --check .',
   'tsc --noEmit',
   'eslint --max-warnings 0 .',
   'depcruise src tools e2e',
   'knip',
   'jest --maxWorkers=100%',
-  'tsx tools/native/check.ts',
-  'tsx tools/web/build.ts',
-  'tsx tools/web/build.ts --stand-ins',
-  'playwright test',
 ];
+/** On a small machine these keep one core busy, so they run beside the checks. */
+const BUILDS = ['tsx tools/web/build.ts', 'tsx tools/web/build.ts --stand-ins', 'tsx tools/native/check.ts'];
 
-for (const step of STEPS) {
-  console.log(`\n> ${step}`);
-  const { status } = spawnSync(step, { shell: true, stdio: 'inherit' });
-  if (status !== 0) process.exit(status ?? 1);
+/** A step that runs beside another prints all of its output at its end. */
+async function run(steps: string[], stdio: 'inherit' | 'pipe'): Promise<void> {
+  for (const step of steps) {
+    if (process.exitCode) return;
+    if (stdio === 'inherit') console.log(`\n> ${step}`);
+    const child = spawn(step, { shell: true, stdio });
+    let output = '';
+    for (const stream of [child.stdout, child.stderr])
+      stream?.setEncoding('utf8').on('data', (text) => (output += text));
+    const [status] = await once(child, 'close');
+    if (stdio === 'pipe') console.log(`\n> ${step}\n${output}`);
+    if (status === 0) continue;
+    console.error(`\nFailed: ${step}`);
+    process.exitCode = 1;
+  }
 }
+
+void Promise.all([run(CHECKS, 'inherit'), run(BUILDS, 'pipe')]).then(() =>
+  run(['playwright test'], 'inherit'),
+);

@@ -1,4 +1,6 @@
 // Opens the app, and kills itself at the given statement. It ends normally if there are not that many.
+import { flushCompileCache } from 'node:module';
+
 import { openStorage } from '../startup';
 import { device } from './standIns';
 
@@ -10,4 +12,7 @@ device.watch = (sql, connection) => {
   if (sql === 'BEGIN') connection.exec('PRAGMA cache_size = 1');
   if (left-- === 0) process.kill(process.pid, 'SIGKILL');
 };
+// A killed process would never write it.
+flushCompileCache();
+
 void openStorage();
