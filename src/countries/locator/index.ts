@@ -1,7 +1,7 @@
 // SVG paths for the locator map, in points, with the country's middle at (0, 0).
 import type { Iso2 } from '../types';
-import type { Layer, Outline, World } from './format';
-import { axesOver, dot, pointsOf, RADIANS, vectorOf } from './sphere';
+import { type Layer, NO_STEP, type Outline, type World } from './format';
+import { type Axes, axesOver, dot, RADIANS, vectorOf } from './sphere';
 import packed from './world.json';
 
 /** Points closer together than this are drawn as one. */
@@ -10,8 +10,10 @@ const FINEST = 1.2;
 const EASILY_MISSED = 110;
 const SMALLEST_RING = 11;
 const RING_CLEARANCE = 6;
-/** Lines along the edge are kept this far outside, so that their stroke does not show. */
+/** A line this far outside shows none of its stroke. */
 const BLEED = 4;
+/** Of a point's distance from the view. The rest allows for the scale, which changes on the way. */
+const SAFE_SHARE = 0.7;
 
 export interface LocatorDrawing {
   country: string;
@@ -39,39 +41,50 @@ const world = (): World => packed as unknown as World;
 const tenths = (value: number): number => Math.round(value * 10) / 10;
 const joined = (shapes: Shape[]): string => shapes.map(({ path }) => path).join('');
 
-function shapesAround(iso2: Iso2, { grid, outlines }: Layer, view: View): Shape[] {
-  const { right, down, near } = axesOver(world().frames[iso2]![0]);
-  const [edgeX, edgeY] = [view.halfWidth + BLEED, view.halfHeight + BLEED];
-  const shapes: Shape[] = [];
-  for (const outline of outlines) {
-    const reach = outline[3];
-    const away = Math.acos(Math.min(1, dot(near, vectorOf([outline[1], outline[2]])))) / RADIANS;
-    // An outline round the far side of the Earth would be drawn inside out.
-    if (away - reach > view.reach || away + reach >= 180) continue;
-
-    const corners: number[] = [];
-    let [lastX, lastY, area] = [Infinity, Infinity, 0];
-    let lastEdge: 'side' | 'end' | false = false;
-    for (const point of pointsOf(outline, grid)) {
+function shapeOf(outline: Outline, grid: number, { right, down, near }: Axes, view: View): Shape {
+  let [owner, , , , column, row, steps] = outline;
+  const corners: number[] = [];
+  let [lastX, lastY, area] = [Infinity, Infinity, 0];
+  // How many more columns and rows the line can wander without coming near the view. Its points are passed over till then.
+  let leeway = 0;
+  for (let at = 0; at <= steps.length; at += 2) {
+    const east = steps.charCodeAt(at) - NO_STEP;
+    const north = steps.charCodeAt(at + 1) - NO_STEP;
+    const stride = at < steps.length ? Math.abs(east) + Math.abs(north) : Infinity;
+    if (stride >= leeway) {
+      const point = vectorOf([column * grid, row * grid]);
       const scale = view.scaleAt(dot(point, near));
-      const x = Math.max(-edgeX, Math.min(edgeX, dot(point, right) * scale));
-      const y = Math.max(-edgeY, Math.min(edgeY, dot(point, down) * scale));
-      if (Math.abs(x - lastX) + Math.abs(y - lastY) < FINEST) continue;
-      if (corners.length > 0) area += ((lastX - x) * (lastY + y)) / 2;
-      // A run along one edge needs only its two ends.
-      const edge =
-        x === lastX && Math.abs(x) === edgeX ? 'side' : y === lastY && Math.abs(y) === edgeY && 'end';
-      if (edge && edge === lastEdge) corners.length -= 2;
-      lastEdge = edge;
-      corners.push(tenths(x), tenths(y));
-      lastX = x;
-      lastY = y;
+      const x = dot(point, right) * scale;
+      const y = dot(point, down) * scale;
+      const outside = Math.max(Math.abs(x) - view.halfWidth, Math.abs(y) - view.halfHeight) - BLEED;
+      leeway = (SAFE_SHARE * outside) / (scale * grid * RADIANS);
+      if (Math.abs(x - lastX) + Math.abs(y - lastY) >= FINEST) {
+        if (corners.length > 0) area += ((lastX - x) * (lastY + y)) / 2;
+        // Whole numbers are much quicker to write.
+        const round = outside > 0 ? Math.round : tenths;
+        corners.push(round(x), round(y));
+        lastX = x;
+        lastY = y;
+      }
     }
-    area += ((lastX - corners[0]!) * (lastY + corners[1]!)) / 2;
-    // Closing an outline of one point leaves a dot, so no atoll is lost.
-    shapes.push({ owner: outline[0], path: `M${corners.join(' ')}Z`, area });
+    leeway -= stride;
+    column += east;
+    row += north;
   }
-  return shapes;
+  area += ((lastX - corners[0]!) * (lastY + corners[1]!)) / 2;
+  // Closing an outline of one point leaves a dot, so no atoll is lost.
+  return { owner, path: `M${corners.join(' ')}Z`, area };
+}
+
+function shapesAround(iso2: Iso2, { grid, outlines }: Layer, view: View): Shape[] {
+  const axes = axesOver(world().frames[iso2]![0]);
+  const isNear = (outline: Outline): boolean => {
+    const reach = outline[3];
+    const away = Math.acos(Math.min(1, dot(axes.near, vectorOf([outline[1], outline[2]])))) / RADIANS;
+    // An outline round the far side of the Earth would be drawn inside out.
+    return away - reach <= view.reach && away + reach < 180;
+  };
+  return outlines.filter(isNear).map((outline) => shapeOf(outline, grid, axes, view));
 }
 
 /** The country among its neighbours, in Lambert's equal-area projection centred on it. */
