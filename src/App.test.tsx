@@ -4,7 +4,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
-import { paramsAtom, sessionAtom } from './state/courseViews';
+import { paramsAtom } from './state/courseViews';
+import { sessionAtom } from './state/session';
 import { store } from './state/store';
 
 function rightOption(step) {

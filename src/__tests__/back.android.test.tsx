@@ -13,7 +13,7 @@ import {
 import { screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 
-import { sessionAtom } from '@/state/courseViews';
+import { sessionAtom } from '@/state/session';
 import { store } from '@/state/store';
 
 const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});

@@ -15,7 +15,7 @@ import {
 import { screen } from '@testing-library/react-native';
 
 import { reminders } from '@/services/reminders';
-import { sessionAtom } from '@/state/courseViews';
+import { sessionAtom } from '@/state/session';
 import { switchReminder } from '@/state/reminders';
 import { changeSettings, settingsAtom } from '@/state/settings';
 import { store } from '@/state/store';

@@ -4,7 +4,7 @@ import { AppState, DeviceEventEmitter, Linking } from 'react-native';
 
 import { App } from '@/App';
 import { send } from '@/state/course';
-import { sessionAtom } from '@/state/courseViews';
+import { sessionAtom } from '@/state/session';
 import { toastAtom } from '@/state/overlays';
 import { resetProgress } from '@/state/startup';
 import { currentDatabase } from '@/state/storage';

@@ -4,7 +4,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 
 import { send } from '@/state/course';
-import { paramsAtom, sessionAtom } from '@/state/courseViews';
+import { paramsAtom } from '@/state/courseViews';
+import { sessionAtom } from '@/state/session';
 import { store } from '@/state/store';
 
 const ancestorsOf = ({ parent }) => (parent ? [parent, ...ancestorsOf(parent)] : []);
@@ -64,4 +65,19 @@ test('a step that appears under an open keyboard stays above it', async () => {
   await happen(() => send({ type: 'next', stepId: first }));
   expect(store.get(sessionAtom).step.id).not.toBe(first);
   expect(ancestorsOf(screen.getByTestId(/^step-/)).map((view) => styleOf(view).paddingBottom)).toContain(240);
+});
+
+test('the atlas, under the top bar, stays above an open keyboard', async () => {
+  await openHome();
+  await press('tab-atlas');
+  const layOut = (view, height) =>
+    fireEvent(view, 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 360, height } } });
+  await layOut(
+    ancestorsOf(screen.getByTestId('streak')).find(({ props }) => props.role === 'banner'),
+    70,
+  );
+  await layOut(screen.getByTestId('atlas'), 510);
+  const shown = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
+  await happen(() => DeviceEventEmitter.emit(shown, { endCoordinates: { screenY: 400, height: 240 } }));
+  expect(styleOf(screen.getByTestId('atlas')).paddingBottom).toBe(70 + 510 - 400);
 });

@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
+import { LookProvider } from '@/components/LookProvider';
 import { settingsAtom } from '@/state/settings';
 import { store } from '@/state/store';
 import { textScaleAtom } from '@/theme/look';
@@ -21,7 +22,7 @@ beforeEach(() => {
 });
 
 test('a heading asks for focus after the task that mounts it, and not once it has gone', async () => {
-  await render(<FocusedHeading label="Atlas" />);
+  await render(<FocusedHeading label="Atlas" />, { wrapper: LookProvider });
   expect(sendAccessibilityEvent).not.toHaveBeenCalled();
   await act(() => jest.advanceTimersToNextFrame());
   expect(sendAccessibilityEvent.mock.calls.map(([, event]) => event)).toEqual(['focus']);
@@ -33,9 +34,9 @@ test('a heading asks for focus after the task that mounts it, and not once it ha
 });
 
 test('live text is spoken once for each change, and an alert also when it appears', async () => {
-  await render(<LiveText>5</LiveText>);
+  await render(<LiveText>5</LiveText>, { wrapper: LookProvider });
   for (const value of ['6', '6', '5']) await screen.rerender(<LiveText>{value}</LiveText>);
-  await render(<LiveText role="alert">No such country</LiveText>);
+  await render(<LiveText role="alert">No such country</LiveText>, { wrapper: LookProvider });
   expect(announceForAccessibility.mock.calls.flat()).toEqual(['6', '5', 'No such country']);
 });
 
@@ -47,6 +48,7 @@ test('text, headings, controls and fields follow the app’s language', async ()
       <Tappable testID="spoken" label="Praha" />
       <TextField testID="spoken" label="Praha" />
     </>,
+    { wrapper: LookProvider },
   );
   await act(() => speak('cs'));
   const languages = screen.getAllByTestId('spoken').map(({ props }) => props.accessibilityLanguage);
@@ -55,7 +57,7 @@ test('text, headings, controls and fields follow the app’s language', async ()
 
 test('only large text has soft hyphens, and it is spoken without them', async () => {
   speak('de');
-  await render(<Text testID="name">Äquatorialguinea</Text>);
+  await render(<Text testID="name">Äquatorialguinea</Text>, { wrapper: LookProvider });
   expect(screen.getByTestId('name').children).toEqual(['Äquatorialguinea']);
   await act(() => store.set(textScaleAtom, 2));
   expect(screen.getByTestId('name').children.join('').split('\u00ad')).toHaveLength(6);

@@ -12,22 +12,18 @@ const ATTEMPT_GAP_MS = 100;
 let claim: Promise<void> | undefined;
 
 /** Resolves once no other tab uses the files, and keeps them until this one closes. */
-export function claimStorage(onWaiting: () => void): Promise<void> {
+export function claimStorage(onWaiting?: () => void): Promise<void> {
   claim ??= new Promise((claimed, refused) => {
-    const granted = navigator.locks.request(LOCK, () => {
-      clearTimeout(timer);
+    const keep = (): Promise<never> => {
       claimed();
       // Without this, a browser that is short of space may clear the site's files.
       void navigator.storage.persist();
       return new Promise(() => {});
-    });
-    const timer = setTimeout(onWaiting, OTHER_TAB_AFTER_MS);
-    granted.catch((error: unknown) => {
-      clearTimeout(timer);
-      refused(error);
-    });
+    };
+    navigator.locks.request(LOCK, keep).catch(refused);
   });
-  return claim;
+  const timer = setTimeout(() => onWaiting?.(), OTHER_TAB_AFTER_MS);
+  return claim.finally(() => clearTimeout(timer));
 }
 
 /** expo-sqlite's own shorthands report every failed statement here as "Error finalizing statement". */
@@ -37,7 +33,8 @@ function keepingCauses(db: SQLiteDatabase): Database {
     try {
       return await task(statement);
     } finally {
-      await statement.finalizeAsync().catch(() => undefined);
+      // The worker takes its messages in order, so nothing has to wait for this.
+      void statement.finalizeAsync().catch(() => undefined);
     }
   }
   return {

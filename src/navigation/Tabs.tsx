@@ -1,7 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 
+import { TopBar } from '@/components/layout/TopBar';
+import { useTranslation } from '@/i18n/useTranslation';
 import { AtlasScreen } from '@/screens/atlas/AtlasScreen';
+import { FirstFlags } from '@/screens/atlas/FirstFlags';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { MedalsScreen } from '@/screens/medals/MedalsScreen';
@@ -10,13 +13,22 @@ import { MoreScreen } from '@/screens/more/MoreScreen';
 import type { TabRoutes } from '@/screens/routes';
 import { Scene } from './Scene';
 import { TabBar } from './TabBar';
+import { TABS } from './tabList';
 import { UntilLanguageChanges } from './UntilLanguageChanges';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs(): ReactNode {
+  const { t } = useTranslation();
   return (
     <Tab.Navigator
+      layout={({ state, children }) => (
+        <>
+          <TopBar title={t(`tabs.${TABS[state.index]!.key}`)} />
+          {children}
+          <FirstFlags />
+        </>
+      )}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => (
         <Scene>

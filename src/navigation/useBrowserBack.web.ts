@@ -55,7 +55,9 @@ export function useBrowserBack(container: Container): void {
       }
     };
 
-    const stops = [container.addListener('state', keepUp), store.sub(tipSheetOpenAtom, keepUp)];
+    // The new screen does not wait for the browser's history.
+    const keepUpSoon = (): void => void setTimeout(keepUp);
+    const stops = [container.addListener('state', keepUpSoon), store.sub(tipSheetOpenAtom, keepUpSoon)];
     addEventListener('popstate', onTravel);
     return () => {
       stops.forEach((stop) => stop());

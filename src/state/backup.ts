@@ -13,7 +13,8 @@ import { pickFile, writeJsonFile } from '@/services/files';
 
 import { latestCourse } from './course';
 import { settingsAtom } from './settings';
-import { letScreenDraw, replaceProgress } from './startup';
+import { letScreenDraw } from './drawing';
+import { replaceProgress } from './startup';
 import { currentDatabase, enqueueAhead } from './storage';
 import { store } from './store';
 

@@ -1,4 +1,5 @@
 import { atom } from 'jotai';
+import { startTransition } from 'react';
 
 import { saveCourseRecords } from '@/db/courseStore';
 import {
@@ -8,10 +9,13 @@ import {
   type CourseRecords,
   type CourseState,
   emptyCourse,
+  verdictOn,
 } from '@/features/course';
 import { readClock, tickHaptics } from '@/services/device/device';
 
 import { nowAtom } from './clock';
+import { letScreenDraw } from './drawing';
+import { flashingAtom, isFlash, sessionAtom } from './session';
 import { enqueue, persist, saveFaultAtom, saveFaultSetAsideAtom } from './storage';
 import { store } from './store';
 
@@ -19,8 +23,15 @@ import { store } from './store';
 export const courseAtom = atom<CourseState>(emptyCourse());
 
 export function showCourse(state: CourseState): void {
-  if (!state.session?.step) store.set(nowAtom, readClock());
-  store.set(courseAtom, state);
+  const show = (): void => {
+    if (!state.session?.step) store.set(nowAtom, readClock());
+    store.set(courseAtom, state);
+  };
+  // A study covers the screens that read the rest, so they catch up in the background.
+  if (state.session) startTransition(show);
+  else show();
+  store.set(sessionAtom, state.session);
+  store.set(flashingAtom, isFlash(state.session?.feedback));
 }
 
 /** The event whose records are being written. */
@@ -40,8 +51,17 @@ function isEmpty({ documents, ...lists }: CourseRecords): boolean {
   return [Object.keys(documents), ...Object.values(lists)].every((list) => list.length === 0);
 }
 
+/** A right answer turns mint before the course has learnt from it and planned the next question. */
+async function flashIfRight(event: CourseEvent): Promise<void> {
+  const { session } = store.get(courseAtom);
+  if (event.type !== 'answer' || !session || !isFlash(verdictOn(session, event)?.feedback)) return;
+  store.set(flashingAtom, true);
+  await letScreenDraw();
+}
+
 function take(event: CourseEvent): Promise<void> {
   return enqueue(async () => {
+    await flashIfRight(event);
     const course = store.get(courseAtom);
     const { state, records } = advance(course, event, readClock(), Math.random);
     const feedback = state.session?.feedback;

@@ -18,8 +18,6 @@ import {
 import { nowAtom } from './clock';
 import { courseAtom } from './course';
 
-export const sessionAtom = atom((get) => get(courseAtom).session);
-
 /** It skips the changes made while questions are on screen, so that the tabs beneath don't redraw for each answer. */
 const settledAtom = selectAtom<CourseState, CourseState>(courseAtom, (course, settled) =>
   course.session?.step && settled ? settled : course,

@@ -11,6 +11,7 @@ import { followClock } from './clock';
 import { send, showCourse } from './course';
 import { showDaily } from './daily';
 import { lossesAtom, repair, repairNow } from './damage';
+import { letScreenDraw } from './drawing';
 import { startPhoneServices } from './phone';
 import { deviceSettings, showSettings } from './settings';
 import {
@@ -85,8 +86,6 @@ async function showStored(open: () => Opened | Promise<Opened>): Promise<void> {
   followClock(catchUpWithClock);
   startPhoneServices();
 }
-
-export const letScreenDraw = (): Promise<void> => new Promise((drawn) => setTimeout(drawn));
 
 async function claimAndOpen(): Promise<Opened> {
   await claimStorage(() => store.set(startupAtom, { status: 'otherTab' }));

@@ -11,6 +11,8 @@ export const FONT_FILES = {
   ...Ionicons.font,
 };
 
+export const ICON_FONT = Ionicons.getFontFamily();
+
 /** Inter has no kana or hangul, so Japanese and Korean use the system's face, which has real weights for them. */
 export function fontFace(weight: '500' | '800' | '900', latin: boolean): TextStyle {
   if (!latin) return { fontWeight: weight };

@@ -1,4 +1,5 @@
-import { atom, useAtomValue } from 'jotai';
+import { atom } from 'jotai';
+import { createContext, use } from 'react';
 import { Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { fontFace } from './fonts';
@@ -26,7 +27,7 @@ function headlineFor(textScale: number): TextVariant {
   return textScale >= LARGE_TEXT_FROM ? 'title' : 'display';
 }
 
-const themeAtom = atom((get): Theme => {
+export const themeAtom = atom((get): Theme => {
   const scheme = get(schemeAtom);
   const textScale = get(textScaleAtom);
   // Phones scale text themselves; a browser leaves pixel sizes alone.
@@ -46,8 +47,10 @@ const themeAtom = atom((get): Theme => {
   };
 });
 
+export const ThemeContext = createContext<Theme | null>(null);
+
 export function useTheme(): Theme {
-  return useAtomValue(themeAtom);
+  return use(ThemeContext)!;
 }
 
 /** Makes a hook whose style sheet is built once per theme and shared by every instance. */
@@ -56,9 +59,8 @@ export function themedStyles<T extends Record<string, ViewStyle | TextStyle>>(
 ): () => T {
   const sheets = new WeakMap<Theme, T>();
   const sheetFor = (theme: Theme): T => {
-    const sheet = sheets.get(theme) ?? StyleSheet.create(build(theme));
-    sheets.set(theme, sheet);
-    return sheet;
+    if (!sheets.has(theme)) sheets.set(theme, StyleSheet.create(build(theme)));
+    return sheets.get(theme)!;
   };
   return function useThemedStyles() {
     return sheetFor(useTheme());

@@ -10,3 +10,9 @@ jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   getCalendars: jest.fn(() => [{ timeZone: 'UTC' }]),
 }));
+
+// The preset's views lack it. Like a view that has no layout yet, they measure nothing.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.getBoundingClientRect = () => ({
+  width: 0,
+  height: 0,
+});

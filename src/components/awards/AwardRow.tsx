@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FlagRow } from '@/components/flag/FlagRow';
@@ -8,6 +7,7 @@ import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import type { Achievement } from '@/features/awards/achievements';
 import type { Prize } from '@/features/awards/awards';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStyles } from './awards.styles';
 import { Badge } from './Badge';

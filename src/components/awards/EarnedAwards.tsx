@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/card/Card';
 import type { Award } from '@/features/awards/award';
+import { useTranslation } from '@/i18n/useTranslation';
 import { awardsAtom } from '@/state/courseViews';
 
 import { AwardRow } from './AwardRow';

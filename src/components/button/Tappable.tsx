@@ -1,8 +1,7 @@
-import { useAtomValue } from 'jotai';
 import { type ComponentProps, type ReactNode, useId } from 'react';
 import { Platform, Pressable, type StyleProp, Text, type ViewStyle } from 'react-native';
 
-import { languageAtom } from '@/state/settings';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStyles } from './Button.styles';
 import { shielded } from './TapShield';
@@ -11,7 +10,7 @@ export interface TappableProps extends Omit<ComponentProps<typeof Pressable>, 's
   label: string;
   /** Spoken after the label. */
   hint?: string;
-  /** Quick taps add up, as on plus and minus. On any other control a double tap counts once. */
+  /** A quick second tap gets through, as on plus and minus. On any other control a double tap counts once. */
   repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -28,7 +27,7 @@ export function Tappable({
   ...rest
 }: TappableProps): ReactNode {
   const styles = useStyles();
-  const language = useAtomValue(languageAtom);
+  const { language } = useTranslation();
   const hintId = useId();
   // Browsers have no hints, only descriptions that point at an element.
   const described = Platform.OS === 'web' && hint !== undefined;

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { type ReactNode, useDeferredValue, useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useSettled } from '@/components/later/useSettled';
 import { reducedMotionAtom } from '@/state/appearance';
 import { useTheme } from '@/theme/theme';
 
@@ -36,20 +37,21 @@ function Piece({ index, fall }: { index: number; fall: SharedValue<number> }): R
   return <Animated.View style={[styles.piece, { left: `${across * 96}%`, backgroundColor }, moving]} />;
 }
 
-/** Falls once, over whatever holds it. */
-export function Confetti(): ReactNode {
+function Fall(): ReactNode {
   const styles = useStyles();
-  const reducedMotion = useAtomValue(reducedMotionAtom);
   const fall = useSharedValue(0);
   useEffect(() => fall.set(withTiming(1, { duration: FALL_MS, easing: Easing.in(Easing.sin) })), [fall]);
-  // The result comes first, and the pieces join it a frame or two later.
-  const pieces = useDeferredValue(PIECES, []);
-  if (reducedMotion) return null;
   return (
     <View aria-hidden style={styles.confetti}>
-      {pieces.map((index) => (
+      {PIECES.map((index) => (
         <Piece key={index} index={index} fall={fall} />
       ))}
     </View>
   );
+}
+
+/** Falls once, over whatever holds it, when that has been shown. */
+export function Confetti(): ReactNode {
+  const reducedMotion = useAtomValue(reducedMotionAtom);
+  return useSettled() && !reducedMotion && <Fall />;
 }

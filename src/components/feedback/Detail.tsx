@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Tappable } from '@/components/button/Tappable';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { themedStyles } from '@/theme/theme';
 
 /** A message may quote a value from a file, which can be of any length. */

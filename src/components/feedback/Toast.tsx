@@ -8,7 +8,7 @@ import { Text } from '@/components/text/Text';
 import { toastAtom } from '@/state/overlays';
 import { size, space } from '@/theme/tokens';
 
-import { useStyles } from './feedback.styles';
+import { useStyles } from './Toast.styles';
 
 const SHORTEST_MS = 3000;
 const READING_MS_PER_CHARACTER = 70;

@@ -1,5 +1,5 @@
 import { themedStyles } from '@/theme/theme';
-import { line, radius, size, space } from '@/theme/tokens';
+import { radius, size, space } from '@/theme/tokens';
 
 export const useStyles = themedStyles(({ colours, largeText }) => ({
   scrim: { flex: 1, backgroundColor: colours.scrim },
@@ -10,25 +10,6 @@ export const useStyles = themedStyles(({ colours, largeText }) => ({
     padding: largeText ? space.md : space.xl,
     gap: space.md,
     borderRadius: radius.dialog,
-    backgroundColor: colours.card,
-  },
-  toastLayer: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  bubble: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    width: '100%',
-    maxWidth: size.dialog,
-    gap: space.sm,
-    padding: space.md,
-    borderRadius: radius.card,
-    borderWidth: line.thick,
-    borderColor: colours.heading,
     backgroundColor: colours.card,
   },
   confetti: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },

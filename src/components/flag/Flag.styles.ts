@@ -2,9 +2,16 @@ import { themedStyles } from '@/theme/theme';
 import { line, size, space } from '@/theme/tokens';
 
 export const useStyles = themedStyles(({ colours, largeText }) => ({
-  box: { alignItems: 'center', justifyContent: 'center' },
   outline: { borderWidth: line.thin, borderColor: colours.outline },
   overlay: { position: 'absolute' },
+  unseen: {
+    position: 'absolute',
+    width: 1,
+    height: 1,
+    overflow: 'hidden',
+    opacity: 0,
+    pointerEvents: 'none',
+  },
   row: {
     minHeight: size.row,
     flexDirection: 'row',

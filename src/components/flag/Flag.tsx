@@ -36,28 +36,33 @@ export function Flag({ iso2, box, asked, label, ringed }: FlagProps): ReactNode 
   const { aspect } = countryOf(iso2);
   const width = Math.min(box.width - 2 * line.thin, (box.height - 2 * line.thin) * aspect);
   const height = width / aspect;
+  // Nepal's outline follows its shape.
+  const edge = iso2 === 'NP' ? 0 : line.thin;
+  const centred = {
+    width: width + 2 * edge,
+    marginHorizontal: (box.width - width) / 2 - edge,
+    marginVertical: (box.height - height) / 2 - edge,
+  };
   const Box = label ? SpokenView : View;
   const speech = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return (
-    <Box style={[styles.box, box]} {...speech}>
-      <View style={iso2 !== 'NP' && styles.outline}>
-        <Picture
-          source={(asked && NAMELESS_FLAG_IMAGES[iso2]) || FLAG_IMAGES[iso2]!}
-          width={width}
-          height={height}
-        />
-        {iso2 === 'NP' && (
-          <Svg width={width} height={height} style={styles.overlay}>
-            <Polygon
-              points={NEPAL_OUTLINE.map(([x, y]) => `${x * width},${y * height}`).join(' ')}
-              fill="none"
-              stroke={colours.outline}
-              strokeWidth={line.thin}
-            />
-          </Svg>
-        )}
-        {ringed && !asked && <Ring part={ringed} width={width} height={height} />}
-      </View>
+    <Box style={[edge > 0 && styles.outline, centred]} {...speech}>
+      <Picture
+        source={(asked && NAMELESS_FLAG_IMAGES[iso2]) || FLAG_IMAGES[iso2]!}
+        width={width}
+        height={height}
+      />
+      {edge === 0 && (
+        <Svg width={width} height={height} style={styles.overlay}>
+          <Polygon
+            points={NEPAL_OUTLINE.map(([x, y]) => `${x * width},${y * height}`).join(' ')}
+            fill="none"
+            stroke={colours.outline}
+            strokeWidth={line.thin}
+          />
+        </Svg>
+      )}
+      {ringed && !asked && <Ring part={ringed} width={width} height={height} />}
     </Box>
   );
 }

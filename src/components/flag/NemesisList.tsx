@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
@@ -8,6 +7,7 @@ import { Pill } from '@/components/stats/Pill';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { nemesisAtom } from '@/state/courseViews';
 
 import { useStyles } from './Flag.styles';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/button/IconButton';
 import { FocusedHeading } from '@/components/text/FocusedHeading';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useTheme } from '@/theme/theme';
 
 import { Bar } from './Bar';

@@ -16,7 +16,7 @@ interface ScreenProps {
   dock?: ReactNode;
   /** The screen brings its own scrolling list. */
   list?: boolean;
-  /** The tab bar below already keeps clear of the home bar. */
+  /** It lies under the top bar, and the tab bar already keeps clear of the home bar. */
   inTab?: boolean;
   widest?: number;
   testID?: string;
@@ -44,7 +44,7 @@ export function Screen(props: ScreenProps): ReactNode {
       {dock && <View style={[column, styles.dock, clearance]}>{dock}</View>}
     </View>
   );
-  if (underBar)
+  if (underBar || inTab)
     return (
       <View style={styles.page} testID={testID}>
         {main}

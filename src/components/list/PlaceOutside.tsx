@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LiveText } from '@/components/text/LiveText';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function PlaceOutside({ name }: { name: string }): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 
+import { LookProvider } from '@/components/LookProvider';
 import { drawLocator } from '@/countries/locator';
-import { i18n, translatorFor } from '@/i18n/translator';
 
 import { Locator } from './Locator';
 
@@ -10,11 +9,10 @@ const layOut = (width, height) =>
   fireEvent(screen.getByTestId('locator'), 'layout', { nativeEvent: { layout: { width, height } } });
 
 test('the map speaks at once, draws when it knows its size, and keeps its drawing while covered', async () => {
-  translatorFor('en');
   await render(
-    <I18nextProvider i18n={i18n}>
+    <LookProvider>
       <Locator iso2="TV" style={{ height: 120 }} />
-    </I18nextProvider>,
+    </LookProvider>,
   );
   expect(screen.getByRole('img', { name: 'Map: Tuvalu, Oceania' })).toBeOnTheScreen();
   expect(screen.queryByTestId('locator-country')).toBeNull();

@@ -1,5 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ComponentRef, memo, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
@@ -9,6 +8,7 @@ import { useCountryName } from '@/components/text/useCountryName';
 import { countryOf } from '@/countries/catalog';
 import { drawGlobe, drawLocator } from '@/countries/locator';
 import type { Iso2 } from '@/countries/types';
+import { useTranslation } from '@/i18n/useTranslation';
 import { locatorColours, teachingSize } from '@/theme/teaching';
 import { useTheme } from '@/theme/theme';
 import { line, space } from '@/theme/tokens';
@@ -75,15 +75,22 @@ interface LocatorProps {
   namesContinent?: boolean;
 }
 
-/** The country among its neighbours. The land is drawn after the screen's first frame. */
+/** The country among its neighbours. */
 export function Locator({ iso2, style, namesContinent }: LocatorProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const nameOf = useCountryName();
   const [room, setRoom] = useState({ width: 0, height: 0 });
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  // `onLayout` alone would bring the land a frame late.
+  useLayoutEffect(() => {
+    const { width, height } = frame.current!.getBoundingClientRect();
+    setRoom({ width, height });
+  }, []);
   const continent = t(`continents.${countryOf(iso2).continent}`);
   return (
     <SpokenView
+      ref={frame}
       role="img"
       aria-label={t('study.map', { name: nameOf(iso2), continent })}
       style={[styles.map, style]}
@@ -91,7 +98,9 @@ export function Locator({ iso2, style, namesContinent }: LocatorProps): ReactNod
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
       testID="locator"
     >
-      {room.width > 0 && <Drawing iso2={iso2} width={room.width} height={room.height} />}
+      {room.width > 0 && (
+        <Drawing iso2={iso2} width={Math.round(room.width)} height={Math.round(room.height)} />
+      )}
       {namesContinent && (
         <View style={styles.continent}>
           <Text variant="tab" colour="card">

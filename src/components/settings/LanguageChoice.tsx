@@ -1,17 +1,15 @@
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { LANGUAGES } from '@/countries/types';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
-import { changeSettings, languageAtom } from '@/state/settings';
+import { useTranslation } from '@/i18n/useTranslation';
+import { changeSettings } from '@/state/settings';
 
 import { Group } from './Group';
 import { ChoiceRow } from './rows';
 
 export function LanguageChoice(): ReactNode {
-  const { t } = useTranslation();
-  const language = useAtomValue(languageAtom);
+  const { t, language } = useTranslation();
   return (
     <Group choiceLabel={t('more.language')}>
       {LANGUAGES.map((lang) => (

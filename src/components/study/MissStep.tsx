@@ -1,7 +1,5 @@
 import type { ParseKeys } from 'i18next';
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button/Button';
@@ -18,8 +16,8 @@ import { describeFlag, differingPart, flagDifference } from '@/countries/descrip
 import { hookOf, hookPart } from '@/countries/hooks';
 import type { FlagPart, Iso2 } from '@/countries/types';
 import type { Feedback, Step } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
 import { send } from '@/state/course';
-import { languageAtom } from '@/state/settings';
 import type { Palette } from '@/theme/palette';
 import { useTheme } from '@/theme/theme';
 import { flagBox, size, space } from '@/theme/tokens';
@@ -79,10 +77,9 @@ function verdictKey(step: Step, feedback: Feedback): ParseKeys {
 
 /** Both flags side by side, what tells them apart, and the right one's hook, for as long as the learner likes. */
 export function MissStep({ step, feedback }: { step: Step; feedback: Feedback }): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
   const nameOf = useCountryName();
-  const language = useAtomValue(languageAtom);
   const { correct, contrast } = feedback;
   // Typing a flag that differs only in shade is no miss.
   const gentle = correct || isExcused(step, feedback);

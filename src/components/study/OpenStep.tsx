@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import type { Reply, Step } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
 import { send } from '@/state/course';
 import { size } from '@/theme/tokens';
 

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/button/Tappable';
@@ -11,11 +10,12 @@ import { useCountryName } from '@/components/text/useCountryName';
 import { countryOf } from '@/countries/catalog';
 import { describeFlag } from '@/countries/descriptions';
 import type { ChoiceQuestion, ContinentQuestion, Reply, Step } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
+import { flashingAtom } from '@/state/session';
 import { size } from '@/theme/tokens';
 
 import { useStyles } from './study.styles';
 import { useFlagBoxes } from './useFlagBoxes';
-import { flashingAtom } from './useSession';
 import { showsFlagOptions } from './wording';
 
 interface OptionsProps {
@@ -40,6 +40,8 @@ function Option({ code, name, label, reply, box, ticked, onReply }: OptionProps)
     <Tappable
       testID="answer"
       label={label}
+      // The right one stays put through its flash, so a second tap has nothing to hit.
+      repeats={ticked !== undefined}
       hint={box && describeFlag(code, t)}
       style={[styles.option, !box && styles.wordOption, ticked && styles.ticked]}
       onPress={() => onReply(reply)}

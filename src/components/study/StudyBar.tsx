@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/button/IconButton';
 import { Bar } from '@/components/layout/Bar';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStyles } from './study.styles';
 

@@ -1,7 +1,6 @@
 import { useAtomValue } from 'jotai';
-import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type ReactNode, useDeferredValue } from 'react';
+import { View } from 'react-native';
 
 import { Flag } from '@/components/flag/Flag';
 import { FocusedHeading } from '@/components/text/FocusedHeading';
@@ -10,21 +9,20 @@ import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { describeFlag } from '@/countries/descriptions';
 import type { Step } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
+import { flashingAtom } from '@/state/session';
 import { useTheme } from '@/theme/theme';
-import { motion } from '@/theme/tokens';
 
+import { Swell } from './Swell';
 import { TeachingCard } from './TeachingCard';
 import { useStyles } from './study.styles';
 import { useFlagBoxes } from './useFlagBoxes';
-import { flashingAtom } from './useSession';
 import { namedCountry, promptOf, showsFlagOptions, teaches } from './wording';
 
 interface StudyCardProps {
   step: Step;
   spokenFirst: (string | false | undefined)[];
 }
-
-const FLASH_SCALE = 1.02;
 
 /** It turns mint as a whole for a right answer, and then names the flag. */
 function AskingCard({ step, spokenFirst }: StudyCardProps): ReactNode {
@@ -34,11 +32,8 @@ function AskingCard({ step, spokenFirst }: StudyCardProps): ReactNode {
   const nameOf = useCountryName();
   const box = useFlagBoxes().forStep(step);
   const right = useAtomValue(flashingAtom);
-  const scale = useSharedValue(1);
-  const flash = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  useEffect(() => {
-    if (right) scale.set(withTiming(FLASH_SCALE, { duration: motion.fadeMs }));
-  }, [right, scale]);
+  // The colour does not wait for the motion to be set up.
+  const swelling = useDeferredValue(right);
 
   const prompt = promptOf(step, t);
   const named = namedCountry(step);
@@ -47,7 +42,8 @@ function AskingCard({ step, spokenFirst }: StudyCardProps): ReactNode {
   // A false claim that was turned down gives way to the true name.
   const shownName = right && step.kind !== 'pickName' ? step.iso2 : named;
   return (
-    <Animated.View style={[styles.card, right && styles.right, flash]} testID={right ? 'right' : undefined}>
+    <View style={[styles.card, right && styles.right]} testID={right ? 'right' : undefined}>
+      {swelling && <Swell />}
       <FocusedHeading label={spoken} style={styles.prompt} testID="prompt">
         {right && <Icon name="checkmark-circle" colour={ink} />}
         <Text variant="row" colour={right ? ink : 'body'} centred>
@@ -67,7 +63,7 @@ function AskingCard({ step, spokenFirst }: StudyCardProps): ReactNode {
           {nameOf(shownName)}
         </Text>
       )}
-    </Animated.View>
+    </View>
   );
 }
 

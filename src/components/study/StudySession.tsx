@@ -1,20 +1,20 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { Flag } from '@/components/flag/Flag';
+import { UnseenFlags } from '@/components/flag/UnseenFlags';
 import { useCountryName } from '@/components/text/useCountryName';
 import type { Step, Study } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
 import { send } from '@/state/course';
+import { awaitsContinue, flashingAtom } from '@/state/session';
 import { motion } from '@/theme/tokens';
 
 import { MissStep } from './MissStep';
 import { OpenStep } from './OpenStep';
 import { useStyles } from './study.styles';
 import { useFlagBoxes } from './useFlagBoxes';
-import { flashingAtom } from './useSession';
 import { showsFlagOptions } from './wording';
 
 const ADVANCE_MS = 700;
@@ -27,16 +27,28 @@ interface StudySessionProps {
   position?: string;
 }
 
-/** Draws the next step's flags unseen, at their real size, so that they are decoded before it appears. */
+/** Moves on when a right answer has flashed. */
+function AutoAdvance({ step, onPass }: { step: Step; onPass: (step: Step) => void }): ReactNode {
+  const flashing = useAtomValue(flashingAtom);
+  useEffect(() => {
+    if (!flashing) return;
+    const timer = setTimeout(() => {
+      onPass(step);
+      void send({ type: 'next', stepId: step.id });
+    }, ADVANCE_MS);
+    return () => clearTimeout(timer);
+  }, [flashing, step, onPass]);
+  return null;
+}
+
 function Preload({ step }: { step: Step }): ReactNode {
-  const styles = useStyles();
-  const box = useFlagBoxes().forStep(step);
   return (
-    <View style={styles.preload} testID="preload">
-      {(showsFlagOptions(step) ? step.options : [step.iso2]).map((iso2) => (
-        <Flag key={iso2} iso2={iso2} box={box} asked={step.kind !== 'introduction'} />
-      ))}
-    </View>
+    <UnseenFlags
+      flags={showsFlagOptions(step) ? step.options : [step.iso2]}
+      box={useFlagBoxes().forStep(step)}
+      asked={step.kind !== 'introduction'}
+      testID="preload"
+    />
   );
 }
 
@@ -46,18 +58,8 @@ export function StudySession({ session, step, bar, position }: StudySessionProps
   const styles = useStyles();
   const nameOf = useCountryName();
   const { feedback, upcoming } = session;
-  const flashing = useAtomValue(flashingAtom);
   const [passed, setPassed] = useState<Step | null>(null);
   const [preloaded, setPreloaded] = useState<Step | null>(null);
-
-  useEffect(() => {
-    if (!flashing) return;
-    const timer = setTimeout(() => {
-      setPassed(step);
-      void send({ type: 'next', stepId: step.id });
-    }, ADVANCE_MS);
-    return () => clearTimeout(timer);
-  }, [flashing, step]);
 
   // After the feedback's motion, which decoding would hold up.
   useEffect(() => {
@@ -71,11 +73,16 @@ export function StudySession({ session, step, bar, position }: StudySessionProps
   const openStep = <OpenStep key={step.id} step={step} spokenFirst={[result, position]} />;
   return (
     <GestureHandlerRootView style={styles.fill}>
+      <AutoAdvance step={step} onPass={setPassed} />
       {preloaded && <Preload step={preloaded} />}
       {/* One for all steps: on Android, one that mounts under an open keyboard never hears of it. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {bar}
-        {feedback && !flashing ? <MissStep key={step.id} step={step} feedback={feedback} /> : openStep}
+        {feedback && awaitsContinue(session) ? (
+          <MissStep key={step.id} step={step} feedback={feedback} />
+        ) : (
+          openStep
+        )}
       </KeyboardAvoidingView>
     </GestureHandlerRootView>
   );

@@ -1,6 +1,4 @@
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Flag } from '@/components/flag/Flag';
@@ -11,7 +9,7 @@ import { useCountryName } from '@/components/text/useCountryName';
 import { describeFlag, differingPart, flagDifference } from '@/countries/descriptions';
 import { hookOf, hookPart } from '@/countries/hooks';
 import type { Iso2 } from '@/countries/types';
-import { languageAtom } from '@/state/settings';
+import { useTranslation } from '@/i18n/useTranslation';
 import { teachingSize } from '@/theme/teaching';
 import { useTheme } from '@/theme/theme';
 
@@ -23,9 +21,8 @@ import { continentLine, promptOf, type TeachingStep, warnedOf } from './wording'
 const LONG_NAME = 18;
 
 function LookAlike({ iso2, other }: { iso2: Iso2; other: Iso2 }): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
-  const language = useAtomValue(languageAtom);
   return (
     <View style={styles.lookAlike} testID="look-alike">
       <View style={styles.lookAlikeFlags}>

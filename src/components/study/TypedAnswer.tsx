@@ -1,6 +1,4 @@
-import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { LiveText } from '@/components/text/LiveText';
@@ -9,8 +7,8 @@ import { useCountryName } from '@/components/text/useCountryName';
 import { matchTypedName, placeOutside } from '@/countries/names';
 import type { Iso2 } from '@/countries/types';
 import type { Reply } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
 import { showToast } from '@/state/overlays';
-import { languageAtom } from '@/state/settings';
 
 interface TypedAnswerProps {
   asked: Iso2;
@@ -19,8 +17,7 @@ interface TypedAnswerProps {
 
 /** Text that names no country, or several, spends no answer. */
 export function TypedAnswer({ asked, onReply }: TypedAnswerProps): ReactNode {
-  const { t } = useTranslation();
-  const language = useAtomValue(languageAtom);
+  const { t, language } = useTranslation();
   const nameOf = useCountryName();
   const [text, setText] = useState('');
   const [doubt, setDoubt] = useState<{ message: string; candidates: Iso2[] } | null>(null);

@@ -6,14 +6,6 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   counter: { marginHorizontal: space.sm },
-  preload: {
-    position: 'absolute',
-    width: 1,
-    height: 1,
-    overflow: 'hidden',
-    opacity: 0,
-    pointerEvents: 'none',
-  },
   card: {
     flexGrow: 1,
     alignItems: 'center',
@@ -24,6 +16,7 @@ export const useStyles = themedStyles(({ colours, largeText, tablet }) => ({
     backgroundColor: colours.card,
   },
   right: { backgroundColor: colours.mint },
+  swell: { position: 'absolute', inset: 0, borderRadius: radius.card, backgroundColor: colours.mint },
   wrong: { backgroundColor: colours.coral },
   gentle: { backgroundColor: colours.yellow },
   missCard: { alignItems: 'stretch', gap: space.sm, padding: space.sm },

@@ -1,9 +1,9 @@
-import { atom, useAtomValue } from 'jotai';
+import { useAtomValue } from 'jotai';
 import { useEffect } from 'react';
 
 import type { CourseEvent, Study } from '@/features/course';
 import { send } from '@/state/course';
-import { sessionAtom } from '@/state/courseViews';
+import { sessionAtom } from '@/state/session';
 
 /** Opens a session for as long as the screen is mounted. Null until its first step is ready. `start` must not change. */
 export function useSession(start: CourseEvent): Study | null {
@@ -13,14 +13,3 @@ export function useSession(start: CourseEvent): Study | null {
   }, [start]);
   return useAtomValue(sessionAtom);
 }
-
-/** Whether the feedback stays until Continue. */
-export function awaitsContinue({ feedback }: Study): boolean {
-  return feedback !== null && (!feedback.correct || feedback.contrast !== null);
-}
-
-/** A right answer is showing. Only the parts that turn mint read it, so that little else is redrawn before they do. */
-export const flashingAtom = atom((get) => {
-  const session = get(sessionAtom);
-  return session?.feedback != null && !awaitsContinue(session);
-});

@@ -1,3 +1,4 @@
+import { ICON_FONT } from '@/theme/fonts';
 import { themedStyles } from '@/theme/theme';
 import { line, radius, size, space } from '@/theme/tokens';
 
@@ -5,6 +6,7 @@ export const useStyles = themedStyles(({ colours, type }) => ({
   wrapping: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centred: { textAlign: 'center' },
   capitals: { textTransform: 'uppercase' },
+  icon: { fontFamily: ICON_FONT, userSelect: 'none' },
   field: {
     ...type.lead,
     minHeight: size.button,

@@ -1,9 +1,8 @@
-import { useAtomValue } from 'jotai';
 import type { ComponentProps, ReactNode } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { hyphenate } from '@/i18n/hyphenate';
-import { languageAtom } from '@/state/settings';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Palette } from '@/theme/palette';
 import { useTheme } from '@/theme/theme';
 import type { TextVariant } from '@/theme/tokens';
@@ -24,7 +23,7 @@ export function Text({ variant = 'body', colour, centred, style, children, ...re
   const { type, colours, largeText } = useTheme();
   const styles = useStyles();
   const color = colours[colour ?? (QUIET.includes(variant) ? 'body' : 'heading')];
-  const language = useAtomValue(languageAtom);
+  const { language } = useTranslation();
   const hyphenated = largeText && typeof children === 'string' ? hyphenate(children, language) : children;
   const content = hyphenated === children ? { children } : softBreaks(String(hyphenated), String(children));
   return (

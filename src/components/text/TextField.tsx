@@ -1,8 +1,7 @@
-import { useAtomValue } from 'jotai';
 import type { ComponentProps, ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
-import { languageAtom } from '@/state/settings';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useTheme } from '@/theme/theme';
 
 import { useStyles } from './Text.styles';
@@ -14,7 +13,7 @@ export function TextField({
 }: ComponentProps<typeof TextInput> & { label: string }): ReactNode {
   const styles = useStyles();
   const { colours, scheme } = useTheme();
-  const language = useAtomValue(languageAtom);
+  const { language } = useTranslation();
   return (
     <TextInput
       aria-label={label}

@@ -1,10 +1,8 @@
-import { useAtomValue } from 'jotai';
-
 import { countryOf } from '@/countries/catalog';
 import type { Iso2 } from '@/countries/types';
-import { languageAtom } from '@/state/settings';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function useCountryName(): (iso2: Iso2) => string {
-  const language = useAtomValue(languageAtom);
+  const { language } = useTranslation();
   return (iso2) => countryOf(iso2).names[language];
 }

@@ -19,5 +19,6 @@ export type { Adjustment } from './params/autoAdjust';
 export { PARAM_RANGES, type ParamName, ParamsSchema } from './params/params';
 export type { ChoiceQuestion, ContinentQuestion, Feedback, Question, Reply, Step } from './questions/steps';
 export { datedAwards } from './study/awarding';
+export { verdictOn } from './study/flow';
 export { flagsPresumed } from './study/scan';
 export type { Study, Summary } from './study/study';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Tappable } from '@/components/button/Tappable';
 import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import type { AtlasFilter } from '@/features/atlas/filter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { size } from '@/theme/tokens';
 
 import { useStyles } from './AtlasScreen.styles';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chips } from '@/components/chips/Chips';
@@ -7,6 +6,7 @@ import { PlaceOutside } from '@/components/list/PlaceOutside';
 import { LiveText } from '@/components/text/LiveText';
 import { COLOURS, CONTINENTS } from '@/countries/types';
 import type { AtlasFilter } from '@/features/atlas/filter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { swatches } from '@/theme/swatches';
 
 import { useStyles } from './AtlasScreen.styles';

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FlagRow } from '@/components/flag/FlagRow';
 import { CountryListRow } from '@/components/list/CountryList';
@@ -10,16 +8,15 @@ import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import type { Match } from '@/countries/names';
 import { STORY_COUNTRIES } from '@/countries/stories';
-import { languageAtom } from '@/state/settings';
+import { useTranslation } from '@/i18n/useTranslation';
 import { size } from '@/theme/tokens';
 
 import { useStyles } from './AtlasScreen.styles';
 
 export function AtlasRow({ match, inGrid }: { match: Match; inGrid: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const language = useAtomValue(languageAtom);
   const { iso2, names, continent } = match.country;
   const hasStory = STORY_COUNTRIES.includes(iso2);
   const place = matchNote(match, language, t) ?? t(`continents.${continent}`);

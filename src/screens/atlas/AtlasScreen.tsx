@@ -1,18 +1,19 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 
 import { Button } from '@/components/button/Button';
 import { Card } from '@/components/card/Card';
-import { TabScreen } from '@/components/layout/TabScreen';
+import { Screen } from '@/components/layout/Screen';
+import { topBarHeightAtom } from '@/components/layout/TopBar';
 import { useColumnWidth } from '@/components/layout/useColumnWidth';
 import { CountryList, type CountryListRef } from '@/components/list/CountryList';
 import { Text } from '@/components/text/Text';
 import { TextField } from '@/components/text/TextField';
 import { findCountries, type Match } from '@/countries/names';
 import { isOn, NO_FILTER, passes } from '@/features/atlas/filter';
-import { languageAtom } from '@/state/settings';
+import { useTranslation } from '@/i18n/useTranslation';
+import { rooms } from '@/theme/rooms';
 import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';
 
@@ -27,14 +28,15 @@ const renderRow = ({ item }: { item: Match }) => <AtlasRow match={item} inGrid={
 const renderCell = ({ item }: { item: Match }) => <AtlasRow match={item} inGrid />;
 
 export function AtlasScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
   const list = useRef<CountryListRef>(null);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
-  const { matches: named, place } = findCountries(query, useAtomValue(languageAtom));
+  const { matches: named, place } = findCountries(query, language);
   const matches = isOn(filter) ? named.filter(({ country }) => passes(country, filter)) : named;
   const { tablet, textScale, largeText } = useTheme();
+  const barHeight = useAtomValue(topBarHeightAtom);
   const widest = tablet ? size.wideColumn : size.studyColumn;
   const columns = Math.max(1, Math.floor(useColumnWidth(widest) / (NARROWEST_COLUMN * textScale)));
 
@@ -63,39 +65,47 @@ export function AtlasScreen(): ReactNode {
   // It goes beside the field or under the list, where its coming moves no chip from under the finger.
   const wide = columns > 1;
   return (
-    <TabScreen title={t('tabs.atlas')} list widest={widest}>
-      <View style={styles.search}>
-        <View style={styles.fill}>
-          <TextField
-            label={t(largeText ? 'atlas.search' : 'atlas.searchWithCapitals')}
-            value={query}
-            inputMode="search"
-            clearButtonMode="always"
-            testID="atlas-search"
-            onChangeText={search}
-          />
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={barHeight}
+      style={styles.fill}
+      testID="atlas"
+    >
+      <Screen inTab list widest={widest}>
+        <View style={styles.search}>
+          <View style={styles.fill}>
+            <TextField
+              label={t(largeText ? 'atlas.search' : 'atlas.searchWithCapitals')}
+              value={query}
+              inputMode="search"
+              clearButtonMode="always"
+              testID="atlas-search"
+              onChangeText={search}
+            />
+          </View>
+          {wide && activeFilter && <View style={styles.fill}>{activeFilter}</View>}
         </View>
-        {wide && activeFilter && <View style={styles.fill}>{activeFilter}</View>}
-      </View>
-      <CountryList
-        ref={list}
-        data={matches}
-        renderItem={renderRow}
-        {...(wide && {
-          numColumns: columns,
-          renderItem: renderCell,
-          contentContainerStyle: styles.grid,
-          ListHeaderComponentStyle: styles.aroundGrid,
-          ListEmptyComponentStyle: styles.aroundGrid,
-        })}
-        searching={query !== ''}
-        ListHeaderComponent={
-          <AtlasFilters filter={filter} found={matches.length} place={place} onChange={setFilter} />
-        }
-        ListEmptyComponent={nothingFound}
-        testID="atlas-list"
-      />
-      {!wide && activeFilter && <View style={styles.underList}>{activeFilter}</View>}
-    </TabScreen>
+        <CountryList
+          ref={list}
+          data={matches}
+          renderItem={renderRow}
+          {...(wide && {
+            numColumns: columns,
+            renderItem: renderCell,
+            contentContainerStyle: styles.grid,
+            ListHeaderComponentStyle: styles.aroundGrid,
+            ListEmptyComponentStyle: styles.aroundGrid,
+          })}
+          room={rooms.atlas}
+          searching={query !== ''}
+          ListHeaderComponent={
+            <AtlasFilters filter={filter} found={matches.length} place={place} onChange={setFilter} />
+          }
+          ListEmptyComponent={nothingFound}
+          testID="atlas-list"
+        />
+        {!wide && activeFilter && <View style={styles.underList}>{activeFilter}</View>}
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }

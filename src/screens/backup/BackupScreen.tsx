@@ -1,11 +1,11 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/card/Card';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { onboardedAtom } from '@/state/courseViews';
 
 import { TransferButton } from './TransferButton';

@@ -1,7 +1,6 @@
 import { render, screen, within } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 
-import { i18n } from '@/i18n/translator';
+import { LookProvider } from '@/components/LookProvider';
 import { showCourse } from '@/state/course';
 import { showSettings } from '@/state/settings';
 
@@ -20,9 +19,9 @@ test('a backup of the progress on this device shows the same figures, and an int
   showSettings();
   showCourse(state);
   await render(
-    <I18nextProvider i18n={i18n}>
+    <LookProvider>
       <ImportQuestion backup={{ course: state, answers, exportedAt: '2027-01-07T12:00:00.000Z' }} />
-    </I18nextProvider>,
+    </LookProvider>,
   );
   const given = state.tallies.answers;
   expect(given).toBeLessThan(answers.length);

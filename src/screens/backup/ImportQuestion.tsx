@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Dialog } from '@/components/feedback/Dialog';
@@ -8,6 +7,7 @@ import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import type { Backup } from '@/features/backup/format';
 import type { CardState } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
 import { answerCountAtom, cardsAtom, onboardedAtom } from '@/state/courseViews';
 import { startupAtom } from '@/state/startup';
 
@@ -35,13 +35,13 @@ interface ImportQuestionProps {
 
 /** Shows what the backup holds beside what it would replace, and asks. */
 export function ImportQuestion({ backup, onConfirm, onDismiss }: ImportQuestionProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const cards = useAtomValue(cardsAtom);
   const answerCount = useAtomValue(answerCountAtom);
   const onboarded = useAtomValue(onboardedAtom);
   const unreadable = useAtomValue(startupAtom).status === 'failed';
   const effect = unreadable ? 'setAside' : onboarded ? 'replace' : 'fresh';
-  const date = new Intl.DateTimeFormat(i18n.language, { year: 'numeric', month: 'long', day: 'numeric' });
+  const date = new Intl.DateTimeFormat(language, { year: 'numeric', month: 'long', day: 'numeric' });
   return (
     <Dialog
       title={t('backup.confirm.title')}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Text } from '@/components/text/Text';
 import { countLost, type Loss, LOST_DOCUMENTS, LOST_RECORDS } from '@/features/backup/losses';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStyles } from './backup.styles';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStyles } from './backup.styles';
 

@@ -2,9 +2,8 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { I18nextProvider } from 'react-i18next';
 
-import { i18n } from '@/i18n/translator';
+import { LookProvider } from '@/components/LookProvider';
 import { showSettings } from '@/state/settings';
 import { openStorage } from '@/state/startup';
 import { currentDatabase } from '@/state/storage';
@@ -37,10 +36,10 @@ beforeEach(async () => {
   showSettings();
   await openStorage();
   await render(
-    <I18nextProvider i18n={i18n}>
+    <LookProvider>
       <TransferButton direction="export" />
       <TransferButton direction="import" />
-    </I18nextProvider>,
+    </LookProvider>,
   );
 });
 

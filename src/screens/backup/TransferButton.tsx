@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { FailureDialog } from '@/components/feedback/FailureDialog';
 import { LiveText } from '@/components/text/LiveText';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ImportQuestion } from './ImportQuestion';
 import { LossList } from './LossList';

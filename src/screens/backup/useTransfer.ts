@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Backup } from '@/features/backup/format';
 import type { Loss } from '@/features/backup/losses';
 import type { Refusal } from '@/features/backup/read';
+import { i18n } from '@/i18n/translator';
 import { chooseBackup, exportBackup, importBackup, TransferError } from '@/state/backup';
 import { showToast } from '@/state/overlays';
 
@@ -33,7 +33,6 @@ const SHEET_OPENS_MS = 750;
 
 /** The steps of an export or an import. No button shows while the app works, and nothing waits for the system. */
 export function useTransfer(): Transfer {
-  const { i18n } = useTranslation();
   const [stage, setStage] = useState<Stage>(IDLE);
   const sheetOpening = useRef(false);
 
@@ -74,7 +73,7 @@ export function useTransfer(): Transfer {
   async function confirmImport(backup: Backup): Promise<void> {
     await importBackup(backup, progressOf('import'));
     // The backup may have changed the language since this screen was drawn.
-    showToast(i18n.t('backup.imported', { lng: backup.settings.lang }));
+    showToast(i18n.t('backup.imported'));
     setStage(IDLE);
   }
 

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/button/Button';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Group } from '@/components/settings/Group';
 import { SwitchRow } from '@/components/settings/rows';
 import { PARAM_RANGES, type ParamName } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
 import { send } from '@/state/course';
 import { paramsAtom } from '@/state/courseViews';
 import { resetProgress } from '@/state/startup';

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/button/IconButton';
@@ -7,6 +6,7 @@ import { LiveText } from '@/components/text/LiveText';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { PARAM_RANGES, type ParamName } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
 import { clamp } from '@/lib/math';
 import { send } from '@/state/course';
 

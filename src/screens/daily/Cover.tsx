@@ -1,10 +1,10 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { Text, type TextProps, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { line, motion } from '@/theme/tokens';
 
-import { useStyles } from './DailyScreen.styles';
+import { useStyles } from './Board.styles';
 
 export const COLUMNS = 3;
 export const ROWS = 2;
@@ -30,6 +30,8 @@ interface CoverProps {
 export function Cover({ index, side, open, flips }: CoverProps): ReactNode {
   const styles = useStyles();
   const [bornOpen] = useState(open && !flips);
+  // The verdict does not wait for the motion to be set up.
+  const Tile = useDeferredValue(open) ? Lifting : Text;
   if (open && bornOpen) return <View testID="tile-open" />;
   // Neighbours share a border, so no seam lets the flag through.
   const place = {
@@ -40,7 +42,6 @@ export function Cover({ index, side, open, flips }: CoverProps): ReactNode {
     fontSize: side / 2,
     lineHeight: side - line.thin,
   };
-  const Tile = open ? Lifting : Text;
   return (
     <Tile allowFontScaling={false} style={[styles.cover, place]} testID={open ? 'tile-open' : 'tile-shut'}>
       {MARK}

@@ -1,6 +1,4 @@
-import { useAtomValue } from 'jotai';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,8 +11,9 @@ import { TextField } from '@/components/text/TextField';
 import { enteredCountry, findCountries } from '@/countries/names';
 import type { Iso2 } from '@/countries/types';
 import type { DailyAttempt } from '@/features/daily/attempt';
+import { useTranslation } from '@/i18n/useTranslation';
 import { showToast } from '@/state/overlays';
-import { languageAtom } from '@/state/settings';
+import { rooms } from '@/theme/rooms';
 import { size } from '@/theme/tokens';
 
 import { useStyles } from './DailyScreen.styles';
@@ -29,10 +28,9 @@ interface DailyGameProps {
 }
 
 export function DailyGame({ attempt, dock, onGuess }: DailyGameProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const language = useAtomValue(languageAtom);
   const list = useRef<CountryListRef>(null);
   const [query, setQuery] = useState('');
   const { onListLayout, onHeaderLayout } = useRoomToSearch(list, query);
@@ -78,6 +76,7 @@ export function DailyGame({ attempt, dock, onGuess }: DailyGameProps): ReactNode
       <CountryList
         ref={list}
         data={matches}
+        room={rooms.guesses}
         searching={query !== ''}
         renderItem={({ item }) => (
           <GuessRow match={item} guessed={attempt.guesses.includes(item.country.iso2)} onGuess={makeGuess} />

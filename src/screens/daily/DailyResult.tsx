@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Card } from '@/components/card/Card';
@@ -12,6 +11,7 @@ import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { type DailyAttempt, MAX_GUESSES } from '@/features/daily/attempt';
+import { useTranslation } from '@/i18n/useTranslation';
 import { nextFlagInAtom } from '@/state/daily';
 import { shareDaily } from '@/state/sharing';
 import { useTheme } from '@/theme/theme';

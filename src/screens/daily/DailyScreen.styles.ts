@@ -1,21 +1,7 @@
-import { cover } from '@/theme/cover';
 import { themedStyles } from '@/theme/theme';
-import { line, radius, size, space } from '@/theme/tokens';
+import { radius, size, space } from '@/theme/tokens';
 
-export const useStyles = themedStyles(({ colours, type, largeText }) => ({
-  // Grey, since the page's white or navy beside a narrow flag would pass for one of its stripes.
-  ground: { backgroundColor: colours.track },
-  unseen: { opacity: 0 },
-  cover: {
-    ...type.display,
-    position: 'absolute',
-    textAlign: 'center',
-    color: cover.ink,
-    backgroundColor: cover.ground,
-    borderWidth: line.thin,
-    borderColor: colours.onAccent,
-    userSelect: 'none',
-  },
+export const useStyles = themedStyles(({ colours, largeText }) => ({
   card: { alignItems: 'center', gap: space.sm, padding: space.md },
   solved: { backgroundColor: colours.mint },
   unsolved: { backgroundColor: colours.coral },

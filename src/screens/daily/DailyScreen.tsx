@@ -1,9 +1,9 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { isFinished } from '@/features/daily/attempt';
+import { useTranslation } from '@/i18n/useTranslation';
 import { currentAttemptAtom, guessDaily } from '@/state/daily';
 
 import { DailyGame } from './DailyGame';

@@ -1,6 +1,4 @@
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CountryListRow } from '@/components/list/CountryList';
 import { matchNote } from '@/components/list/matchNote';
@@ -8,7 +6,7 @@ import { Icon } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import type { Match } from '@/countries/names';
 import type { Iso2 } from '@/countries/types';
-import { languageAtom } from '@/state/settings';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStyles } from './DailyScreen.styles';
 
@@ -20,9 +18,8 @@ interface GuessRowProps {
 
 /** A name alone: a flag beside it would turn the game into matching pictures. */
 export function GuessRow({ match, guessed, onGuess }: GuessRowProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
-  const language = useAtomValue(languageAtom);
   const { iso2, names } = match.country;
   const name = names[language];
   const note = matchNote(match, language, t);

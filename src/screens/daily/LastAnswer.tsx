@@ -1,11 +1,11 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FlagRow } from '@/components/flag/FlagRow';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { lastGame } from '@/features/daily/attempt';
+import { useTranslation } from '@/i18n/useTranslation';
 import { minuteAtom, recentAttemptsAtom } from '@/state/daily';
 
 import { useStyles } from './DailyScreen.styles';

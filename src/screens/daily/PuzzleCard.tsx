@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/card/Card';
 import { FocusedHeading } from '@/components/text/FocusedHeading';
@@ -8,6 +7,7 @@ import { useCountryName } from '@/components/text/useCountryName';
 import { type DailyAttempt, MAX_GUESSES } from '@/features/daily/attempt';
 import { spokenClue, spokenWay } from '@/features/daily/clue';
 import { wayBetween } from '@/features/daily/way';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { Board } from './Board';
 import { useStyles } from './DailyScreen.styles';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/text/Icon';
@@ -9,6 +8,7 @@ import { useCountryName } from '@/components/text/useCountryName';
 import type { Iso2 } from '@/countries/types';
 import { spokenWay } from '@/features/daily/clue';
 import { DIRECTIONS, wayBetween } from '@/features/daily/way';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStyles } from './DailyScreen.styles';
 

@@ -1,8 +1,8 @@
 import { useAtomValue } from 'jotai';
-import { useTranslation } from 'react-i18next';
 
 import { type DailyAttempt, timeLeft } from '@/features/daily/attempt';
 import { hoursAndMinutes } from '@/features/daily/schedule';
+import { useTranslation } from '@/i18n/useTranslation';
 import { minuteAtom } from '@/state/daily';
 
 /** How long the game can still be opened, in words. Null once it has given way to the next. */

@@ -1,8 +1,8 @@
 import { useAtom } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FailureDialog } from '@/components/feedback/FailureDialog';
+import { useTranslation } from '@/i18n/useTranslation';
 import { LossList } from '@/screens/backup/LossList';
 import { lossesAtom } from '@/state/damage';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Detail } from '@/components/feedback/Detail';
 import { Headline } from '@/components/feedback/Headline';
 import { Screen } from '@/components/layout/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStyles } from './FaultPage.styles';
 

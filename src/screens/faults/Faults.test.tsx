@@ -1,11 +1,10 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { Text } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { i18n } from '@/i18n/translator';
+import { LookProvider } from '@/components/LookProvider';
 import { send } from '@/state/course';
-import { sessionAtom } from '@/state/courseViews';
+import { sessionAtom } from '@/state/session';
 import { lossesAtom } from '@/state/damage';
 import { showSettings } from '@/state/settings';
 import { openStorage } from '@/state/startup';
@@ -33,11 +32,11 @@ function show(Page = () => <Text>The app</Text>) {
   showSettings();
   return render(
     <SafeAreaProvider initialMetrics={METRICS}>
-      <I18nextProvider i18n={i18n}>
+      <LookProvider>
         <Faults>
           <Page />
         </Faults>
-      </I18nextProvider>
+      </LookProvider>
     </SafeAreaProvider>,
   );
 }

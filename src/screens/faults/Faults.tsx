@@ -1,7 +1,7 @@
 import { useAtom, useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { Meter } from '@/screens/backup/Meter';
 import { openStorage, startupAtom } from '@/state/startup';
 import { saveFaultAtom, saveFaultSetAsideAtom } from '@/state/storage';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button/Button';
@@ -7,6 +6,7 @@ import { Tappable } from '@/components/button/Tappable';
 import { Detail } from '@/components/feedback/Detail';
 import { Dialog } from '@/components/feedback/Dialog';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { TransferButton } from '@/screens/backup/TransferButton';
 
 import { useStyles } from './FaultPage.styles';

@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
+import { useTranslation } from '@/i18n/useTranslation';
 import { TransferButton } from '@/screens/backup/TransferButton';
 
 import { FaultPage } from './FaultPage';

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Dialog } from '@/components/feedback/Dialog';
 import { FailureDialog } from '@/components/feedback/FailureDialog';
+import { useTranslation } from '@/i18n/useTranslation';
 import { TransferButton } from '@/screens/backup/TransferButton';
 import { replaceProgress } from '@/state/startup';
 

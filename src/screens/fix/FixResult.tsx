@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EarnedAwards } from '@/components/awards/EarnedAwards';
 import { Button } from '@/components/button/Button';
@@ -10,6 +9,7 @@ import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Figure } from '@/components/stats/Figure';
 import type { Summary } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function FixResult({ summary: { answered, correct, awardIds } }: { summary: Summary }): ReactNode {
   const { t } = useTranslation();

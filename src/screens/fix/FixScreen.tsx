@@ -1,15 +1,16 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StudyBar } from '@/components/study/StudyBar';
 import { StudySession } from '@/components/study/StudySession';
 import { useCountdown } from '@/components/study/useCountdown';
-import { awaitsContinue, useSession } from '@/components/study/useSession';
+import { useSession } from '@/components/study/useSession';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { StackRoutes } from '../routes';
 import { foregroundAtom } from '@/state/clock';
 import { send } from '@/state/course';
+import { awaitsContinue } from '@/state/session';
 
 import { FixResult } from './FixResult';
 

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/card/Card';
 import { ProgressBar } from '@/components/stats/ProgressBar';
@@ -9,6 +8,7 @@ import type { Iso2 } from '@/countries/types';
 import type { Outlook } from '@/features/course';
 import { standingOf } from '@/features/map/tiles';
 import { daysAhead } from '@/i18n/days';
+import { useTranslation } from '@/i18n/useTranslation';
 import { cardsAtom, outlookAtom } from '@/state/courseViews';
 
 const MEMORY_FROM = [

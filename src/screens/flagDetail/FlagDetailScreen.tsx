@@ -1,8 +1,6 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
-import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/card/Card';
 import { Flag } from '@/components/flag/Flag';
@@ -18,9 +16,9 @@ import { describeFlag } from '@/countries/descriptions';
 import { hookOf, hookPart } from '@/countries/hooks';
 import { NOTED_COUNTRIES, STORY_COUNTRIES } from '@/countries/stories';
 import type { Iso2 } from '@/countries/types';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { StackRoutes } from '../routes';
 import { send } from '@/state/course';
-import { languageAtom } from '@/state/settings';
 import { space } from '@/theme/tokens';
 
 import { CourseStanding } from './CourseStanding';
@@ -51,9 +49,8 @@ function Story({ iso2 }: { iso2: Iso2 }): ReactNode {
 }
 
 export function FlagDetailScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
-  const language = useAtomValue(languageAtom);
   const { iso2 } = useRoute<RouteProp<StackRoutes, 'FlagDetail'>>().params;
   const country = countryOf(iso2);
   const width = useColumnWidth() - 2 * space.lg;

@@ -1,7 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/button/Tappable';
@@ -13,7 +11,7 @@ import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { closeLookAlikes, differingPart, flagDifference } from '@/countries/descriptions';
 import type { Iso2 } from '@/countries/types';
-import { languageAtom } from '@/state/settings';
+import { useTranslation } from '@/i18n/useTranslation';
 import { flagBox, type TextVariant } from '@/theme/tokens';
 
 import { useStyles } from './FlagDetailScreen.styles';
@@ -32,10 +30,9 @@ function Compared({ iso2, other, variant }: { iso2: Iso2; other: Iso2; variant: 
 }
 
 export function LookAlikes({ iso2 }: { iso2: Iso2 }): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const language = useAtomValue(languageAtom);
   const nameOf = useCountryName();
   const lookAlikes = closeLookAlikes(iso2);
   if (lookAlikes.length === 0) return null;

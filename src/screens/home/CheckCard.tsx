@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Card } from '@/components/card/Card';
@@ -9,6 +8,7 @@ import { ProgressBar } from '@/components/stats/ProgressBar';
 import { Text } from '@/components/text/Text';
 import { countriesIn } from '@/countries/catalog';
 import type { Continent } from '@/countries/types';
+import { useTranslation } from '@/i18n/useTranslation';
 import { checksAtom, preferencesAtom } from '@/state/courseViews';
 
 /** Offers a check of the focus, and the rest of each that was left. */

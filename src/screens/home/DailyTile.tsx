@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Tile } from '@/components/card/Tile';
 import { isFinished, isUnderWay, MAX_GUESSES } from '@/features/daily/attempt';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Board } from '@/screens/daily/Board';
 import { useTimeLeft } from '@/screens/daily/useTimeLeft';
 import { currentAttemptAtom, nextFlagInAtom } from '@/state/daily';

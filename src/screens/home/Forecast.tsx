@@ -1,11 +1,11 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { DAY_MS, localDay } from '@/lib/calendar';
 import { nowAtom } from '@/state/clock';
 import { planAtom } from '@/state/courseViews';
@@ -14,13 +14,13 @@ import { size, space } from '@/theme/tokens';
 import { useStyles } from './HomeScreen.styles';
 
 export function Forecast(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
   const now = useAtomValue(nowAtom);
   const reviews = useAtomValue(planAtom).forecast;
   const most = Math.max(...reviews);
   if (most === 0) return null;
-  const weekdays = new Intl.DateTimeFormat(i18n.language, { weekday: 'short', timeZone: 'UTC' });
+  const weekdays = new Intl.DateTimeFormat(language, { weekday: 'short', timeZone: 'UTC' });
   return (
     <Card title={t('home.forecast')} testID="forecast">
       <View style={styles.days}>

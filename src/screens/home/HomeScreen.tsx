@@ -1,14 +1,16 @@
 import { useAtomValue } from 'jotai';
-import { type ReactNode, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { EarnedAwards } from '@/components/awards/EarnedAwards';
 import { Button } from '@/components/button/Button';
+import { InSightFirst } from '@/components/later/InSightFirst';
 import { Row } from '@/components/layout/Row';
-import { TabScreen } from '@/components/layout/TabScreen';
+import { Screen } from '@/components/layout/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 import { send } from '@/state/course';
 import { unannouncedAtom } from '@/state/courseViews';
+import { rooms } from '@/theme/rooms';
 import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';
 
@@ -38,11 +40,9 @@ function LateAwards(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { tablet, largeText } = useTheme();
-  // On a phone it is out of sight, so start-up does not wait for it.
-  const hasForecast = useDeferredValue(true, tablet);
+  const isWide = tablet && !largeText;
   const columns = [
     <View key="course" style={styles.column}>
       <KnownCard />
@@ -55,13 +55,18 @@ export function HomeScreen(): ReactNode {
         <NemesisTile />
       </Row>
       <CheckCard />
-      {hasForecast && <Forecast />}
+      {isWide ? (
+        <Forecast />
+      ) : (
+        <InSightFirst room={rooms.forecast}>
+          <Forecast />
+        </InSightFirst>
+      )}
     </View>,
   ];
-  const isWide = tablet && !largeText;
   return (
-    <TabScreen title={t('tabs.home')} widest={isWide ? size.wideColumn : undefined}>
+    <Screen inTab widest={isWide ? size.wideColumn : undefined}>
       {isWide ? <Row>{columns}</Row> : columns}
-    </TabScreen>
+    </Screen>
   );
 }

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
@@ -10,6 +9,7 @@ import { ProgressBar } from '@/components/stats/ProgressBar';
 import { Text } from '@/components/text/Text';
 import { COUNTRIES } from '@/countries/catalog';
 import { CONTINENTS } from '@/countries/types';
+import { useTranslation } from '@/i18n/useTranslation';
 import { send } from '@/state/course';
 import { flagsMetAtom, focusAtom, planAtom, preferencesAtom } from '@/state/courseViews';
 import { useTheme } from '@/theme/theme';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Tile } from '@/components/card/Tile';
 import { Flag } from '@/components/flag/Flag';
 import { Icon } from '@/components/text/Icon';
+import { useTranslation } from '@/i18n/useTranslation';
 import { nemesisAtom } from '@/state/courseViews';
 import { flagBox } from '@/theme/tokens';
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button/Button';
@@ -15,6 +14,7 @@ import { Text } from '@/components/text/Text';
 import { COUNTRIES } from '@/countries/catalog';
 import type { CardState, DayPlan } from '@/features/course';
 import { daysAhead } from '@/i18n/days';
+import { useTranslation } from '@/i18n/useTranslation';
 import { cardsAtom, focusAtom, planAtom } from '@/state/courseViews';
 import { size, space } from '@/theme/tokens';
 

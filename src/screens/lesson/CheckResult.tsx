@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EarnedAwards } from '@/components/awards/EarnedAwards';
 import { Button } from '@/components/button/Button';
 import { Card } from '@/components/card/Card';
 import { Headline } from '@/components/feedback/Headline';
 import { FlagRow } from '@/components/flag/FlagRow';
+import { InSightFirst } from '@/components/later/InSightFirst';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
-import { useInSightFirst } from '@/components/list/useInSightFirst';
 import type { Summary } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
 import { send } from '@/state/course';
+import { rooms } from '@/theme/rooms';
 
 import { KnownChange } from './KnownChange';
 
@@ -21,7 +22,6 @@ export function CheckResult({ summary }: { summary: Summary }): ReactNode {
   const navigation = useNavigation();
   const { answered, correct, missed } = summary;
   const hasMissed = missed.length > 0;
-  const listed = useInSightFirst(missed);
   const dock = (
     <Row>
       <Button
@@ -50,9 +50,11 @@ export function CheckResult({ summary }: { summary: Summary }): ReactNode {
       {hasMissed && (
         <Card title={t('check.missed')} testID="check-missed">
           <Text>{t('check.queued')}</Text>
-          {listed.map((iso2) => (
-            <FlagRow key={iso2} iso2={iso2} />
-          ))}
+          <InSightFirst room={rooms.checkResult}>
+            {missed.map((iso2) => (
+              <FlagRow key={iso2} iso2={iso2} />
+            ))}
+          </InSightFirst>
         </Card>
       )}
     </Screen>

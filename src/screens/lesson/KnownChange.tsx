@@ -1,11 +1,11 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/text/Icon';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { planAtom } from '@/state/courseViews';
 import { size } from '@/theme/tokens';
 

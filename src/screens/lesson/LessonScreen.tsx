@@ -1,10 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StudyBar } from '@/components/study/StudyBar';
 import { StudySession } from '@/components/study/StudySession';
 import { useSession } from '@/components/study/useSession';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { StackRoutes } from '../routes';
 
 import { CheckResult } from './CheckResult';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EarnedAwards } from '@/components/awards/EarnedAwards';
 import { Button } from '@/components/button/Button';
@@ -10,9 +9,9 @@ import { Card } from '@/components/card/Card';
 import { Confetti } from '@/components/feedback/Confetti';
 import { Headline } from '@/components/feedback/Headline';
 import { FlagRow } from '@/components/flag/FlagRow';
+import { InSightFirst } from '@/components/later/InSightFirst';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
-import { useInSightFirst } from '@/components/list/useInSightFirst';
 import { Figure } from '@/components/stats/Figure';
 import { Pill } from '@/components/stats/Pill';
 import { Text } from '@/components/text/Text';
@@ -20,8 +19,10 @@ import { COUNTRIES } from '@/countries/catalog';
 import type { Iso2 } from '@/countries/types';
 import type { Adjustment, Summary } from '@/features/course';
 import { daysAhead } from '@/i18n/days';
+import { useTranslation } from '@/i18n/useTranslation';
 import { send } from '@/state/course';
 import { cardsAtom, flagsMetAtom, outlookAtom, planAtom } from '@/state/courseViews';
+import { rooms } from '@/theme/rooms';
 import { space } from '@/theme/tokens';
 
 import { hasFallen, KnownChange } from './KnownChange';
@@ -58,18 +59,19 @@ function Returns({ asked, learned, mastered }: Summary): ReactNode {
   const soonestFirst = asked
     .flatMap((iso2) => (cards[iso2] ? { iso2, ...outlook(cards[iso2]) } : []))
     .sort((a, b) => a.returnsIn - b.returnsIn);
-  const listed = useInSightFirst(soonestFirst);
   const pillOf = (iso2: Iso2): ReactNode => {
     if (mastered.includes(iso2)) return <Pill tone="mint" label={t('map.standing.mastered')} />;
     return learned.includes(iso2) && <Pill tone="yellow" label={t('summary.learnedPill')} />;
   };
   return (
     <Card title={t('summary.returnsTitle')} testID="returns">
-      {listed.map(({ iso2, returnsIn }) => (
-        <FlagRow key={iso2} iso2={iso2} trailing={pillOf(iso2)}>
-          <Text variant="caption">{t('summary.returns', { when: daysAhead(returnsIn, t) })}</Text>
-        </FlagRow>
-      ))}
+      <InSightFirst room={rooms.summary}>
+        {soonestFirst.map(({ iso2, returnsIn }) => (
+          <FlagRow key={iso2} iso2={iso2} trailing={pillOf(iso2)}>
+            <Text variant="caption">{t('summary.returns', { when: daysAhead(returnsIn, t) })}</Text>
+          </FlagRow>
+        ))}
+      </InSightFirst>
     </Card>
   );
 }

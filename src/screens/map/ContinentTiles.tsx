@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/button/Tappable';
 import { Flag } from '@/components/flag/Flag';
 import { useCountryName } from '@/components/text/useCountryName';
 import type { Iso2 } from '@/countries/types';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { MapLayout, PlacedTile } from './layout';
 import { useStyles } from './MapScreen.styles';

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
@@ -8,6 +7,7 @@ import { Row } from '@/components/layout/Row';
 import { Text } from '@/components/text/Text';
 import { COUNTRIES, countriesIn } from '@/countries/catalog';
 import { type Area, type Standing, standingOf } from '@/features/map/tiles';
+import { useTranslation } from '@/i18n/useTranslation';
 import { cardsAtom } from '@/state/courseViews';
 import { size, space } from '@/theme/tokens';
 

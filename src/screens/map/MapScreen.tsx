@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Chips } from '@/components/chips/Chips';
-import { TabScreen } from '@/components/layout/TabScreen';
+import { Screen } from '@/components/layout/Screen';
 import { useColumnWidth } from '@/components/layout/useColumnWidth';
 import { CONTINENTS } from '@/countries/types';
 import type { Area } from '@/features/map/tiles';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
 
@@ -27,7 +27,7 @@ export function MapScreen(): ReactNode {
   // On a tablet held sideways, the whole world fits only beside the counts.
   const beside = tablet && !largeText && window.width > window.height;
   return (
-    <TabScreen title={t('tabs.map')} widest={widest}>
+    <Screen inTab widest={widest}>
       <View style={beside ? styles.beside : styles.stack}>
         <View style={[styles.stack, beside && styles.sideColumn]}>
           <MapCounts area={area} inOneRow={tablet && !beside} />
@@ -45,6 +45,6 @@ export function MapScreen(): ReactNode {
         </View>
         <TileMap key={area} area={area} width={beside ? width - size.sideColumn - space.md : width} />
       </View>
-    </TabScreen>
+    </Screen>
   );
 }

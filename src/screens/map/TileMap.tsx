@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
 import { Text } from '@/components/text/Text';
 import type { Iso2 } from '@/countries/types';
 import type { Area } from '@/features/map/tiles';
+import { useTranslation } from '@/i18n/useTranslation';
 import { cardsAtom } from '@/state/courseViews';
 
 import { ContinentTiles } from './ContinentTiles';

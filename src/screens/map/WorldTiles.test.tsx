@@ -1,5 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { LookProvider } from '@/components/LookProvider';
+
 import { mapLayout } from './layout';
 import { WorldTiles } from './WorldTiles';
 
@@ -8,7 +10,7 @@ const HIDDEN = { includeHiddenElements: true };
 test('on a phone the world is a handful of views, and a touch opens the country under it', async () => {
   const layout = mapLayout('world', {}, 343);
   const onOpen = jest.fn();
-  await render(<WorldTiles layout={layout} onOpen={onOpen} />);
+  await render(<WorldTiles layout={layout} onOpen={onOpen} />, { wrapper: LookProvider });
   const world = screen.getByTestId('tile-map', HIDDEN);
   expect(world.queryAll(() => true).length).toBeLessThan(10);
 

@@ -1,10 +1,10 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AwardRow } from '@/components/awards/AwardRow';
 import { Card } from '@/components/card/Card';
 import { ACHIEVEMENTS } from '@/features/awards/achievements';
+import { useTranslation } from '@/i18n/useTranslation';
 import { awardsAtom } from '@/state/courseViews';
 
 export function Achievements(): ReactNode {

@@ -1,14 +1,16 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/awards/Badge';
 import { Card } from '@/components/card/Card';
+import { InSightFirst } from '@/components/later/InSightFirst';
 import { Text } from '@/components/text/Text';
 import { TIERS } from '@/features/awards/award';
 import { type MedalProgress, medalProgress, nearestMedal } from '@/features/awards/medals';
+import { useTranslation } from '@/i18n/useTranslation';
 import { awardsAtom, cardsAtom } from '@/state/courseViews';
+import { rooms } from '@/theme/rooms';
 
 import { useStyles } from './MedalsScreen.styles';
 import { NearestMedal } from './NearestMedal';
@@ -45,9 +47,11 @@ export function ContinentMedals(): ReactNode {
   return (
     <>
       {nearest && <NearestMedal progress={nearest} />}
-      {continents.map((progress) => (
-        <ContinentCard key={progress.continent} progress={progress} />
-      ))}
+      <InSightFirst room={rooms.medals}>
+        {continents.map((progress) => (
+          <ContinentCard key={progress.continent} progress={progress} />
+        ))}
+      </InSightFirst>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Chips } from '@/components/chips/Chips';
-import { TabScreen } from '@/components/layout/TabScreen';
+import { Screen } from '@/components/layout/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { Achievements } from './Achievements';
 import { ContinentMedals } from './ContinentMedals';
@@ -16,7 +16,7 @@ export function MedalsScreen(): ReactNode {
   const [shown, setShown] = useState<SectionName>('medals');
   const Section = SECTIONS[shown];
   return (
-    <TabScreen title={t('tabs.medals')}>
+    <Screen inTab>
       <Chips
         few
         label={t('tabs.medals')}
@@ -29,6 +29,6 @@ export function MedalsScreen(): ReactNode {
         onPress={setShown}
       />
       <Section />
-    </TabScreen>
+    </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/awards/Badge';
 import { Card } from '@/components/card/Card';
 import { Text } from '@/components/text/Text';
 import type { MedalProgress } from '@/features/awards/medals';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useTheme } from '@/theme/theme';
 
 import { useStyles } from './MedalsScreen.styles';

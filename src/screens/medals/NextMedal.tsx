@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { Text } from '@/components/text/Text';
 import type { MedalProgress } from '@/features/awards/medals';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { TextVariant } from '@/theme/tokens';
 
 /** How far a continent's next medal is, as a bar and in words. */

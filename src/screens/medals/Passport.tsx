@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/button/IconButton';
@@ -13,9 +12,9 @@ import { Text } from '@/components/text/Text';
 import { useCountryName } from '@/components/text/useCountryName';
 import { COUNTRIES } from '@/countries/catalog';
 import { dateFormat } from '@/i18n/dates';
+import { useTranslation } from '@/i18n/useTranslation';
 import { DAY_MS } from '@/lib/calendar';
 import { awardsAtom } from '@/state/courseViews';
-import { languageAtom } from '@/state/settings';
 import { flagBox, motion } from '@/theme/tokens';
 
 import { useStyles } from './MedalsScreen.styles';
@@ -25,10 +24,10 @@ const TILTS = [`-${motion.tilt}`, motion.tilt, motion.tilt, `-${motion.tilt}`] a
 
 /** Newest stamps first. The pages go round, so the oldest are one tap away too. */
 export function Passport(): ReactNode {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const styles = useStyles();
   const nameOf = useCountryName();
-  const dates = dateFormat(useAtomValue(languageAtom), 'UTC');
+  const dates = dateFormat(language, 'UTC');
   const [turns, setTurns] = useState(0);
   const stamps = useAtomValue(awardsAtom)
     .flatMap(({ kind, iso2, earnedAt, earnedDay }) =>

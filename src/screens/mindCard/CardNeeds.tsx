@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
 import { ProgressBar } from '@/components/stats/ProgressBar';
 import { Text } from '@/components/text/Text';
 import type { CardNeed } from '@/features/profile/profile';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStyles } from './MindCardScreen.styles';
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { type ComponentRef, type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/button/Button';
@@ -9,6 +8,7 @@ import { Headline } from '@/components/feedback/Headline';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { cardNeeds } from '@/features/profile/profile';
+import { useTranslation } from '@/i18n/useTranslation';
 import { answerCountAtom, planAtom, profileAtom } from '@/state/courseViews';
 import { shareMindCard } from '@/state/sharing';
 

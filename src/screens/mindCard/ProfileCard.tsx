@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/card/Card';
@@ -10,6 +9,7 @@ import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { SCORES } from '@/features/profile/profile';
 import type { ProfileScores, ProfileType } from '@/features/profile/scores';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';
 

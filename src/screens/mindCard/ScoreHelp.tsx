@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/card/Card';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
 import { SCORES } from '@/features/profile/profile';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function ScoreHelp(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Headline } from '@/components/feedback/Headline';
 import { Screen } from '@/components/layout/Screen';
@@ -7,6 +6,7 @@ import { Text } from '@/components/text/Text';
 import { StudySession } from '@/components/study/StudySession';
 import { useCountdown } from '@/components/study/useCountdown';
 import { useSession } from '@/components/study/useSession';
+import { useTranslation } from '@/i18n/useTranslation';
 import { secondsUntil } from '@/state/clock';
 
 import { ScanBar } from './ScanBar';

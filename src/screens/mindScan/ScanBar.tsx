@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/button/Tappable';
 import { Bar } from '@/components/layout/Bar';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { send } from '@/state/course';
 
 import { useStyles } from './MindScanScreen.styles';

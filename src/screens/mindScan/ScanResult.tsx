@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Headline } from '@/components/feedback/Headline';
@@ -8,6 +7,7 @@ import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Figure } from '@/components/stats/Figure';
 import type { Summary } from '@/features/course';
+import { useTranslation } from '@/i18n/useTranslation';
 import { flagsPresumedAtom, paramsAtom } from '@/state/courseViews';
 import { space } from '@/theme/tokens';
 

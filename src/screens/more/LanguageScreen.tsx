@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function LanguageScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { TabScreen } from '@/components/layout/TabScreen';
+import { Screen } from '@/components/layout/Screen';
 import { Group } from '@/components/settings/Group';
 import { LinkRow, SwitchRow } from '@/components/settings/rows';
 import type { IconName } from '@/components/text/Icon';
 import { LANGUAGE_NAMES } from '@/i18n/languages';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { PlainRoute } from '../routes';
 import { send } from '@/state/course';
 import { preferencesAtom } from '@/state/courseViews';
@@ -30,7 +30,7 @@ export function MoreScreen(): ReactNode {
   const { lang, theme } = useAtomValue(settingsAtom);
   const { typingEnabled } = useAtomValue(preferencesAtom);
   return (
-    <TabScreen title={t('tabs.more')}>
+    <Screen inTab>
       <Group title={t('more.learning')}>
         <PageRow route="CourseSettings" icon="options-outline" title={t('more.courseSettings')} />
         <PageRow route="MindCard" icon="sparkles-outline" title={t('more.mindCard')} />
@@ -66,6 +66,6 @@ export function MoreScreen(): ReactNode {
         <PageRow route="Backup" icon="swap-vertical-outline" title={t('more.backup')} />
         <PageRow route="Parents" icon="heart-outline" title={t('more.parents')} />
       </Group>
-    </TabScreen>
+    </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { Group } from '@/components/settings/Group';
 import { ChoiceRow } from '@/components/settings/rows';
 import { THEMES } from '@/features/settings/settings';
+import { useTranslation } from '@/i18n/useTranslation';
 import { changeSettings, settingsAtom } from '@/state/settings';
 
 export function ThemeScreen(): ReactNode {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Headline } from '@/components/feedback/Headline';
@@ -9,6 +8,7 @@ import { NemesisList } from '@/components/flag/NemesisList';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { screenReaderAtom } from '@/state/appearance';
 import { nemesisAtom } from '@/state/courseViews';
 

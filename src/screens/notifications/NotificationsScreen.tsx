@@ -1,6 +1,5 @@
 import { useAtom, useAtomValue } from 'jotai';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Dialog } from '@/components/feedback/Dialog';
@@ -11,6 +10,7 @@ import { Group } from '@/components/settings/Group';
 import { SwitchRow } from '@/components/settings/rows';
 import { StandInPanel } from '@/components/settings/StandInPanel';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   hasReminders,
   openReminderSettings,

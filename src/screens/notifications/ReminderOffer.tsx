@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Dialog } from '@/components/feedback/Dialog';
+import { useTranslation } from '@/i18n/useTranslation';
 import { answerReminderOffer } from '@/state/reminders';
 
 export function ReminderOffer(): ReactNode {

@@ -1,7 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 
-import { i18n } from '@/i18n/translator';
+import { LookProvider } from '@/components/LookProvider';
 
 import { TimeRow } from './TimeRow';
 
@@ -15,9 +14,9 @@ jest.mock('@/state/reminders', () => ({ utcOffsetAt: () => 345 }));
 test('the row shows the time on the phone’s clock, and the native picker’s choice comes back as HH:mm', async () => {
   const onChange = jest.fn();
   await render(
-    <I18nextProvider i18n={i18n}>
+    <LookProvider>
       <TimeRow title="Time" time="18:00" onChange={onChange} />
-    </I18nextProvider>,
+    </LookProvider>,
   );
   await fireEvent.press(screen.getByText(/^6:00\sPM$/));
   const [picker] = screen.container.queryAll(({ props }) => 'onDateChange' in props);

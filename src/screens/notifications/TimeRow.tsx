@@ -1,10 +1,10 @@
 import { DateTimePicker } from '@expo/ui/community/datetime-picker';
 import { useCalendars } from 'expo-localization';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { LinkRow } from '@/components/settings/rows';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MINUTE_MS } from '@/lib/calendar';
 import { utcOffsetAt } from '@/state/reminders';
 import { useTheme } from '@/theme/theme';
@@ -18,7 +18,7 @@ export interface TimeRowProps {
 
 /** The phone's own time picker: wheels under the row on iOS, a dialog on Android. */
 export function TimeRow({ title, time, onChange }: TimeRowProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { scheme } = useTheme();
   const [{ uses24hourClock }] = useCalendars();
   const [open, setOpen] = useState(false);
@@ -27,7 +27,7 @@ export function TimeRow({ title, time, onChange }: TimeRowProps): ReactNode {
   // Any date without a clock change will do. The picker is in the phone's time zone, and `Date` may not be.
   const inUtc = Date.parse(`2025-01-15T${time}Z`);
   const offsetMs = (instant: number): number => utcOffsetAt(instant) * MINUTE_MS;
-  const clock = new Intl.DateTimeFormat(i18n.language, {
+  const clock = new Intl.DateTimeFormat(language, {
     hour: 'numeric',
     minute: '2-digit',
     hourCycle: is24Hour ? 'h23' : 'h12',

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/button/Button';
 import { Headline } from '@/components/feedback/Headline';
@@ -8,6 +7,7 @@ import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { LanguageChoice } from '@/components/settings/LanguageChoice';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { send } from '@/state/course';
 import { space } from '@/theme/tokens';
 

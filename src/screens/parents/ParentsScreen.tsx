@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/button/Button';
@@ -10,6 +9,7 @@ import { Card } from '@/components/card/Card';
 import { PageBar } from '@/components/layout/PageBar';
 import { Screen } from '@/components/layout/Screen';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { tipSheetOpenAtom } from '@/state/overlays';
 
 export function ParentsScreen(): ReactNode {

@@ -1,6 +1,5 @@
 import { useAtomValue } from 'jotai';
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Button } from '@/components/button/Button';
@@ -9,6 +8,7 @@ import { Headline } from '@/components/feedback/Headline';
 import { Icon, type IconName } from '@/components/text/Icon';
 import { Text } from '@/components/text/Text';
 import type { TipSize } from '@/features/tips/types';
+import { useTranslation } from '@/i18n/useTranslation';
 import { buyTip, closeTipSheet, loadTips, purchaseAtom, tipOfferAtom } from '@/state/tips';
 import { useTheme } from '@/theme/theme';
 

@@ -1,6 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +9,7 @@ import { shielded } from '@/components/button/TapShield';
 import { StandInPanel } from '@/components/settings/StandInPanel';
 import { FocusedHeading } from '@/components/text/FocusedHeading';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { closeTipSheet, hasTips, tipStandIn } from '@/state/tips';
 import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';

@@ -12,7 +12,7 @@ import { pick } from '@/lib/random';
 import { seededRandom } from '@/lib/seeded';
 
 import { courseAtom, send } from '../course';
-import { sessionAtom } from '../courseViews';
+import { sessionAtom } from '../session';
 import { changeSettings, settingsAtom } from '../settings';
 import { resetProgress } from '../startup';
 import { store } from '../store';

@@ -10,7 +10,8 @@ import { seededRandom } from '@/lib/seeded';
 
 import { exportBackup } from '../backup';
 import { courseAtom, send } from '../course';
-import { onboardedAtom, sessionAtom } from '../courseViews';
+import { onboardedAtom } from '../courseViews';
+import { sessionAtom } from '../session';
 import { lossesAtom } from '../damage';
 import { changeSettings, settingsAtom } from '../settings';
 import { openStorage, startupAtom } from '../startup';

@@ -6,7 +6,9 @@ import { seededRandom } from '@/lib/seeded';
 
 import { exportBackup } from '../backup';
 import { courseAtom, send } from '../course';
-import { onboardedAtom, sessionAtom } from '../courseViews';
+import { onboardedAtom } from '../courseViews';
+import { letScreenDraw } from '../drawing';
+import { sessionAtom } from '../session';
 import { changeSettings, settingsAtom } from '../settings';
 import { resetProgress, startupAtom } from '../startup';
 import { saveFaultAtom, saveFaultSetAsideAtom } from '../storage';
@@ -35,6 +37,7 @@ beforeEach(async () => {
   };
   void send(event);
   await nextTurn();
+  await letScreenDraw();
   expect(store.get(saveFaultAtom)).not.toBeNull();
 });
 

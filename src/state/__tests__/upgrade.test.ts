@@ -8,7 +8,8 @@ import { contentsOf, failAfter } from '@/db/__tests__/inspect';
 import { seededRandom } from '@/lib/seeded';
 
 import { courseAtom, send } from '../course';
-import { onboardedAtom, sessionAtom } from '../courseViews';
+import { onboardedAtom } from '../courseViews';
+import { sessionAtom } from '../session';
 import { lossesAtom } from '../damage';
 import { settingsAtom } from '../settings';
 import { openStorage, startupAtom } from '../startup';

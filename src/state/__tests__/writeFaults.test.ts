@@ -6,7 +6,9 @@ import { DAY_MS } from '@/lib/calendar';
 import { seededRandom } from '@/lib/seeded';
 
 import { courseAtom, send } from '../course';
-import { onboardedAtom, sessionAtom } from '../courseViews';
+import { onboardedAtom } from '../courseViews';
+import { letScreenDraw } from '../drawing';
+import { sessionAtom } from '../session';
 import { changeSettings, settingsAtom } from '../settings';
 import { resetProgress } from '../startup';
 import { currentDatabase, saveFaultAtom } from '../storage';
@@ -24,6 +26,8 @@ async function failEachStatement(action, options) {
   const failed = [];
   device.watch = failAfter(0, options);
   const done = action();
+  // A right answer is drawn before its write begins.
+  await nextTurn().then(letScreenDraw);
   for (await nextTurn(); store.get(saveFaultAtom); await nextTurn()) {
     expect(store.get(saveFaultAtom).cause).toContain('full');
     expect(stored()).toEqual(before);
@@ -83,6 +87,7 @@ test('on a really full database the lesson waits, and all is stored in order onc
     if (event.type === 'answer' || session?.step?.kind === 'introduction') asked.push(session.step.iso2);
     void send(event);
     await nextTurn();
+    await jest.advanceTimersByTimeAsync(1);
   }
   const { step } = store.get(sessionAtom);
   void send({ type: 'next', stepId: step.id });

@@ -36,7 +36,8 @@ export function outlookOf(state: Schedule, card: CardState, now: Moment): Outloo
 
 export interface Focus {
   continent: Continent | null;
-  known: number;
+  /** Null for the world, whose count is the day's plan's. */
+  known: number | null;
   total: number;
   /** Its flags that have yet to join the course, and whether any may today. */
   unmet: number;
@@ -49,7 +50,7 @@ export function focusOf(state: Schedule, now: Moment): Focus {
   const flags = countriesIn(continent);
   return {
     continent,
-    known: flagsKnown(state, time, continent),
+    known: continent && flagsKnown(state, time, continent),
     total: flags.length,
     unmet: flags.filter(({ iso2 }) => !state.cards[iso2]).length,
     canMeetMore: flagsToMeet(state, time.day).length > 0,

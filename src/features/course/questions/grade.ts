@@ -38,10 +38,14 @@ export function grade(question: Question, reply: Reply): Grade | null {
   }
 }
 
-export function contrastFor({ kind, iso2 }: Question, { correct, chosen }: Grade): Feedback['contrast'] {
+function contrastFor({ kind, iso2 }: Question, { correct, chosen }: Grade): Feedback['contrast'] {
   if (chosen !== null && chosen !== iso2) return { iso2: chosen, why: 'chosen' };
   if (correct || kind === 'continent') return null;
   return { iso2: nearestLookAlike(iso2), why: 'lookAlike' };
+}
+
+export function feedbackFor(question: Question, reply: Reply, result: Grade): Feedback {
+  return { reply, correct: result.correct, contrast: contrastFor(question, result) };
 }
 
 /** What the log keeps of a screen. */

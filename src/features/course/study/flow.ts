@@ -10,8 +10,8 @@ import { withGoalSettled } from '../day/plan';
 import { todayOf } from '../day/today';
 import type { AnswerLog } from '../learner/log';
 import { afterRow } from '../learner/replay';
-import { contrastFor, grade, type Grade, shapeOf } from '../questions/grade';
-import type { Reply, Step } from '../questions/steps';
+import { feedbackFor, grade, type Grade, shapeOf } from '../questions/grade';
+import type { Feedback, Question, Reply, Step } from '../questions/steps';
 import type { Context } from '../time';
 import { checkRules } from './check';
 import { fixRules } from './fix';
@@ -110,30 +110,38 @@ export function leaveStep(state: Studying, stepId: number, context: Context): Ou
   return { state: moveOn(RULES[mode].introduced?.(seen, step.iso2, context) ?? seen, context), log };
 }
 
-export function answerStep(
-  state: Studying,
-  { stepId, reply, ms }: { stepId: number; reply: Reply; ms: number },
-  context: Context,
-): Outcome<Studying> {
-  const { step, feedback, mode, summary } = state.session;
-  if (step?.id !== stepId || step.kind === 'introduction' || feedback) return { state };
+interface Answering {
+  stepId: number;
+  reply: Reply;
+  ms: number;
+}
+
+/** Null for an answer that does nothing: a repeat, a late one, or one that does not fit. */
+export function verdictOn(
+  { step, feedback }: Study,
+  { stepId, reply }: Answering,
+): { step: Step & Question; result: Grade; feedback: Feedback } | null {
+  if (step?.id !== stepId || step.kind === 'introduction' || feedback) return null;
   const result = grade(step, reply);
-  if (!result) return { state };
-  const { state: seen, log } = sighted(state, step, result, ms, context);
+  return result && { step, result, feedback: feedbackFor(step, reply, result) };
+}
+
+export function answerStep(state: Studying, answering: Answering, context: Context): Outcome<Studying> {
+  const { mode, summary } = state.session;
+  const verdict = verdictOn(state.session, answering);
+  if (!verdict) return { state };
+  const { step, result, feedback } = verdict;
+  const { state: seen, log } = sighted(state, step, result, answering.ms, context);
   const instead = result.gaveUp && RULES[mode].insteadOfMiss?.(seen, step);
   if (instead) return { state: withSession(seen, { step: stepAfter(seen, instead, context) }), log };
 
   const { correct } = result;
-  const contrast = contrastFor(step, result);
-  const counted = withSummary(
-    withSession(withNamed(seen, contrast?.iso2, context), { feedback: { reply, correct, contrast } }),
-    {
-      answered: summary.answered + 1,
-      correct: summary.correct + Number(correct),
-      asked: including(summary.asked, step.iso2),
-      missed: (correct ? excluding : including)(summary.missed, step.iso2),
-    },
-  );
+  const counted = withSummary(withSession(withNamed(seen, feedback.contrast?.iso2, context), { feedback }), {
+    answered: summary.answered + 1,
+    correct: summary.correct + Number(correct),
+    asked: including(summary.asked, step.iso2),
+    missed: (correct ? excluding : including)(summary.missed, step.iso2),
+  });
   const card = state.cards[step.iso2];
   const answer = { ...result, step, row: log, isReview: card !== undefined && isDue(state, card, context) };
   const answered = withNamed(RULES[mode].answered(counted, answer, context), step.iso2, context);

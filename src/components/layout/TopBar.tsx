@@ -1,6 +1,5 @@
-import { useAtomValue, useSetAtom } from 'jotai';
+import { atom, useAtomValue, useSetAtom } from 'jotai';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/button/IconButton';
@@ -8,6 +7,7 @@ import { Mascot } from '@/components/mascot/Mascot';
 import { Icon } from '@/components/text/Icon';
 import { SpokenView } from '@/components/text/SpokenView';
 import { Text } from '@/components/text/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { streakAtom } from '@/state/courseViews';
 import { tipSheetOpenAtom } from '@/state/overlays';
 import { useTheme } from '@/theme/theme';
@@ -15,24 +15,20 @@ import { size } from '@/theme/tokens';
 
 import { Bar } from './Bar';
 import { useStyles } from './layout.styles';
-import { Screen } from './Screen';
 
-interface TabScreenProps {
-  title: string;
-  list?: boolean;
-  widest?: number;
-  children: ReactNode;
-}
+/** A tab with a text field needs it to keep clear of the keyboard. */
+export const topBarHeightAtom = atom(0);
 
-/** One of the five tabs, under the top bar: mascot, title, streak and cup. */
-export function TabScreen({ title, ...screen }: TabScreenProps): ReactNode {
+/** Over the five tabs: mascot, title, streak and cup. */
+export function TopBar({ title }: { title: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { largeText } = useTheme();
   const streak = useAtomValue(streakAtom);
   const setTipSheetOpen = useSetAtom(tipSheetOpenAtom);
-  const bar = (
-    <Bar>
+  const setHeight = useSetAtom(topBarHeightAtom);
+  return (
+    <Bar onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       {!largeText && (
         <View style={styles.mascot}>
           <Mascot size={size.mascotSmall} />
@@ -58,5 +54,4 @@ export function TabScreen({ title, ...screen }: TabScreenProps): ReactNode {
       />
     </Bar>
   );
-  return <Screen bar={bar} inTab {...screen} />;
 }
