@@ -1,5 +1,4 @@
-// Hermes has no plural rules of its own; without this, Czech and Polish plurals are silently wrong.
-import 'intl-pluralrules';
+import './pluralRules';
 
 import { createInstance, type TFunction } from 'i18next';
 

@@ -5,7 +5,7 @@ import { motion } from '@/theme/tokens';
 
 import { useStyles } from './study.styles';
 
-const SWOLLEN = 1.03;
+const SWOLLEN = 1.02;
 
 /** Mint ground that grows out from under a right answer's card. */
 export function Swell(): ReactNode {

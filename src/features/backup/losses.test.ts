@@ -37,7 +37,8 @@ test.each(Array.from({ length: 40 }, (_, seed) => seed))(
       student.wait(Math.floor(2 * student.random()));
       const figures = [
         student.plan.known,
-        focusOf(student.state, student.now).known ?? 0,
+        focusOf({ ...student.state, preferences: { ...student.state.preferences, focus: 'EU' } }, student.now)
+          .known,
         ...student.plan.forecast,
       ];
       expect(figures.every(Number.isInteger)).toBe(true);

@@ -4,7 +4,7 @@ import type { CourseTime } from '../time';
 import { type CardState, recentMisses } from './card';
 import { grownStability, lapsed, scheduled } from './formulas';
 import { atLevel, levelled } from './levels';
-import { couldBeMastered, stageOf } from './mastery';
+import { nextCompletesStreak, couldBeMastered, stageOf } from './mastery';
 
 export interface AnswerTerms {
   time: CourseTime;
@@ -20,9 +20,11 @@ export interface AnswerTerms {
 
 /** A third right answer running, on a later day: the lapse was probably a slip. One growth undoes most of it. */
 function isBackFromSlip(card: CardState, { day }: CourseTime): boolean {
-  const { lastLapseDay, lastGrowthDay, lastCorrectStreak, lastNamedDay } = card;
+  const { lastLapseDay, lastGrowthDay, lastNamedDay } = card;
   return (
-    (lastGrowthDay ?? -Infinity) < (lastLapseDay ?? -Infinity) && lastCorrectStreak >= 2 && lastNamedDay < day
+    (lastGrowthDay ?? -Infinity) < (lastLapseDay ?? -Infinity) &&
+    nextCompletesStreak(card) &&
+    lastNamedDay < day
   );
 }
 

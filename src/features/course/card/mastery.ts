@@ -5,12 +5,14 @@ import { grownStability } from './formulas';
 export const MASTERY_STABILITY = 21;
 export const MASTERY_STREAK = 3;
 
+export const nextCompletesStreak = (card: CardState): boolean => card.lastCorrectStreak >= MASTERY_STREAK - 1;
+
 /** Only a flag's first sight of a day can master it: any later answer was given away by that one. */
 export function couldBeMastered(card: CardState, { day }: CourseTime): boolean {
   return (
     card.stage !== 'mastered' &&
     card.lastNamedDay < day &&
-    card.lastCorrectStreak >= MASTERY_STREAK - 1 &&
+    nextCompletesStreak(card) &&
     grownStability(card) >= MASTERY_STABILITY
   );
 }

@@ -3,7 +3,7 @@ import type { Iso2 } from '@/countries/types';
 import { maxBy } from '@/lib/math';
 
 import type { CardState } from '../../card/card';
-import { lacksOnlyStreak } from '../../card/mastery';
+import { lacksOnlyStreak, nextCompletesStreak } from '../../card/mastery';
 import { isInFocus } from '../../day/newFlags';
 import { recall } from '../../learner/estimate';
 import type { Context } from '../../time';
@@ -15,6 +15,8 @@ const FRESH_SCREENS = 3;
 const FLAGS_FOR_FOCUS = 2;
 /** A turn taken outweighs any need. */
 const TURN = 10;
+/** In turns: a missed flag gets one more, and wins a tie. */
+const HEAD_START = 1.5;
 
 /** How often each flag has been shown. The last few count as more than any other. */
 function turnsTaken(shown: Iso2[]): Map<Iso2, number> {
@@ -29,7 +31,7 @@ function need(state: InLesson, card: CardState, context: Context): number {
   const doubt = 1 - recall(state, countryOf(card.iso2), context.at);
   const isRested = card.lastNamedDay < context.day;
   // After a slip, two right answers today let tomorrow's first light the tile again.
-  const isClimbingBack = card.lapses > 0 && card.lastCorrectStreak < 2;
+  const isClimbingBack = card.lapses > 0 && !nextCompletesStreak(card);
   if (lacksOnlyStreak(card) && (isRested || isClimbingBack)) return 3 + doubt;
   if (!isRested) return doubt * context.random();
   return (card.stage === 'mastered' ? 1 : 2) + doubt;
@@ -50,7 +52,7 @@ export function practiceCard(
   const pool = [focused, allowed].find(({ length }) => length >= FLAGS_FOR_FOCUS) ?? cards;
   const turns = turnsTaken(shown);
   return maxBy(pool, (card) => {
-    const waits = (turns.get(card.iso2) ?? 0) - (summary.missed.includes(card.iso2) ? 1.5 : 0);
+    const waits = (turns.get(card.iso2) ?? 0) - (summary.missed.includes(card.iso2) ? HEAD_START : 0);
     return need(state, card, context) - TURN * waits;
   });
 }
