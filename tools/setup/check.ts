@@ -10,8 +10,7 @@ const CHECKS = [
   'knip',
   'jest --maxWorkers=100%',
 ];
-/** On a small machine these keep one core busy, so they run beside the checks. */
-const BUILDS = ['tsx tools/web/build.ts', 'tsx tools/web/build.ts --stand-ins', 'tsx tools/native/check.ts'];
+const WEB_BUILDS = ['tsx tools/web/build.ts', 'tsx tools/web/build.ts --stand-ins'];
 
 /** A step that runs beside another prints all of its output at its end. */
 async function run(steps: string[], stdio: 'inherit' | 'pipe'): Promise<void> {
@@ -30,6 +29,7 @@ async function run(steps: string[], stdio: 'inherit' | 'pipe'): Promise<void> {
   }
 }
 
-void Promise.all([run(CHECKS, 'inherit'), run(BUILDS, 'pipe')]).then(() =>
-  run(['playwright test'], 'inherit'),
-);
+// On a small machine a build keeps only one core busy, so the builds run beside the rest.
+const webBuilt = run(WEB_BUILDS, 'pipe');
+void webBuilt.then(() => run(['tsx tools/native/check.ts'], 'pipe'));
+void Promise.all([run(CHECKS, 'inherit'), webBuilt]).then(() => run(['playwright test'], 'inherit'));
