@@ -4,7 +4,7 @@ import type { CourseTime } from '../time';
 import { type CardState, recentMisses } from './card';
 import { grownStability, lapsed, scheduled } from './formulas';
 import { atLevel, levelled } from './levels';
-import { nextCompletesStreak, couldBeMastered, stageOf } from './mastery';
+import { couldBeMastered, nextCompletesStreak, stageOf } from './mastery';
 
 export interface AnswerTerms {
   time: CourseTime;
