@@ -1,6 +1,6 @@
 import { useAtomValue } from 'jotai';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Tappable } from '@/components/button/Tappable';
 import { Flag, type FlagBox } from '@/components/flag/Flag';
@@ -33,11 +33,15 @@ interface OptionProps extends Pick<OptionsProps, 'onReply'> {
   ticked?: boolean;
 }
 
+/** A browser would move the focus to a tapped option, and draw it once more for that. The next question takes the focus anyway. */
+const KEEP_FOCUS = Platform.select({ web: { onMouseDown: (event: Event) => event.preventDefault() } });
+
 function Option({ code, name, label, reply, box, ticked, onReply }: OptionProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
     <Tappable
+      {...KEEP_FOCUS}
       testID="answer"
       label={label}
       // The right one stays put through its flash, so a second tap has nothing to hit.

@@ -52,7 +52,7 @@ function shapeOf(outline: Outline, grid: number, { right, down, near }: Axes, vi
     const north = steps.charCodeAt(at + 1) - NO_STEP;
     const stride = at < steps.length ? Math.abs(east) + Math.abs(north) : Infinity;
     if (stride >= leeway) {
-      const point = vectorOf([column * grid, row * grid]);
+      const point = vectorOf(column * grid, row * grid);
       const scale = view.scaleAt(dot(point, near));
       const x = dot(point, right) * scale;
       const y = dot(point, down) * scale;
@@ -77,10 +77,13 @@ function shapeOf(outline: Outline, grid: number, { right, down, near }: Axes, vi
 }
 
 function shapesAround(iso2: Iso2, { grid, outlines }: Layer, view: View): Shape[] {
-  const axes = axesOver(world().frames[iso2]![0]);
+  const [middle] = world().frames[iso2]!;
+  const axes = axesOver(middle);
   const isNear = (outline: Outline): boolean => {
     const reach = outline[3];
-    const away = Math.acos(Math.min(1, dot(axes.near, vectorOf([outline[1], outline[2]])))) / RADIANS;
+    // Most are ruled out by their latitude alone.
+    if (Math.abs(outline[2] - middle[1]) - reach > view.reach) return false;
+    const away = Math.acos(Math.min(1, dot(axes.near, vectorOf(outline[1], outline[2])))) / RADIANS;
     // An outline round the far side of the Earth would be drawn inside out.
     return away - reach <= view.reach && away + reach < 180;
   };

@@ -7,7 +7,7 @@ export type Axes = Record<'right' | 'down' | 'near', Vector>;
 
 export const RADIANS = Math.PI / 180;
 
-export function vectorOf([longitude, latitude]: Place): Vector {
+export function vectorOf(longitude: number, latitude: number): Vector {
   const fromAxis = Math.cos(latitude * RADIANS);
   return [
     fromAxis * Math.cos(longitude * RADIANS),
@@ -23,8 +23,8 @@ export function dot(a: Vector, b: Vector): number {
 /** The directions right, down and towards the viewer, for one who looks down on a place with north up. */
 export function axesOver([longitude, latitude]: Place): Axes {
   return {
-    right: vectorOf([longitude + 90, 0]),
-    down: vectorOf([longitude, latitude - 90]),
-    near: vectorOf([longitude, latitude]),
+    right: vectorOf(longitude + 90, 0),
+    down: vectorOf(longitude, latitude - 90),
+    near: vectorOf(longitude, latitude),
   };
 }
